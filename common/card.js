@@ -1,0 +1,35 @@
+// What a public card may hold, and its form in a QR code or on an NFC tag.
+import { Base64 } from 'js-base64';
+import { z } from 'zod';
+import { lineSchema } from './fieldKinds.js';
+import { LIMITS } from './limits.js';
+
+export const CARD_KEYS = ['name', 'company', 'role', 'email', 'phone', 'handle', 'website'];
+export const CARD_TOKEN = /^[A-Za-z0-9_-]{22}$/;
+export const CARD_PREFIX = 'EVC1';
+
+/** The owner's card is stored and queued on the device like a record, under this entity and id. */
+export const OWN_CARD = { entity: 'publicCard', id: 'me' };
+
+/** Card values by key. Unknown keys are dropped. */
+export const cardFieldsSchema = z.object(Object.fromEntries(CARD_KEYS.map((key) => [key, lineSchema.optional()])));
+
+/** The filled-in values whose key is switched on: all of a card that may leave its device. */
+export const approvedFields = (values, visibleKeys) =>
+  Object.fromEntries(CARD_KEYS.filter((key) => visibleKeys.includes(key) && values[key]).map((key) => [key, values[key]]));
+
+export const encodeCard = (cardToken, fields) => `${CARD_PREFIX}|${cardToken}|${Base64.encodeURI(JSON.stringify(fields))}`;
+
+/** The encoded size in bytes, which is the same for every token. */
+export const cardSize = (fields) => encodeCard('-'.repeat(22), fields).length;
+
+/** Checks the owner's `{ values, visibleKeys }`. Gives `{ payload }` or `{ errors }`, as `validate` does for a record. */
+export function validateOwnCard({ values = {}, visibleKeys = [] }) {
+  const { data, error } = cardFieldsSchema.safeParse(values);
+  if (error) return { errors: Object.fromEntries(error.issues.map(({ path, message }) => [path[0] ?? 'record', message])) };
+  const size = cardSize(approvedFields(data, visibleKeys));
+  if (size > LIMITS.cardBytes) {
+    return { errors: { record: `This card takes ${size} bytes, and the most is ${LIMITS.cardBytes}. Shorten a field or switch one off.` } };
+  }
+  return { payload: { values: data, visibleKeys: CARD_KEYS.filter((key) => visibleKeys.includes(key)) } };
+}

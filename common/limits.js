@@ -1,0 +1,11 @@
+/** Sizes past which input is refused, on the device and on the server alike. */
+export const LIMITS = {
+  lineLength: 500,
+  notesLength: 20_000,
+  listItems: 50,
+  changesPerPush: 1000,
+  requestBytes: 8 * 1024 * 1024,
+  unknownFieldsLength: 50_000,
+  cardBytes: 800,
+  scannedBytes: 4096,
+};
