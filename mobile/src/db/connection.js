@@ -1,0 +1,36 @@
+import { Mutex } from 'async-mutex';
+
+/**
+ * Gives one caller at a time the use of an expo-sqlite database, whose own transactions interleave when they overlap.
+ * `afterCommit` callbacks run before the next caller's turn, so that listeners hear of writes in their true order.
+ */
+export function createConnection(sqlite) {
+  const turns = new Mutex();
+  const sql = {
+    exec: (text) => sqlite.execAsync(text),
+    run: (text, ...values) => sqlite.runAsync(text, values),
+    all: (text, ...values) => sqlite.getAllAsync(text, values),
+  };
+
+  async function transact(work) {
+    const callbacks = [];
+    await sql.exec('BEGIN IMMEDIATE');
+    let result;
+    try {
+      result = await work({ ...sql, afterCommit: (callback) => callbacks.push(callback) });
+      await sql.exec('COMMIT');
+    } catch (error) {
+      // A full disk has already rolled back, and the first error is the one worth reporting.
+      await sql.exec('ROLLBACK').catch(() => {});
+      throw error;
+    }
+    for (const callback of callbacks) callback();
+    return result;
+  }
+
+  return {
+    read: (work) => turns.runExclusive(() => work(sql)),
+    write: (work) => turns.runExclusive(() => transact(work)),
+    close: () => turns.runExclusive(() => sqlite.closeAsync()),
+  };
+}

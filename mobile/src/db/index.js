@@ -1,0 +1,49 @@
+import { createAccount } from './account.js';
+import { createConnection } from './connection.js';
+import { migrate } from './migrations.js';
+
+const ACCOUNT_COLUMNS = 'id, server, user, seen, seen_at AS seenAt, clock_offset AS clockOffset, deleting';
+const parseAccount = (row) => ({ ...row, user: JSON.parse(row.user), deleting: Boolean(row.deleting) });
+
+/**
+ * Opens the device's one database, which keeps each server's accounts apart.
+ * `sqlite` is an expo-sqlite database, or anything with its async calls.
+ */
+export async function openLocalDatabase(sqlite, { clock, newId }) {
+  const connection = createConnection(sqlite);
+  await migrate(connection);
+  const [{ id: deviceId }] = await connection.read(async (sql) => {
+    const known = await sql.all('SELECT id FROM device');
+    return known.length ? known : sql.all('INSERT INTO device (id) VALUES (?) RETURNING id', newId());
+  });
+
+  return {
+    deviceId,
+
+    /** Opens the user's data, which is empty the first time. The stored user is kept, as its plan may be newer. */
+    openAccount: (server, user) => connection.read(async (sql) => {
+      await sql.run('INSERT OR IGNORE INTO accounts (server, user_id, user) VALUES (?, ?, ?)', server, user.id, JSON.stringify(user));
+      const [row] = await sql.all(`SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE server = ? AND user_id = ?`, server, user.id);
+      return createAccount(parseAccount(row), { connection, deviceId, clock });
+    }),
+
+    /** The accounts with data on this device, each with its count of `unsent` changes. */
+    listAccounts: () => connection.read(async (sql) => {
+      const rows = await sql.all(`SELECT ${ACCOUNT_COLUMNS}, (SELECT count(*) FROM pending_changes WHERE account = accounts.id) AS unsent FROM accounts`);
+      return rows.map(parseAccount);
+    }),
+
+    setDeleting: (id, deleting) => connection.write((sql) => sql.run('UPDATE accounts SET deleting = ? WHERE id = ?', Number(deleting), id)),
+
+    async removeAccount(id) {
+      await connection.write(async (sql) => {
+        for (const table of ['records', 'pending_changes', 'drafts']) await sql.run(`DELETE FROM ${table} WHERE account = ?`, id);
+        await sql.run('DELETE FROM accounts WHERE id = ?', id);
+      });
+      // The write-ahead log still holds the old pages.
+      await connection.read((sql) => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
+    },
+
+    close: connection.close,
+  };
+}

@@ -1,0 +1,62 @@
+// The device database's layout. A released step never changes: add a new one.
+const STEPS = [
+  `CREATE TABLE device (id TEXT NOT NULL, last_seq INTEGER NOT NULL DEFAULT 0);
+
+   CREATE TABLE accounts (
+     id INTEGER PRIMARY KEY AUTOINCREMENT,
+     server TEXT NOT NULL,
+     user_id TEXT NOT NULL,
+     user TEXT NOT NULL,
+     seen TEXT,                                -- the cursor of the last answer that was stored
+     seen_at TEXT,                             -- the server's time in that answer
+     clock_offset INTEGER NOT NULL DEFAULT 0,  -- server clock minus device clock, in ms
+     deleting INTEGER NOT NULL DEFAULT 0,      -- deletion was requested and has had no answer
+     UNIQUE (server, user_id)
+   );
+
+   CREATE TABLE records (
+     account INTEGER NOT NULL,
+     entity TEXT NOT NULL,
+     id TEXT NOT NULL,
+     payload TEXT,                             -- JSON; null once a delete is acknowledged
+     deleted INTEGER NOT NULL,
+     updated_at TEXT NOT NULL,
+     base_updated_at TEXT,                     -- the last server stamp adopted
+     lost_since TEXT                           -- set while a restored server has yet to confirm this version
+   );
+   CREATE UNIQUE INDEX records_by_key ON records (account, entity, id);
+   CREATE INDEX records_by_age ON records (account, entity);
+   CREATE INDEX records_lost ON records (account) WHERE lost_since IS NOT NULL;
+
+   -- One row for each record that is waiting. Its payload is the record's own, which no pull overwrites.
+   CREATE TABLE pending_changes (
+     position INTEGER PRIMARY KEY AUTOINCREMENT,
+     account INTEGER NOT NULL,
+     entity TEXT NOT NULL,
+     entity_id TEXT NOT NULL,
+     seq INTEGER NOT NULL,
+     status TEXT NOT NULL DEFAULT 'queued',    -- queued, over_limit or rejected
+     attempts INTEGER NOT NULL DEFAULT 0,
+     last_error TEXT,
+     UNIQUE (account, entity, entity_id)
+   );
+   CREATE INDEX pending_in_order ON pending_changes (account, status);
+
+   CREATE TABLE drafts (account INTEGER NOT NULL, key TEXT NOT NULL, content TEXT NOT NULL, PRIMARY KEY (account, key));`,
+];
+
+export class NewerDatabaseError extends Error {
+  constructor() {
+    super('The data on this device was saved by a newer version of the app. Update the app to open it. Nothing has been changed.');
+  }
+}
+
+export async function migrate(connection) {
+  const [{ user_version: version }] = await connection.read((sql) => sql.all('PRAGMA user_version'));
+  if (version > STEPS.length) throw new NewerDatabaseError();
+  // secure_delete overwrites what is purged or wiped, where SQLite would leave it in free pages.
+  await connection.read((sql) => sql.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON'));
+  for (let step = version; step < STEPS.length; step++) {
+    await connection.write((sql) => sql.exec(`${STEPS[step]}; PRAGMA user_version = ${step + 1}`));
+  }
+}

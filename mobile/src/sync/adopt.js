@@ -1,0 +1,21 @@
+// Takes the server's versions into the local database.
+import { recordKey } from '../../../common/entities.js';
+import { sameContent } from '../../../common/validation.js';
+import { readRows, writeRows } from '../db/rows.js';
+
+const holdsSame = (row, version) => row.updatedAt === version.updatedAt && sameContent(row.payload, version.payload);
+
+/** A queued edit is never overwritten, nor is a version that a restored server may have lost. */
+function mayAdopt(row, version) {
+  if (!row) return true;
+  if (row.seq !== null) return false;
+  return row.lostSince ? holdsSame(row, version) : !holdsSame(row, version);
+}
+
+/** `pulled` are records in the shape of a pull, oldest first. */
+export async function adoptRecords(sql, account, pulled) {
+  const versions = new Map(pulled.map(({ entity, entityId: id, updatedAt, deleted, payload = null }) =>
+    [recordKey(entity, id), { entity, id, payload, deleted, updatedAt, baseUpdatedAt: updatedAt, lostSince: null }]));
+  const stored = await readRows(sql, account, [...versions.values()]);
+  await writeRows(sql, account, [...versions].filter(([key, version]) => mayAdopt(stored.get(key), version)).map(([, version]) => version));
+}

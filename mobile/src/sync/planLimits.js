@@ -1,0 +1,51 @@
+// Changes that wait for room in the plan, and their children that wait with them.
+import { parentKeys, recordKey } from '../../../common/entities.js';
+import { allowance, LIMITED_ENTITIES } from '../../../common/plans.js';
+import { readChanges, setStatus } from '../db/pendingChanges.js';
+import { ITS_CHANGE } from '../db/rows.js';
+
+const keyOf = ({ entity, id }) => recordKey(entity, id);
+
+/** Adds to `heldKeys` each of the changes that has a parent or grandparent there. */
+function spreadToChildren(heldKeys, changes) {
+  for (let size = 0; size !== heldKeys.size;) {
+    size = heldKeys.size;
+    for (const change of changes) {
+      if (!change.deleted && parentKeys(change.entity, change.payload).some((key) => heldKeys.has(key))) heldKeys.add(keyOf(change));
+    }
+  }
+}
+
+/** Sets aside the changes whose parent is over the limit, and gives the rest. */
+export async function holdChildren(sql, account, changes) {
+  const overLimit = await sql.all("SELECT entity, entity_id AS id FROM pending_changes WHERE account = ? AND status = 'over_limit'", account.id);
+  if (!overLimit.length) return changes;
+  const heldKeys = new Set(overLimit.map(keyOf));
+  spreadToChildren(heldKeys, changes);
+  await setStatus(sql, account, changes.filter((change) => heldKeys.has(keyOf(change))), 'over_limit');
+  return changes.filter((change) => !heldKeys.has(keyOf(change)));
+}
+
+async function roomFor(sql, account, entity) {
+  const [{ count }] = await sql.all(
+    `SELECT count(*) AS count FROM records r LEFT JOIN pending_changes p ON ${ITS_CHANGE}
+     WHERE r.account = ? AND r.entity = ? AND NOT r.deleted AND p.status IS NOT 'over_limit'`,
+    account.id, entity,
+  );
+  return Math.max(0, allowance(account.user.plan, entity) - count);
+}
+
+/** Queues again the oldest over-limit records that the plan now has room for, with their children. Gives how many. */
+export async function releaseOverLimit(sql, account) {
+  const waiting = await readChanges(sql, account, { status: 'over_limit' });
+  if (!waiting.length) return 0;
+  const heldKeys = new Set();
+  for (const entity of LIMITED_ENTITIES) {
+    const room = await roomFor(sql, account, entity);
+    for (const change of waiting.filter((one) => one.entity === entity).slice(room)) heldKeys.add(keyOf(change));
+  }
+  spreadToChildren(heldKeys, waiting);
+  const released = waiting.filter((change) => !heldKeys.has(keyOf(change)));
+  await setStatus(sql, account, released, 'queued');
+  return released.length;
+}
