@@ -1,0 +1,75 @@
+import Sqlite from 'better-sqlite3';
+import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { logFailure } from '../log.js';
+
+const BUSY_TIMEOUT_MS = 5000;
+const ERASE_RETRY_MS = 1000;
+// Longer statements are bulk ones, whose text differs with every row count.
+const LONGEST_CACHED_STATEMENT = 1000;
+
+class LockFirstDriver extends SqliteDriver {
+  // A deferred transaction fails at its first write, without waiting, if another process wrote meanwhile.
+  async beginTransaction(connection, { accessMode }) {
+    await connection.executeQuery(CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'));
+  }
+}
+
+class AtomicMigrationAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function withStatementCache(connection) {
+  const statements = new Map();
+  return {
+    close: () => connection.close(),
+    prepare(text) {
+      if (text.length > LONGEST_CACHED_STATEMENT) return connection.prepare(text);
+      return statements.get(text) ?? statements.set(text, connection.prepare(text)).get(text);
+    },
+  };
+}
+
+function dialectFor(connection) {
+  const config = { database: withStatementCache(connection) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new LockFirstDriver(config),
+    createAdapter: () => new AtomicMigrationAdapter(),
+  });
+}
+
+/** `source` is a file, `:memory:` or what `serialize` gave. */
+export function openSqlite(source) {
+  const connection = new Sqlite(source, { timeout: BUSY_TIMEOUT_MS });
+  connection.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma temp_store = memory; pragma foreign_keys = on');
+  const query = new Kysely({ dialect: dialectFor(connection) });
+  const betweenTransactions = (work) => query.connection().execute(work);
+  let eraseRetry;
+
+  /** The log keeps old pages until it is emptied. A backup under way holds it, and is not waited for. */
+  const eraseDeleted = () => betweenTransactions(async (idle) => {
+    clearTimeout(eraseRetry);
+    connection.pragma('busy_timeout = 0');
+    try {
+      const { rows: [{ busy }] } = await sql`pragma wal_checkpoint(truncate)`.execute(idle);
+      if (busy) eraseRetry = setTimeout(() => eraseDeleted().catch((error) => logFailure('Emptying the database log', error)), ERASE_RETRY_MS);
+    } finally {
+      connection.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
+    }
+  });
+
+  return {
+    query,
+    read: (work) => query.transaction().setAccessMode('read only').execute(work),
+    write: (work) => query.transaction().execute(work),
+    // A write transaction already holds the whole database.
+    locking: (select) => select,
+    eraseDeleted,
+    serialize: () => betweenTransactions(async () => connection.serialize()),
+    async close() {
+      clearTimeout(eraseRetry);
+      await query.destroy();
+    },
+  };
+}

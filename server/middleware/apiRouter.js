@@ -1,0 +1,32 @@
+// Mounts the routes on Express.
+import { Router } from 'express';
+import { rateLimit } from 'express-rate-limit';
+import { Refusal } from '../refusal.js';
+import { ROUTES } from '../routes/index.js';
+import { sendAnswer } from './answers.js';
+import { jsonBody } from './jsonBody.js';
+
+const limitPerAddress = (limit) => rateLimit({
+  limit,
+  windowMs: 60_000,
+  legacyHeaders: false,
+  // Its checks would log callers' addresses.
+  validate: false,
+  handler: (request, _response, next) => next(new Refusal('rate_limited', { retryAfterMs: request.rateLimit.resetTime - Date.now() })),
+});
+
+export function apiRouter(services) {
+  const router = Router();
+  for (const route of ROUTES) {
+    // The token comes before the body, so that a stranger cannot make the server read megabytes.
+    const admit = async (request, response, next) => {
+      response.locals.route = route;
+      if (!route.isPublic) response.locals.caller = await services.sessions.authenticate(request.headers.authorization);
+      next();
+    };
+    const answer = async ({ body, query, params }, response) =>
+      sendAnswer(response, await route.handle(services, { ...response.locals.caller, body, query, params }));
+    router[route.method](route.path, admit, route.perMinute ? limitPerAddress(route.perMinute) : [], jsonBody(route.bodyBytes), answer);
+  }
+  return router;
+}

@@ -1,0 +1,16 @@
+import compression from 'compression';
+import cors from 'cors';
+
+// Below this, the headers of compression cost more than it saves.
+const SMALLEST_COMPRESSED = 400;
+
+// Any origin may call: a token is sent on purpose, never by the browser as a cookie is.
+const allowAnyOrigin = cors({ maxAge: 86_400, exposedHeaders: ['Retry-After'] });
+
+export const crossOrigin = (request, response, next) => (request.headers.origin ? allowAnyOrigin(request, response, next) : next());
+
+export const compressLargeAnswers = compression({
+  // Its own threshold would still add a Vary header.
+  threshold: 0,
+  filter: (request, response) => response.getHeader('Content-Length') >= SMALLEST_COMPRESSED && compression.filter(request, response),
+});

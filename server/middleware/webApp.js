@@ -1,0 +1,44 @@
+// Serves the app's web build, if there is one.
+import { basename, extname } from 'node:path';
+import { Router, static as serveFiles } from 'express';
+import helmet from 'helmet';
+import { ROUTES } from '../routes/index.js';
+
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+const firstSegment = (path) => path.split('/')[1];
+const API_SEGMENTS = new Set(ROUTES.map(({ path }) => firstSegment(path)));
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      // SQLite and the QR decoder are WebAssembly.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      workerSrc: ["'self'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      fontSrc: ["'self'", 'data:'],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      // Sign In takes the address of another server.
+      connectSrc: ["'self'", 'https:', 'http://localhost:*', 'http://127.0.0.1:*'],
+      // Over plain HTTP the app must still load, to say that it needs HTTPS.
+      upgradeInsecureRequests: null,
+    },
+  },
+});
+
+const setCaching = (response, file) =>
+  response.setHeader('Cache-Control', HASHED_NAME.test(basename(file)) ? 'public, max-age=31536000, immutable' : 'no-cache');
+
+const isDeepLink = ({ path, headers }) => !extname(path) && Boolean(headers.accept?.includes('text/html'));
+
+export function webApp(webDir) {
+  const files = serveFiles(webDir, { setHeaders: setCaching, redirect: false });
+  return Router().use(
+    (request, _response, next) => next(API_SEGMENTS.has(firstSegment(request.path)) ? 'router' : undefined),
+    securityHeaders,
+    (request, response, next) => {
+      if (isDeepLink(request)) request.url = '/index.html';
+      files(request, response, next);
+    },
+  );
+}

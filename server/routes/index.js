@@ -1,0 +1,25 @@
+import { isOutage } from '../db/outage.js';
+import { logFailure } from '../log.js';
+import { Refusal } from '../refusal.js';
+import { accountRoutes } from './account.js';
+import { authRoutes } from './auth.js';
+import { cardRoutes } from './cards.js';
+import { healthRoutes } from './health.js';
+import { syncRoutes } from './sync.js';
+
+const SMALL_BODY_BYTES = 64 * 1024;
+
+/**
+ * The API, free of Express, so that the in-memory fake runs the same code. A route has a `method`, a `path` and
+ * `handle(services, { account, sessionId, body, query, params })`, which gives `{ status = 200, body }` or throws a Refusal.
+ * `isPublic` needs no token, `perMinute` limits calls from one address, and `bodyBytes` bounds the body.
+ */
+export const ROUTES = [...syncRoutes, ...authRoutes, ...accountRoutes, ...cardRoutes, ...healthRoutes]
+  .map((route) => ({ bodyBytes: SMALL_BODY_BYTES, ...route }));
+
+/** The answer to an error. `route` names the call in the log, since its real address may hold a card token. */
+export function failureAnswer(error, route) {
+  if (error instanceof Refusal) return error.answer;
+  logFailure(route ? `${route.method.toUpperCase()} ${route.path}` : 'A request', error);
+  return new Refusal(isOutage(error) ? 'unavailable' : 'server_error').answer;
+}

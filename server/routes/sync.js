@@ -1,0 +1,21 @@
+import { LIMITS } from '../../common/limits.js';
+import { Refusal } from '../refusal.js';
+
+export const syncRoutes = [
+  {
+    method: 'get',
+    path: '/sync/pull',
+    async handle({ sync }, { account, query: { since, seen, maxBytes } }) {
+      return { body: await sync.pull(account, { since, seen, maxBytes: maxBytes === undefined ? null : Number(maxBytes) }) };
+    },
+  },
+  {
+    method: 'post',
+    path: '/sync/push',
+    bodyBytes: LIMITS.requestBytes,
+    async handle({ sync }, { account, body }) {
+      const answer = await sync.push(account, body);
+      return answer.results.some(({ status }) => status === 'over_limit') ? new Refusal('over_limit', { details: answer }).answer : { body: answer };
+    },
+  },
+];

@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { isIPv6 } from 'node:net';
+import { createApp } from './app.js';
+import { openDatabase } from './db/index.js';
+import { createServices } from './services/index.js';
+
+// Outlasts the minute between two syncs, so that a device need not shake hands again.
+const KEEP_ALIVE_MS = 130_000;
+const STOP_GRACE_MS = 8000;
+
+/** Lets the requests under way finish, and waits for no idle connection. */
+async function drain(server) {
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS);
+  await once(server.close(), 'close');
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/** Serves until SIGTERM or SIGINT. */
+export async function serve(config) {
+  const database = await openDatabase(config);
+  const services = await createServices({ database, defaultPlan: config.defaultPlan, isSignUpOpen: config.isSignUpOpen });
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(services, config));
+  await once(server.listen(config.port, config.host), 'listening');
+
+  let stopped;
+  const stop = () => (stopped ??= drain(server).then(database.close));
+  process.on('SIGTERM', stop).on('SIGINT', stop);
+
+  const host = isIPv6(config.host) ? `[${config.host}]` : config.host;
+  console.log(`Listening on http://${host}:${server.address().port}`);
+}

@@ -1,0 +1,33 @@
+// Reading the account row, which every service starts from.
+import { Refusal } from '../refusal.js';
+
+export const accountGone = () => new Refusal('unauthorized', { message: 'This account no longer exists.', details: { accountDeleted: true } });
+
+async function existing(select) {
+  const account = await select.executeTakeFirst();
+  if (!account) throw accountGone();
+  return account;
+}
+
+const selectAccount = (query, id) => query.selectFrom('accounts').selectAll().where('id', '=', id);
+
+/** Runs `work(transaction, account)` under a lock on the account, with its row as it is then. */
+export const changeAccount = (database, { id }, work) => database.write(async (transaction) =>
+  work(transaction, await existing(database.locking(selectAccount(transaction, id)))));
+
+/** Runs `work(transaction, account)` on one moment of the database. */
+export const readAccount = (database, { id }, work) => database.read(async (transaction) =>
+  work(transaction, await existing(selectAccount(transaction, id))));
+
+export const updateAccount = (query, { id }, columns) => query.updateTable('accounts').set(columns).where('id', '=', id).execute();
+
+export const toUser = (account) => ({
+  id: account.id,
+  email: account.email,
+  displayName: account.display_name,
+  plan: account.plan,
+  createdAt: new Date(account.created_at).toISOString(),
+  cardToken: account.card_token,
+});
+
+export const cardOf = (account) => JSON.parse(account.card);

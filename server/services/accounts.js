@@ -1,0 +1,76 @@
+// What is done to an account, by its owner or by the operator.
+import { z } from 'zod';
+import { emailSchema, lineSchema } from '../../common/fieldKinds.js';
+import { LIMITED_ENTITIES, PLANS } from '../../common/plans.js';
+import { readInput, Refusal } from '../refusal.js';
+import { changeAccount, toUser, updateAccount } from './accountRow.js';
+import { NO_FAILURES } from './attempts.js';
+import { newMark } from './history.js';
+import { newPasswordSchema } from './passwords.js';
+
+const NO_RECORDS = JSON.stringify(Object.fromEntries(LIMITED_ENTITIES.map((entity) => [entity, 0])));
+
+const emailInput = z.object({ email: lineSchema.trim().toLowerCase().pipe(emailSchema) });
+const passwordInput = z.object({ password: newPasswordSchema });
+const planInput = z.object({ plan: z.enum(PLANS, `Choose ${PLANS.join(' or ')}.`) });
+const accountInput = z.object({ ...emailInput.shape, ...passwordInput.shape, displayName: lineSchema.trim().nullish() });
+
+export function createAccounts({ database, clock, randomText, passwords, sessions, defaultPlan }) {
+  /** The account's row, as the other services take it. */
+  async function find(address) {
+    const { email } = readInput(emailInput, { email: address });
+    const account = await database.query.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+    if (!account) throw new Refusal('no_account');
+    return account;
+  }
+
+  /** The plan comes apart from the input, so that a sign-up cannot choose it. */
+  async function create(input, plan = defaultPlan) {
+    const { email, password, displayName } = readInput(accountInput, input);
+    const row = {
+      ...readInput(planInput, { plan }),
+      id: randomText(12),
+      email,
+      display_name: displayName ?? '',
+      live_counts: NO_RECORDS,
+      mark: newMark(randomText),
+      card_token: randomText(16),
+      created_at: clock.now(),
+      password_hash: await passwords.hash(password),
+    };
+    return database.write(async (transaction) => {
+      const account = await transaction.insertInto('accounts').values(row).onConflict((taken) => taken.column('email').doNothing())
+        .returningAll().executeTakeFirst();
+      if (!account) throw new Refusal('email_taken');
+      await transaction.insertInto('commits').values({ account_id: account.id, head: account.head, mark: account.mark }).execute();
+      return toUser(account);
+    });
+  }
+
+  async function setPlan(email, plan) {
+    const columns = readInput(planInput, { plan });
+    const account = await find(email);
+    await updateAccount(database.query, account, columns);
+    return toUser({ ...account, ...columns });
+  }
+
+  async function replacePassword(transaction, account, passwordHash) {
+    await updateAccount(transaction, account, { password_hash: passwordHash, ...NO_FAILURES });
+    await sessions.endAll(transaction, account);
+  }
+
+  async function resetPassword(email, password) {
+    const account = await find(email);
+    const passwordHash = await passwords.hash(readInput(passwordInput, { password }).password);
+    await changeAccount(database, account, (transaction) => replacePassword(transaction, account, passwordHash));
+    return toUser(account);
+  }
+
+  /** Sessions, commits and records go with the row. */
+  async function remove({ id }) {
+    await database.query.deleteFrom('accounts').where('id', '=', id).execute();
+    await database.eraseDeleted();
+  }
+
+  return { find, create, setPlan, replacePassword, resetPassword, remove };
+}

@@ -1,0 +1,25 @@
+import { randomBytes as secureRandomBytes } from 'node:crypto';
+import { createAccounts } from './accounts.js';
+import { createCards } from './cards.js';
+import { exportAccount } from './exportAccount.js';
+import { createPasswords } from './passwords.js';
+import { createSessions } from './sessions.js';
+import { createSignIn } from './signIn.js';
+import { createSync } from './sync.js';
+
+/** Everything that the server does, apart from HTTP. No account state is kept in memory, since other processes share the database. */
+export async function createServices({ database, defaultPlan = 'free', isSignUpOpen = true, clock = Date, randomBytes = secureRandomBytes, passwordCost }) {
+  const context = { database, clock, randomBytes, randomText: (bytes) => randomBytes(bytes).toString('base64url') };
+  const passwords = createPasswords(passwordCost);
+  const sessions = await createSessions(context);
+  const accounts = createAccounts({ ...context, passwords, sessions, defaultPlan });
+  return {
+    accounts,
+    sessions,
+    auth: createSignIn({ ...context, passwords, sessions, accounts, isSignUpOpen }),
+    sync: createSync(context),
+    cards: createCards(context),
+    exportAccount: (account) => exportAccount(database, account),
+    checkHealth: () => database.query.selectFrom('settings').select('name').limit(1).execute(),
+  };
+}

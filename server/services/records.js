@@ -1,0 +1,61 @@
+// The records table, in the shape that common/pushRules.js works on.
+import { recordKey } from '../../common/entities.js';
+
+// What a pulled record takes beside its payload, so that a page of deletes is bounded too.
+const ENVELOPE_BYTES = 130;
+const CHANGING_COLUMNS = ['version', 'bytes', 'stamp', 'writer', 'settled', 'edits', 'payload'];
+
+const rowKey = (account, key) => `${account.id}/${key}`;
+
+function contentOf({ key, stamp, payload }) {
+  const [, entity, entityId] = key.split('/');
+  return { entity, entityId, stamp, payload: JSON.parse(payload) };
+}
+
+function toRow(account, { entity, entityId, version, stamp, writer, settled, edits, payload }) {
+  const text = payload && JSON.stringify(payload);
+  return {
+    key: rowKey(account, recordKey(entity, entityId)),
+    account_id: account.id,
+    version,
+    bytes: ENVELOPE_BYTES + Buffer.byteLength(text ?? ''),
+    stamp,
+    writer,
+    settled: JSON.stringify(settled),
+    edits: JSON.stringify(edits),
+    payload: text,
+  };
+}
+
+/** A map from each of `keys` that is stored to its record. */
+export async function readRecords(query, account, keys) {
+  if (!keys.length) return new Map();
+  const rows = await query.selectFrom('records').selectAll().where('key', 'in', keys.map((key) => rowKey(account, key))).execute();
+  return new Map(rows.map((row) => {
+    const record = { ...contentOf(row), version: row.version, writer: row.writer, settled: JSON.parse(row.settled), edits: JSON.parse(row.edits) };
+    return [recordKey(record.entity, record.entityId), record];
+  }));
+}
+
+export async function writeRecords(transaction, account, records) {
+  if (!records.length) return;
+  await transaction.insertInto('records').values(records.map((record) => toRow(account, record)))
+    .onConflict((stored) => stored.column('key').doUpdateSet(({ ref }) => Object.fromEntries(CHANGING_COLUMNS.map((name) => [name, ref(`excluded.${name}`)]))))
+    .execute();
+}
+
+const inOrder = (query, account, after, upTo) =>
+  query.selectFrom('records').where('account_id', '=', account.id).where('version', '>', after).where('version', '<=', upTo).orderBy('version');
+
+/** The records with a version after `after`, up to and with `upTo`. */
+export const readRange = async (query, account, after, upTo) =>
+  (await inOrder(query, account, after, upTo).select(['key', 'stamp', 'payload']).execute()).map(contentOf);
+
+/** The version at which a page from `after` must end to fit in `maxBytes`: `upTo` if all fits. It holds at least one record. */
+export async function endOfPage(query, account, after, upTo, maxBytes) {
+  const moreThanFit = Math.floor(maxBytes / ENVELOPE_BYTES) + 2;
+  const sizes = await inOrder(query, account, after, upTo).select(['version', 'bytes']).limit(moreThanFit).execute();
+  let total = 0;
+  const firstLeftOut = sizes.findIndex(({ bytes }, index) => (total += bytes) > maxBytes && index > 0);
+  return firstLeftOut === -1 ? upTo : sizes[firstLeftOut - 1].version;
+}

@@ -1,0 +1,94 @@
+// Push and pull, on plain objects. The rules for each change are in common/pushRules.js.
+import { v4 as uuid } from 'uuid';
+import { z } from 'zod';
+import { idSchema } from '../../common/fieldKinds.js';
+import { LIMITS } from '../../common/limits.js';
+import { applyChanges, readChange, toPulled } from '../../common/pushRules.js';
+import { readInput, Refusal } from '../refusal.js';
+import { cardOf, changeAccount, readAccount } from './accountRow.js';
+import { commit, positionOf, toCursor } from './history.js';
+import { endOfPage, readRange, readRecords, writeRecords } from './records.js';
+
+const PAGE_BYTES = 1_000_000;
+const WHOLE = 'This must be a whole number of 1 or more.';
+
+const pullInput = z.object({
+  since: z.unknown().optional(),
+  seen: z.unknown().optional(),
+  maxBytes: z.int(WHOLE).min(1, WHOLE).nullish().transform((bytes) => Math.min(bytes ?? PAGE_BYTES, PAGE_BYTES)),
+});
+const pushInput = pullInput.extend({ deviceId: idSchema.nullish(), changes: z.custom(Array.isArray, 'This must be a list.') });
+
+/** Checks both cursors against the account's history, and gives the version to read from. */
+async function startOf(query, account, { since, seen }) {
+  await positionOf(query, account, seen);
+  return positionOf(query, account, since);
+}
+
+/** One page after version `after`. The reader already has the versions above `upTo`. */
+async function readPage(query, account, after, upTo, maxBytes) {
+  const end = after < upTo ? await endOfPage(query, account, after, upTo, maxBytes) : upTo;
+  const records = after < end ? await readRange(query, account, after, end) : [];
+  const hasMore = end < upTo;
+  return {
+    cursor: toCursor(account, hasMore ? end : account.head),
+    hasMore,
+    records: records.map(toPulled),
+    plan: account.plan,
+    ...(account.card_version > after && account.card_version <= end && { card: cardOf(account) }),
+  };
+}
+
+/** Gives each write its version. The sender's own come last, after `ownAfter`, so that its page can stop short of them. */
+function numberWrites(writes, sentKeys, head) {
+  const kept = [];
+  const replaced = [];
+  const own = [];
+  for (const [key, record] of writes) {
+    if (record.unchanged) kept.push(record);
+    else (sentKeys.has(key) ? own : replaced).push(record);
+  }
+  const numbered = [...replaced, ...own].map((record, index) => ({ ...record, version: head + index + 1 }));
+  return { records: [...kept, ...numbered], ownAfter: head + replaced.length, head: head + numbered.length };
+}
+
+export function createSync({ database, clock, randomBytes, randomText }) {
+  const serverTime = () => new Date(clock.now()).toISOString();
+  const newId = () => uuid({ random: randomBytes(16) });
+
+  /** `known` is the account's row as just read with its session. */
+  async function pull(known, input) {
+    const request = readInput(pullInput, input);
+    const answer = async (query, account) =>
+      ({ serverTime: serverTime(), ...(await readPage(query, account, await startOf(query, account, request), account.head, request.maxBytes)) });
+    // A device that is up to date, as most are, is answered from that row alone.
+    const head = toCursor(known);
+    return request.since === head && (request.seen ?? head) === head ? answer(database.query, known) : readAccount(database, known, answer);
+  }
+
+  async function push(known, input) {
+    const request = readInput(pushInput, input);
+    if (request.changes.length > LIMITS.changesPerPush) throw new Refusal('too_large', { message: `Send at most ${LIMITS.changesPerPush} changes at a time.` });
+    const changes = request.changes.map(readChange);
+    const sentKeys = new Set(changes.flatMap(({ key }) => key ?? []));
+
+    return changeAccount(database, known, async (transaction, before) => {
+      const after = await startOf(transaction, before, request);
+      const { results, writes, liveCounts } = applyChanges(changes, {
+        stored: await readRecords(transaction, before, [...sentKeys]),
+        liveCounts: JSON.parse(before.live_counts),
+        plan: before.plan,
+        deviceId: request.deviceId ?? undefined,
+        now: clock.now(),
+        newId,
+      });
+      const { records, ownAfter, head } = numberWrites(writes, sentKeys, before.head);
+      await writeRecords(transaction, before, records);
+      const account = head === before.head ? before : await commit(transaction, before, { head, live_counts: JSON.stringify(liveCounts) }, randomText);
+      const page = request.since !== undefined && await readPage(transaction, account, after, ownAfter, request.maxBytes);
+      return { serverTime: serverTime(), head: toCursor(account), results, ...page };
+    });
+  }
+
+  return { pull, push };
+}
