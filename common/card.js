@@ -29,7 +29,11 @@ export function validateOwnCard({ values = {}, visibleKeys = [] }) {
   if (error) return { errors: Object.fromEntries(error.issues.map(({ path, message }) => [path[0] ?? 'record', message])) };
   const size = cardSize(approvedFields(data, visibleKeys));
   if (size > LIMITS.cardBytes) {
-    return { errors: { record: `This card takes ${size} bytes, and the most is ${LIMITS.cardBytes}. Shorten a field or switch one off.` } };
+    return {
+      errors: {
+        record: `This card takes ${size} bytes, and the most is ${LIMITS.cardBytes}. Shorten a field or switch one off.`,
+      },
+    };
   }
   return { payload: { values: data, visibleKeys: CARD_KEYS.filter((key) => visibleKeys.includes(key)) } };
 }

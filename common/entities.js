@@ -1,13 +1,29 @@
 // The one description of each synced entity. Validation, both databases, the queue and the export read it.
 import { v5 as nameBasedUuid } from 'uuid';
 import {
-  choice, country, currency, date, decimal, flag, instant, line, list, notes, parent, quantity, rating, reference, required, snapshot,
+  choice,
+  country,
+  currency,
+  date,
+  decimal,
+  flag,
+  instant,
+  line,
+  list,
+  notes,
+  parent,
+  quantity,
+  rating,
+  reference,
+  required,
+  snapshot,
 } from './fieldKinds.js';
 
 export const FOLLOW_UP_STATES = ['New', 'Contacted', 'InTalks', 'Won', 'Dormant'];
 export const RELATIONSHIP_TYPES = ['supplier', 'customer', 'partner', 'agent', 'other'];
 
-const labelled = (fields) => Object.fromEntries(Object.entries(fields).map(([name, [label, field]]) => [name, { ...field, label }]));
+const labelled = (fields) =>
+  Object.fromEntries(Object.entries(fields).map(([name, [label, field]]) => [name, { ...field, label }]));
 
 const USER_DATA = {
   exhibition: {
@@ -119,7 +135,10 @@ export const ENTITIES = {
 
 export const ENTITY_NAMES = Object.keys(ENTITIES);
 
-const parentsOf = ({ fields }) => Object.entries(fields).filter(([, field]) => field.isParent).map(([field, { entity }]) => ({ field, entity }));
+const parentsOf = ({ fields }) =>
+  Object.entries(fields)
+    .filter(([, field]) => field.isParent)
+    .map(([field, { entity }]) => ({ field, entity }));
 
 /** For each entity, its parents as `{ field, entity }`. */
 export const PARENTS = Object.fromEntries(ENTITY_NAMES.map((name) => [name, parentsOf(ENTITIES[name])]));
@@ -134,3 +153,9 @@ const LINK_NAMESPACE = '6f1d0c52-8a3b-4e7f-9c21-5b7e4d90a3c8';
 
 /** Derived from the pair, so that two devices linking the same pair make one link. */
 export const linkId = (contactId, productId) => nameBasedUuid(`${contactId}/${productId}`, LINK_NAMESPACE);
+
+export const linkEdit = (contactId, productId) => ({
+  entity: 'contactProduct',
+  id: linkId(contactId, productId),
+  fields: { contactId, productId },
+});

@@ -8,22 +8,26 @@ import { describeErrors, sameContent, validate } from './validation.js';
 const EDITS_REMEMBERED = 50;
 const iso = (stamp) => new Date(stamp).toISOString();
 
-const changeSchema = z.object({
-  entity: z.enum(ENTITY_NAMES, 'This kind of record is not known to the server.'),
-  entityId: idSchema,
-  op: z.enum(['upsert', 'delete'], 'This must be upsert or delete.'),
-  updatedAt: instantSchema,
-  seq: z.int('This must be a whole number.').nonnegative().nullish(),
-  baseUpdatedAt: instantSchema.nullish(),
-  lostSince: instantSchema.nullish(),
-}, 'This must be an object.');
+const changeSchema = z.object(
+  {
+    entity: z.enum(ENTITY_NAMES, 'This kind of record is not known to the server.'),
+    entityId: idSchema,
+    op: z.enum(['upsert', 'delete'], 'This must be upsert or delete.'),
+    updatedAt: instantSchema,
+    seq: z.int('This must be a whole number.').nonnegative().nullish(),
+    baseUpdatedAt: instantSchema.nullish(),
+    lostSince: instantSchema.nullish(),
+  },
+  'This must be an object.',
+);
 
 /** Validates one change of a push. Gives `{ rejected }` with the reason, or the change ready for `applyChanges`. */
 export function readChange(raw) {
   const { data, error } = changeSchema.safeParse(raw);
   if (error) return { rejected: `${error.issues[0].path[0] ?? 'change'}: ${error.issues[0].message}` };
   const { entity, entityId, op, seq, baseUpdatedAt, lostSince } = data;
-  if (entity === 'replacedVersion' && op === 'upsert' && !lostSince) return { rejected: 'A replaced version can only be dismissed.' };
+  if (entity === 'replacedVersion' && op === 'upsert' && !lostSince)
+    return { rejected: 'A replaced version can only be dismissed.' };
   const { payload = null, errors } = op === 'delete' ? {} : validate(entity, raw.payload);
   if (errors) return { rejected: describeErrors(entity, errors) };
   return {
@@ -40,8 +44,13 @@ export function readChange(raw) {
 }
 
 /** A stored record in the shape of a pull. */
-export const toPulled = ({ entity, entityId, stamp, payload }) =>
-  ({ entity, entityId, updatedAt: iso(stamp), deleted: !payload, ...(payload && { payload }) });
+export const toPulled = ({ entity, entityId, stamp, payload }) => ({
+  entity,
+  entityId,
+  updatedAt: iso(stamp),
+  deleted: !payload,
+  ...(payload && { payload }),
+});
 
 /** The first edit that the record got after the server was restored, as `[server time, stamp that its author had seen]`. */
 const firstEditSince = (stored, lostSince) => stored.edits.find(([time]) => time > lostSince);
@@ -64,7 +73,8 @@ function relate(change, stored, deviceId) {
 /** What `firstEditSince` reads. A recovered version is no new edit, but it is accounted for from now on. */
 function editsAfter(change, stored, wins, now) {
   if (!stored) return isRecovery(change) ? [] : [[now, change.base ?? 0]];
-  if (isRecovery(change)) return stored.edits.map(([time, seen]) => [time, time > change.lostSince ? Math.max(seen, change.stamp) : seen]);
+  if (isRecovery(change))
+    return stored.edits.map(([time, seen]) => [time, time > change.lostSince ? Math.max(seen, change.stamp) : seen]);
   return wins ? [...stored.edits, [now, Math.max(change.base ?? 0, stored.stamp)]].slice(-EDITS_REMEMBERED) : stored.edits;
 }
 
@@ -110,7 +120,8 @@ export function applyChanges(changes, { stored: before, liveCounts: countsBefore
     const payload = withCreationTime(change, stored, stamp);
     const relation = stored ? relate(change, stored, deviceId) : 'follows';
     const isEcho = relation === 'plain' && change.stamp === stored.stamp && sameContent(payload, stored.payload);
-    const wins = !isEcho && (relation === 'follows' || stamp > stored.stamp || (stamp === stored.stamp && deviceId > stored.writer));
+    const wins =
+      !isEcho && (relation === 'follows' || stamp > stored.stamp || (stamp === stored.stamp && deviceId > stored.writer));
 
     const growth = wins ? Number(Boolean(payload)) - Number(Boolean(stored?.payload)) : 0;
     const isFull = growth > 0 && entity in liveCounts && !hasRoom(plan, entity, liveCounts[entity]);
@@ -129,7 +140,15 @@ export function applyChanges(changes, { stored: before, liveCounts: countsBefore
     const settled = numbered ? { ...stored?.settled, [deviceId]: seq } : (stored?.settled ?? {});
     const edits = editsAfter(change, stored, wins, now);
     if (wins) {
-      writes.set(key, { entity, entityId, payload, stamp: stored ? Math.max(stamp, stored.stamp + 1) : stamp, writer: deviceId, settled, edits });
+      writes.set(key, {
+        entity,
+        entityId,
+        payload,
+        stamp: stored ? Math.max(stamp, stored.stamp + 1) : stamp,
+        writer: deviceId,
+        settled,
+        edits,
+      });
     } else if (numbered || isRecovery(change)) {
       writes.set(key, { ...stored, settled, edits, unchanged: writes.get(key)?.unchanged ?? !writes.has(key) });
     }

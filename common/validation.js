@@ -6,11 +6,13 @@ import { LIMITS } from './limits.js';
 const ENVELOPE_FIELDS = new Set(['id', 'ownerId', 'updatedAt', 'deleted', '__proto__']);
 const MOST_NESTING = 8;
 
-const schemaOf = ({ fields }) => z.object(Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.schema])));
+const schemaOf = ({ fields }) =>
+  z.object(Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.schema])));
 const SCHEMAS = Object.fromEntries(ENTITY_NAMES.map((name) => [name, schemaOf(ENTITIES[name])]));
 
 const isObject = (value) => typeof value === 'object' && value !== null;
-const nestsWithin = (value, levels) => !isObject(value) || (levels > 0 && Object.values(value).every((inner) => nestsWithin(inner, levels - 1)));
+const nestsWithin = (value, levels) =>
+  !isObject(value) || (levels > 0 && Object.values(value).every((inner) => nestsWithin(inner, levels - 1)));
 
 /** Fields of a newer release, which are carried along untouched. */
 function unknownFields(entity, input) {
@@ -32,7 +34,10 @@ export function validate(entity, input) {
     return { errors: { ...crossErrors, ...Object.fromEntries(fieldErrors) } };
   }
   const unknown = unknownFields(entity, input);
-  if (!nestsWithin([data.payload, unknown], MOST_NESTING) || (unknown && JSON.stringify(unknown).length > LIMITS.unknownFieldsLength)) {
+  if (
+    !nestsWithin([data.payload, unknown], MOST_NESTING) ||
+    (unknown && JSON.stringify(unknown).length > LIMITS.unknownFieldsLength)
+  ) {
     return { errors: { record: 'The record holds too much unrecognised data.' } };
   }
   return { payload: unknown ? { ...data, ...unknown } : data };

@@ -7,14 +7,22 @@ export async function findDependents(sql, account, root) {
     if (!targets.length) return;
     const rows = await sql.all(
       'SELECT entity, id FROM records WHERE account = ? AND entity = ? AND NOT deleted AND payload ->> ? IN (SELECT value FROM json_each(?))',
-      account.id, entity, field, JSON.stringify(targets.map(({ id }) => id)),
+      account.id,
+      entity,
+      field,
+      JSON.stringify(targets.map(({ id }) => id)),
     );
     for (const row of rows) found.push(row);
   }
 
   // Entities come parents first, so one pass reaches every generation.
   for (const entity of ENTITY_NAMES) {
-    for (const parent of PARENTS[entity]) await collect(entity, parent.field, found.filter((record) => record.entity === parent.entity));
+    for (const parent of PARENTS[entity])
+      await collect(
+        entity,
+        parent.field,
+        found.filter((record) => record.entity === parent.entity),
+      );
   }
   await collect('replacedVersion', 'entityId', found);
   return found.slice(1);

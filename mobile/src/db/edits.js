@@ -42,14 +42,22 @@ function applyEdit(edit, row, now) {
   const touched = Object.keys(patch);
   // A pull changed the same field while the form was open. The user never saw that version, so the server must keep it for Review.
   if (before && original && !sameContent(pick(before, touched), pick(original, touched))) next.baseUpdatedAt = null;
-  return { row: { ...next, payload, deleted: false }, undo: before ? { entity, id, fields: pick(before, touched) } : { entity, id, remove: true } };
+  return {
+    row: { ...next, payload, deleted: false },
+    undo: before ? { entity, id, fields: pick(before, touched) } : { entity, id, remove: true },
+  };
 }
 
 async function checkPlan(sql, account, entities) {
   for (const entity of entities) {
     const most = allowance(account.user.plan, entity);
     if (most === Infinity) continue;
-    const beyond = await sql.all('SELECT 1 FROM records WHERE account = ? AND entity = ? AND NOT deleted LIMIT 1 OFFSET ?', account.id, entity, most);
+    const beyond = await sql.all(
+      'SELECT 1 FROM records WHERE account = ? AND entity = ? AND NOT deleted LIMIT 1 OFFSET ?',
+      account.id,
+      entity,
+      most,
+    );
     if (beyond.length) throw new SaveError('over_limit', upgradeNote(entity));
   }
 }
@@ -71,29 +79,30 @@ async function withDependents(sql, account, edits) {
  * `{ entity, id, remove: true }` deletes the record and its dependents.
  * The draft named by `draftKey` goes in the same transaction.
  */
-export const saveEdits = (account, edits, { draftKey } = {}) => account.connection.write(async (sql) => {
-  const all = await withDependents(sql, account, edits);
-  const stored = await readRows(sql, account, all);
-  const now = account.now();
-  const written = new Map();
-  const added = new Set();
-  const undo = [];
+export const saveEdits = (account, edits, { draftKey } = {}) =>
+  account.connection.write(async (sql) => {
+    const all = await withDependents(sql, account, edits);
+    const stored = await readRows(sql, account, all);
+    const now = account.now();
+    const written = new Map();
+    const added = new Set();
+    const undo = [];
 
-  for (const edit of all) {
-    const key = recordKey(edit.entity, edit.id);
-    const row = written.get(key) ?? stored.get(key);
-    const outcome = applyEdit(edit, row, now);
-    if (!outcome) continue;
-    if (!livePayload(row)) added.add(edit.entity);
-    written.set(key, outcome.row);
-    undo.push(outcome.undo);
-  }
+    for (const edit of all) {
+      const key = recordKey(edit.entity, edit.id);
+      const row = written.get(key) ?? stored.get(key);
+      const outcome = applyEdit(edit, row, now);
+      if (!outcome) continue;
+      if (!livePayload(row)) added.add(edit.entity);
+      written.set(key, outcome.row);
+      undo.push(outcome.undo);
+    }
 
-  const rows = [...written.values()];
-  await writeRows(sql, account, rows);
-  await checkPlan(sql, account, added);
-  await enqueue(sql, account, rows);
-  if (draftKey) await deleteDraft(sql, account, draftKey);
-  if (rows.length) sql.afterCommit(() => account.emit({ saved: true }));
-  return undo.reverse();
-});
+    const rows = [...written.values()];
+    await writeRows(sql, account, rows);
+    await checkPlan(sql, account, added);
+    await enqueue(sql, account, rows);
+    if (draftKey) await deleteDraft(sql, account, draftKey);
+    if (rows.length) sql.afterCommit(() => account.emit({ saved: true }));
+    return undo.reverse();
+  });

@@ -21,19 +21,29 @@ export async function openLocalDatabase(sqlite, { clock, newId }) {
     deviceId,
 
     /** Opens the user's data, which is empty the first time. The stored user is kept, as its plan may be newer. */
-    openAccount: (server, user) => connection.read(async (sql) => {
-      await sql.run('INSERT OR IGNORE INTO accounts (server, user_id, user) VALUES (?, ?, ?)', server, user.id, JSON.stringify(user));
-      const [row] = await sql.all(`SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE server = ? AND user_id = ?`, server, user.id);
-      return createAccount(parseAccount(row), { connection, deviceId, clock });
-    }),
+    openAccount: (server, user) =>
+      connection.read(async (sql) => {
+        await sql.run(
+          'INSERT OR IGNORE INTO accounts (server, user_id, user) VALUES (?, ?, ?)',
+          server,
+          user.id,
+          JSON.stringify(user),
+        );
+        const [row] = await sql.all(`SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE server = ? AND user_id = ?`, server, user.id);
+        return createAccount(parseAccount(row), { connection, deviceId, clock });
+      }),
 
     /** The accounts with data on this device, each with its count of `unsent` changes. */
-    listAccounts: () => connection.read(async (sql) => {
-      const rows = await sql.all(`SELECT ${ACCOUNT_COLUMNS}, (SELECT count(*) FROM pending_changes WHERE account = accounts.id) AS unsent FROM accounts`);
-      return rows.map(parseAccount);
-    }),
+    listAccounts: () =>
+      connection.read(async (sql) => {
+        const rows = await sql.all(
+          `SELECT ${ACCOUNT_COLUMNS}, (SELECT count(*) FROM pending_changes WHERE account = accounts.id) AS unsent FROM accounts`,
+        );
+        return rows.map(parseAccount);
+      }),
 
-    setDeleting: (id, deleting) => connection.write((sql) => sql.run('UPDATE accounts SET deleting = ? WHERE id = ?', Number(deleting), id)),
+    setDeleting: (id, deleting) =>
+      connection.write((sql) => sql.run('UPDATE accounts SET deleting = ? WHERE id = ?', Number(deleting), id)),
 
     async removeAccount(id) {
       await connection.write(async (sql) => {

@@ -47,7 +47,9 @@ const STEPS = [
 
 export class NewerDatabaseError extends Error {
   constructor() {
-    super('The data on this device was saved by a newer version of the app. Update the app to open it. Nothing has been changed.');
+    super(
+      'The data on this device was saved by a newer version of the app. Update the app to open it. Nothing has been changed.',
+    );
   }
 }
 

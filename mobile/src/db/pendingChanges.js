@@ -2,19 +2,28 @@
 import { ITS_CHANGE, keyList, LISTED_RECORDS, parseRow, ROW_COLUMNS } from './rows.js';
 
 const CHANGES = `pending_changes p CROSS JOIN records r ON ${ITS_CHANGE}`;
-const NOTICE_COLUMNS = 'r.entity, r.id, r.deleted, iif(r.deleted, r.payload, NULL) AS payload, p.status, p.attempts, p.last_error AS lastError';
+const NOTICE_COLUMNS =
+  'r.entity, r.id, r.deleted, iif(r.deleted, r.payload, NULL) AS payload, p.status, p.attempts, p.last_error AS lastError';
 
 /** What the app is told of a waiting change. A delete carries the fields that it removes, so that it can be named. */
-const toNotice = ({ entity, id, deleted, payload, status, attempts, lastError }) =>
-  ({ entity, id, change: { entity, id, op: deleted ? 'delete' : 'upsert', removed: JSON.parse(payload), status, attempts, lastError } });
-
-export const loadChanges = (account) => account.connection.read(async (sql) => {
-  const rows = await sql.all(`SELECT ${NOTICE_COLUMNS} FROM ${CHANGES} WHERE p.account = ? ORDER BY p.position`, account.id);
-  account.emit({ pending: rows.map(toNotice) });
+const toNotice = ({ entity, id, deleted, payload, status, attempts, lastError }) => ({
+  entity,
+  id,
+  change: { entity, id, op: deleted ? 'delete' : 'upsert', removed: JSON.parse(payload), status, attempts, lastError },
 });
 
+export const loadChanges = (account) =>
+  account.connection.read(async (sql) => {
+    const rows = await sql.all(`SELECT ${NOTICE_COLUMNS} FROM ${CHANGES} WHERE p.account = ? ORDER BY p.position`, account.id);
+    account.emit({ pending: rows.map(toNotice) });
+  });
+
 async function announce(sql, account, keys) {
-  const rows = await sql.all(`SELECT ${NOTICE_COLUMNS} FROM ${LISTED_RECORDS} JOIN pending_changes p ON ${ITS_CHANGE}`, keyList(keys), account.id);
+  const rows = await sql.all(
+    `SELECT ${NOTICE_COLUMNS} FROM ${LISTED_RECORDS} JOIN pending_changes p ON ${ITS_CHANGE}`,
+    keyList(keys),
+    account.id,
+  );
   sql.afterCommit(() => account.emit({ pending: rows.map(toNotice) }));
 }
 
@@ -26,7 +35,9 @@ export async function enqueue(sql, account, keys) {
   await sql.run(
     `INSERT INTO pending_changes (account, entity, entity_id, seq) SELECT ?, value ->> 0, value ->> 1, ? FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET seq = excluded.seq, status = 'queued', last_error = iif(status = 'queued', last_error, NULL)`,
-    account.id, seq, keyList(keys),
+    account.id,
+    seq,
+    keyList(keys),
   );
   await announce(sql, account, keys);
 }
@@ -36,7 +47,10 @@ export async function readChanges(sql, account, { status, limit = -1, cards = fa
   const rows = await sql.all(
     `SELECT ${ROW_COLUMNS}, p.position, p.seq, coalesce(length(CAST(r.payload AS BLOB)), 0) AS bytes FROM ${CHANGES}
      WHERE p.account = ? AND p.status = ? AND (p.entity = 'publicCard') = ? ORDER BY p.position LIMIT ?`,
-    account.id, status, Number(cards), limit,
+    account.id,
+    status,
+    Number(cards),
+    limit,
   );
   return rows.map(parseRow);
 }
@@ -54,16 +68,21 @@ async function update(sql, account, changes, assignments, ...values) {
 export const setStatus = (sql, account, changes, status, message = null) =>
   update(sql, account, changes, 'status = ?, attempts = 0, last_error = ?', status, message);
 
-export const countFailure = (sql, account, changes, message) => update(sql, account, changes, 'attempts = attempts + 1, last_error = ?', message);
+export const countFailure = (sql, account, changes, message) =>
+  update(sql, account, changes, 'attempts = attempts + 1, last_error = ?', message);
 
 /** Drops changes that the server now holds, and purges what they deleted. */
 export async function acknowledge(sql, account, changes) {
   if (!changes.length) return;
-  const settled = await sql.all(`DELETE FROM pending_changes WHERE ${AS_READ} RETURNING entity, entity_id AS id`, asRead(changes));
+  const settled = await sql.all(
+    `DELETE FROM pending_changes WHERE ${AS_READ} RETURNING entity, entity_id AS id`,
+    asRead(changes),
+  );
   await sql.run(
     `UPDATE records SET base_updated_at = updated_at, lost_since = NULL, payload = iif(deleted, NULL, payload)
      WHERE rowid IN (SELECT r.rowid FROM ${LISTED_RECORDS})`,
-    keyList(settled), account.id,
+    keyList(settled),
+    account.id,
   );
   sql.afterCommit(() => account.emit({ pending: settled.map(({ entity, id }) => ({ entity, id, change: null })) }));
 }

@@ -7,30 +7,47 @@ export const toRecord = ({ id, payload, deleted, updatedAt }) => (deleted ? null
 export const keyList = (rows) => JSON.stringify(rows.map(({ entity, id }) => [entity, id]));
 
 /** Joins `keyList` in the first parameter to the account's `records r`. CROSS keeps the short list on the outside. */
-export const LISTED_RECORDS = 'json_each(?) k CROSS JOIN records r ON r.account = ? AND r.entity = k.value ->> 0 AND r.id = k.value ->> 1';
+export const LISTED_RECORDS =
+  'json_each(?) k CROSS JOIN records r ON r.account = ? AND r.entity = k.value ->> 0 AND r.id = k.value ->> 1';
 export const ITS_CHANGE = 'p.account = r.account AND p.entity = r.entity AND p.entity_id = r.id';
-export const ROW_COLUMNS = 'r.entity, r.id, r.payload, r.deleted, r.updated_at AS updatedAt, r.base_updated_at AS baseUpdatedAt, r.lost_since AS lostSince';
+export const ROW_COLUMNS =
+  'r.entity, r.id, r.payload, r.deleted, r.updated_at AS updatedAt, r.base_updated_at AS baseUpdatedAt, r.lost_since AS lostSince';
 
 export const parseRow = (row) => ({ ...row, payload: JSON.parse(row.payload) });
 
 /** The stored rows for these `{ entity, id }`, by record key. `seq` is null unless a change is waiting. */
 export async function readRows(sql, account, keys) {
   if (!keys.length) return new Map();
-  const rows = await sql.all(`SELECT ${ROW_COLUMNS}, p.seq FROM ${LISTED_RECORDS} LEFT JOIN pending_changes p ON ${ITS_CHANGE}`, keyList(keys), account.id);
+  const rows = await sql.all(
+    `SELECT ${ROW_COLUMNS}, p.seq FROM ${LISTED_RECORDS} LEFT JOIN pending_changes p ON ${ITS_CHANGE}`,
+    keyList(keys),
+    account.id,
+  );
   return new Map(rows.map((row) => [recordKey(row.entity, row.id), parseRow(row)]));
 }
 
 export async function writeRows(sql, account, rows) {
   if (!rows.length) return;
-  const values = rows.map((row) => [row.entity, row.id, row.payload, Number(row.deleted), row.updatedAt, row.baseUpdatedAt, row.lostSince]);
+  const values = rows.map((row) => [
+    row.entity,
+    row.id,
+    row.payload,
+    Number(row.deleted),
+    row.updatedAt,
+    row.baseUpdatedAt,
+    row.lostSince,
+  ]);
   await sql.run(
     `INSERT INTO records (account, entity, id, payload, deleted, updated_at, base_updated_at, lost_since)
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6 FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET payload = excluded.payload, deleted = excluded.deleted, updated_at = excluded.updated_at,
        base_updated_at = excluded.base_updated_at, lost_since = excluded.lost_since`,
-    account.id, JSON.stringify(values),
+    account.id,
+    JSON.stringify(values),
   );
-  sql.afterCommit(() => account.emit({ records: rows.map((row) => ({ entity: row.entity, id: row.id, record: toRecord(row) })) }));
+  sql.afterCommit(() =>
+    account.emit({ records: rows.map((row) => ({ entity: row.entity, id: row.id, record: toRecord(row) })) }),
+  );
 }
 
 const PAGE_ROWS = 2000;
@@ -43,9 +60,18 @@ export async function loadRecords(account, entity) {
         `SELECT '[' || group_concat('["' || id || '","' || updated_at || '",' || payload || ']') || ']' AS page, max(rowid) AS last, count(*) AS count
          FROM (SELECT rowid, id, updated_at, payload FROM records INDEXED BY records_by_age
                WHERE account = ? AND entity = ? AND rowid > ? AND NOT deleted ORDER BY rowid LIMIT ${PAGE_ROWS})`,
-        account.id, entity, after,
+        account.id,
+        entity,
+        after,
       );
-      if (count) account.emit({ records: JSON.parse(page).map(([id, updatedAt, payload]) => ({ entity, id, record: toRecord({ id, updatedAt, payload }) })) });
+      if (count)
+        account.emit({
+          records: JSON.parse(page).map(([id, updatedAt, payload]) => ({
+            entity,
+            id,
+            record: toRecord({ id, updatedAt, payload }),
+          })),
+        });
       return count === PAGE_ROWS ? last : null;
     });
   }

@@ -14,8 +14,16 @@ function mayAdopt(row, version) {
 
 /** `pulled` are records in the shape of a pull, oldest first. */
 export async function adoptRecords(sql, account, pulled) {
-  const versions = new Map(pulled.map(({ entity, entityId: id, updatedAt, deleted, payload = null }) =>
-    [recordKey(entity, id), { entity, id, payload, deleted, updatedAt, baseUpdatedAt: updatedAt, lostSince: null }]));
+  const versions = new Map(
+    pulled.map(({ entity, entityId: id, updatedAt, deleted, payload = null }) => [
+      recordKey(entity, id),
+      { entity, id, payload, deleted, updatedAt, baseUpdatedAt: updatedAt, lostSince: null },
+    ]),
+  );
   const stored = await readRows(sql, account, [...versions.values()]);
-  await writeRows(sql, account, [...versions].filter(([key, version]) => mayAdopt(stored.get(key), version)).map(([, version]) => version));
+  await writeRows(
+    sql,
+    account,
+    [...versions].filter(([key, version]) => mayAdopt(stored.get(key), version)).map(([, version]) => version),
+  );
 }

@@ -12,20 +12,30 @@ async function settle(sql, account, batch, results) {
 }
 
 /** Stores the results of a push and the page of a pull in one transaction, with the cursor that vouches for them. */
-export const storeAnswer = (account, batch, answer, receivedAt) => account.connection.write(async (sql) => {
-  const { results = [], records, card, plan, cursor, serverTime } = answer;
-  await settle(sql, account, batch, results);
-  await adoptRecords(sql, account, [...results.flatMap(({ record }) => record ?? []), ...records]);
-  if (card) await adoptCard(sql, account, card);
+export const storeAnswer = (account, batch, answer, receivedAt) =>
+  account.connection.write(async (sql) => {
+    const { results = [], records, card, plan, cursor, serverTime } = answer;
+    await settle(sql, account, batch, results);
+    await adoptRecords(sql, account, [...results.flatMap(({ record }) => record ?? []), ...records]);
+    if (card) await adoptCard(sql, account, card);
 
-  const state = { user: { ...account.user, plan }, seen: cursor, seenAt: serverTime, clockOffset: Date.parse(serverTime) - receivedAt };
-  await sql.run(
-    'UPDATE accounts SET user = ?, seen = ?, seen_at = ?, clock_offset = ? WHERE id = ?',
-    JSON.stringify(state.user), state.seen, state.seenAt, state.clockOffset, account.id,
-  );
-  sql.afterCommit(() => {
-    const planChanged = plan !== account.user.plan;
-    Object.assign(account, state);
-    if (planChanged) account.emit({ user: account.user });
+    const state = {
+      user: { ...account.user, plan },
+      seen: cursor,
+      seenAt: serverTime,
+      clockOffset: Date.parse(serverTime) - receivedAt,
+    };
+    await sql.run(
+      'UPDATE accounts SET user = ?, seen = ?, seen_at = ?, clock_offset = ? WHERE id = ?',
+      JSON.stringify(state.user),
+      state.seen,
+      state.seenAt,
+      state.clockOffset,
+      account.id,
+    );
+    sql.afterCommit(() => {
+      const planChanged = plan !== account.user.plan;
+      Object.assign(account, state);
+      if (planChanged) account.emit({ user: account.user });
+    });
   });
-});

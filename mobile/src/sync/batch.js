@@ -16,12 +16,15 @@ export const toPushed = ({ entity, id, payload, deleted, updatedAt, seq, baseUpd
 });
 
 /** The oldest queued changes that fit in `maxBytes`, and always at least one if any is queued. */
-export const nextBatch = (account, maxBytes) => account.connection.write(async (sql) => {
-  for (;;) {
-    const queued = await readChanges(sql, account, { status: 'queued', limit: LIMITS.changesPerPush });
-    if (!queued.length) return queued;
-    let bytes = 0;
-    const batch = (await holdChildren(sql, account, queued)).filter((change, index) => (bytes += change.bytes) <= maxBytes || index === 0);
-    if (batch.length) return batch;
-  }
-});
+export const nextBatch = (account, maxBytes) =>
+  account.connection.write(async (sql) => {
+    for (;;) {
+      const queued = await readChanges(sql, account, { status: 'queued', limit: LIMITS.changesPerPush });
+      if (!queued.length) return queued;
+      let bytes = 0;
+      const batch = (await holdChildren(sql, account, queued)).filter(
+        (change, index) => (bytes += change.bytes) <= maxBytes || index === 0,
+      );
+      if (batch.length) return batch;
+    }
+  });

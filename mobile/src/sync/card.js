@@ -4,7 +4,8 @@ import { acknowledge, readChanges } from '../db/pendingChanges.js';
 import { readRows } from '../db/rows.js';
 import { adoptRecords } from './adopt.js';
 
-export const queuedCard = (account) => account.connection.read((sql) => readChanges(sql, account, { status: 'queued', cards: true }));
+export const queuedCard = (account) =>
+  account.connection.read((sql) => readChanges(sql, account, { status: 'queued', cards: true }));
 
 /** Keeps this device's values for the fields that are off, which the server never has. */
 export async function adoptCard(sql, account, { fields, visibleKeys, updatedAt }) {
@@ -15,7 +16,11 @@ export async function adoptCard(sql, account, { fields, visibleKeys, updatedAt }
 }
 
 export async function sendCard(account, api, change) {
-  const { payload: { values, visibleKeys }, updatedAt, baseUpdatedAt } = change;
+  const {
+    payload: { values, visibleKeys },
+    updatedAt,
+    baseUpdatedAt,
+  } = change;
   const stored = await api.cards.putMine({ fields: approvedFields(values, visibleKeys), visibleKeys, updatedAt, baseUpdatedAt });
   await account.connection.write(async (sql) => {
     await acknowledge(sql, account, [change]);

@@ -1,9 +1,8 @@
-/** The AsyncStorage key of one of an account's small settings. */
-export const accountSetting = (account, name) => `account/${account.id}/${name}`;
+export const cursorKey = (account) => `cursor/${account.id}`;
 
 /** The pull cursor, kept in AsyncStorage and trusted only while the database says that it stored that very page. */
 export function createCursor(account, storage) {
-  const key = accountSetting(account, 'cursor');
+  const key = cursorKey(account);
   return {
     async read() {
       const cursor = await storage.getItem(key);

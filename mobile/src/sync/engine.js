@@ -11,7 +11,11 @@ export const FAILURES_BEFORE_ERROR = 10;
 
 export const backoffMs = (failures) => Math.min(FIRST_BACKOFF_MS * 2 ** (failures - 1), LONGEST_BACKOFF_MS);
 
-export const systemClock = { now: () => Date.now(), setTimeout: (work, ms) => setTimeout(work, ms), clearTimeout: (timer) => clearTimeout(timer) };
+export const systemClock = {
+  now: () => Date.now(),
+  setTimeout: (work, ms) => setTimeout(work, ms),
+  clearTimeout: (timer) => clearTimeout(timer),
+};
 
 /**
  * `onStatus` hears `{ running, online, failures, error: { code, message }, progress, lastSyncedAt, nextTryAt }` whenever it changes.
@@ -19,7 +23,15 @@ export const systemClock = { now: () => Date.now(), setTimeout: (work, ms) => se
  */
 export function createSyncEngine({ account, api, storage, clock = systemClock, onStatus = () => {} }) {
   const run = createRunner({ account, api, storage, clock });
-  let status = { running: false, online: true, failures: 0, error: null, progress: null, lastSyncedAt: account.seenAt, nextTryAt: null };
+  let status = {
+    running: false,
+    online: true,
+    failures: 0,
+    error: null,
+    progress: null,
+    lastSyncedAt: account.seenAt,
+    nextTryAt: null,
+  };
   let isStarted = false;
   let isStopped = false;
   let timer = null;
@@ -43,7 +55,11 @@ export function createSyncEngine({ account, api, storage, clock = systemClock, o
     const ended = { running: false, progress: null };
     try {
       // The system is sometimes wrong about being offline, and an answer proves it.
-      await run({ onProgress: (progress) => report({ progress, online: true }), isStopped: () => isStopped, countsAsFailure: () => status.online });
+      await run({
+        onProgress: (progress) => report({ progress, online: true }),
+        isStopped: () => isStopped,
+        countsAsFailure: () => status.online,
+      });
       report({ ...ended, failures: 0, error: null, lastSyncedAt: account.seenAt });
       schedule(INTERVAL_MS);
     } catch ({ code = 'device', message }) {

@@ -11,18 +11,27 @@ function spreadToChildren(heldKeys, changes) {
   for (let size = 0; size !== heldKeys.size;) {
     size = heldKeys.size;
     for (const change of changes) {
-      if (!change.deleted && parentKeys(change.entity, change.payload).some((key) => heldKeys.has(key))) heldKeys.add(keyOf(change));
+      if (!change.deleted && parentKeys(change.entity, change.payload).some((key) => heldKeys.has(key)))
+        heldKeys.add(keyOf(change));
     }
   }
 }
 
 /** Sets aside the changes whose parent is over the limit, and gives the rest. */
 export async function holdChildren(sql, account, changes) {
-  const overLimit = await sql.all("SELECT entity, entity_id AS id FROM pending_changes WHERE account = ? AND status = 'over_limit'", account.id);
+  const overLimit = await sql.all(
+    "SELECT entity, entity_id AS id FROM pending_changes WHERE account = ? AND status = 'over_limit'",
+    account.id,
+  );
   if (!overLimit.length) return changes;
   const heldKeys = new Set(overLimit.map(keyOf));
   spreadToChildren(heldKeys, changes);
-  await setStatus(sql, account, changes.filter((change) => heldKeys.has(keyOf(change))), 'over_limit');
+  await setStatus(
+    sql,
+    account,
+    changes.filter((change) => heldKeys.has(keyOf(change))),
+    'over_limit',
+  );
   return changes.filter((change) => !heldKeys.has(keyOf(change)));
 }
 
@@ -30,7 +39,8 @@ async function roomFor(sql, account, entity) {
   const [{ count }] = await sql.all(
     `SELECT count(*) AS count FROM records r LEFT JOIN pending_changes p ON ${ITS_CHANGE}
      WHERE r.account = ? AND r.entity = ? AND NOT r.deleted AND p.status IS NOT 'over_limit'`,
-    account.id, entity,
+    account.id,
+    entity,
   );
   return Math.max(0, allowance(account.user.plan, entity) - count);
 }

@@ -22,7 +22,9 @@ export function createRunner({ account, api, storage, clock }) {
   async function exchange(batch) {
     const since = await cursor.read();
     const position = { since, ...(account.seen !== since && { seen: account.seen }), ...(maxBytes < MOST_BYTES && { maxBytes }) };
-    const answer = await (batch.length ? api.sync.push({ deviceId: account.deviceId, ...position, changes: batch.map(toPushed) }) : api.sync.pull(position));
+    const answer = await (batch.length
+      ? api.sync.push({ deviceId: account.deviceId, ...position, changes: batch.map(toPushed) })
+      : api.sync.pull(position));
     await storeAnswer(account, batch, answer, clock.now());
     await cursor.write(answer.cursor);
     return answer;
@@ -57,7 +59,11 @@ export function createRunner({ account, api, storage, clock }) {
       const changes = card ? [card] : await nextBatch(account, maxBytes);
       if (isPulled && !changes.length) {
         // Once a run, so that a server that counts differently cannot keep it going.
-        if (hasRequeued || !(await write(async (sql) => (await queueLost(sql, account)) + (await releaseOverLimit(sql, account))))) break;
+        if (
+          hasRequeued ||
+          !(await write(async (sql) => (await queueLost(sql, account)) + (await releaseOverLimit(sql, account))))
+        )
+          break;
         hasRequeued = true;
         continue;
       }
@@ -82,7 +88,8 @@ export function createRunner({ account, api, storage, clock }) {
           halve(changes);
           maxBytes = Math.max(maxBytes, LEAST_BYTES);
         }
-        if (error.code !== 'unauthorized' && countsAsFailure()) await write((sql) => countFailure(sql, account, changes, error.message));
+        if (error.code !== 'unauthorized' && countsAsFailure())
+          await write((sql) => countFailure(sql, account, changes, error.message));
         throw error;
       }
     }
