@@ -23,19 +23,30 @@ const isEmpty = (_body, status) => status === 204;
 function refusal({ status, data }) {
   if (status >= 400 && isText(data?.code) && isText(data.message)) return new ApiError(data.code, data.message, data);
   if (status === 413) return new ApiError('too_large', 'This is too large for the server.');
-  if (status >= 500 && status !== 511) return new ApiError('server_error', 'The server is having trouble. Try again in a moment.');
-  return new ApiError('foreign_answer', 'Something other than the server answered. The Wi-Fi may need you to log in, or the server address may be wrong.');
+  if (status >= 500 && status !== 511)
+    return new ApiError('server_error', 'The server is having trouble. Try again in a moment.');
+  return new ApiError(
+    'foreign_answer',
+    'Something other than the server answered. The Wi-Fi may need you to log in, or the server address may be wrong.',
+  );
 }
 
-const noAnswer = ({ code }) => (code === 'ETIMEDOUT' || code === 'ECONNABORTED'
-  ? new ApiError('timeout', 'The server took too long to answer. Check your connection and try again.')
-  : new ApiError('unreachable', 'The server could not be reached. Check your connection and try again.'));
+const noAnswer = ({ code }) =>
+  code === 'ETIMEDOUT' || code === 'ECONNABORTED'
+    ? new ApiError('timeout', 'The server took too long to answer. Check your connection and try again.')
+    : new ApiError('unreachable', 'The server could not be reached. Check your connection and try again.');
 
 /** `adapter` replaces axios's transport, for tests. `onUnauthorized` hears the server's own 401 for this token. */
 export function createApi({ server, token: firstToken, adapter, onUnauthorized = () => {} }) {
   let token = firstToken;
   const inFlight = new AbortController();
-  const http = createHttpClient({ baseURL: server, timeout: CALL_TIMEOUT_MS, validateStatus: null, signal: inFlight.signal, ...(adapter && { adapter }) });
+  const http = createHttpClient({
+    baseURL: server,
+    timeout: CALL_TIMEOUT_MS,
+    validateStatus: null,
+    signal: inFlight.signal,
+    ...(adapter && { adapter }),
+  });
 
   http.interceptors.request.use((request) => {
     if (token) request.headers.Authorization = `Bearer ${token}`;
@@ -63,20 +74,20 @@ export function createApi({ server, token: firstToken, adapter, onUnauthorized =
       signOut: () => post(isEmpty, '/auth/sign-out'),
       changePassword: (passwords) => post(isSession, '/auth/password', passwords),
     },
-    account: {
-      me: () => call(isUser, { url: '/me' }),
-      remove: () => call(isEmpty, { method: 'delete', url: '/account' }),
-    },
+    account: { me: () => call(isUser, { url: '/me' }), remove: () => call(isEmpty, { method: 'delete', url: '/account' }) },
     cards: {
       get: (cardToken, { timeout }) => call(isCard, { url: `/cards/${cardToken}`, timeout }),
       putMine: (card) => call(isCard, { method: 'put', url: '/cards/me', data: card }),
     },
     sync: {
       pull: (position) => call(isPage, { url: '/sync/pull', params: position, timeout: SYNC_TIMEOUT_MS }),
-      push: (batch) => call(
-        (body) => isPage(body) && body.results?.length === batch.changes.length,
-        { method: 'post', url: '/sync/push', data: batch, timeout: SYNC_TIMEOUT_MS },
-      ),
+      push: (batch) =>
+        call((body) => isPage(body) && body.results?.length === batch.changes.length, {
+          method: 'post',
+          url: '/sync/push',
+          data: batch,
+          timeout: SYNC_TIMEOUT_MS,
+        }),
     },
   };
 }

@@ -1,0 +1,45 @@
+import { useMemo, useState } from 'react';
+import { ENTITIES } from '../../../common/entities.js';
+import { createMatcher, searchText } from '../../../common/search.js';
+import { useSelector } from 'react-redux';
+import { describeRecord } from '../data/describe.js';
+import { ENTITY_ICONS } from '../data/labels.js';
+import { makeStyles } from '../theme/index.js';
+import { CardList } from './CardList.js';
+import { Dialog } from './Dialog.js';
+import { EmptyState } from './EmptyState.js';
+import { RecordCard } from './RecordCard.js';
+import { SearchBar } from './SearchBar.js';
+
+const useStyles = makeStyles(({ space }) => ({ search: { marginHorizontal: space.lg } }));
+
+/** A dialog for choosing one of `candidates`, which may be thousands. */
+export function RecordPicker({ entity, candidates, onPick, ...dialog }) {
+  const styles = useStyles();
+  const records = useSelector((state) => state.records);
+  const [query, setQuery] = useState('');
+  const items = useMemo(() => {
+    const matches = createMatcher(query);
+    return matches ? candidates.filter((record) => matches(searchText(entity, record))) : candidates;
+  }, [candidates, entity, query]);
+
+  const noun = ENTITIES[entity].label.toLowerCase();
+  return (
+    <Dialog holdsList {...dialog}>
+      <SearchBar label={`Search ${noun}s`} value={query} onChange={setQuery} style={styles.search} />
+      <CardList
+        items={items}
+        startsOverOn={query}
+        renderItem={(record) => (
+          <RecordCard
+            entity={entity}
+            id={record.id}
+            {...describeRecord(entity, record, records)}
+            onPress={() => onPick(record)}
+          />
+        )}
+        empty={<EmptyState icon={ENTITY_ICONS[entity]} title={`No ${noun} to choose`} />}
+      />
+    </Dialog>
+  );
+}

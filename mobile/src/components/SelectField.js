@@ -1,0 +1,38 @@
+import { Picker } from '@react-native-picker/picker';
+import { makeStyles, useTheme } from '../theme/index.js';
+import { BoxedField } from './Field.js';
+
+const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
+  picker: {
+    ...type.input,
+    minHeight: size.floatingButton - size.focusLine,
+    marginHorizontal: space.xs,
+    paddingHorizontal: space.sm,
+    borderWidth: 0,
+    borderRadius: radius.control,
+    color: colors.text,
+    backgroundColor: colors.card,
+  },
+}));
+
+/** The platform's own picker. `options` are `{ value, label }` with text values. */
+export function SelectField({ value, options, onChange, ...field }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <BoxedField {...field}>
+      <Picker
+        accessibilityLabel={field.label}
+        prompt={field.label}
+        selectedValue={value}
+        onValueChange={(chosen) => chosen !== value && onChange(chosen)}
+        dropdownIconColor={colors.subtleText}
+        style={styles.picker}
+      >
+        {options.map((option) => (
+          <Picker.Item key={option.value} {...option} />
+        ))}
+      </Picker>
+    </BoxedField>
+  );
+}

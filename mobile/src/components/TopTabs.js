@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { makeStyles } from '../theme/index.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  tabs: { flexDirection: 'row', borderBottomWidth: size.line, borderBottomColor: colors.border },
+  tab: {
+    flex: 1,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: space.xs,
+    borderBottomWidth: size.focusLine,
+    borderBottomColor: 'transparent',
+  },
+  selected: { borderBottomColor: colors.primary },
+}));
+
+/** `tabs` are `{ key, label, count }`. */
+export function TopTabs({ tabs, selected, onSelect }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {tabs.map(({ key, label, count }) => (
+        <Touchable
+          key={key}
+          role="tab"
+          aria-selected={key === selected}
+          style={[styles.tab, key === selected && styles.selected]}
+          onPress={() => onSelect(key)}
+        >
+          <Text variant="strong" tone={key === selected ? 'primary' : 'subtle'}>
+            {label}
+          </Text>
+          <Text variant="caption" tone="subtle">
+            {count}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

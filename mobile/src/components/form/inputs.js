@@ -1,0 +1,79 @@
+// The plain inputs of a record form. Each takes `name` as `entity.field`.
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { selectRecent } from '../../store/preferences.js';
+import { Chip, ChipStrip } from '../Chip.js';
+import { DateField } from '../DateField';
+import { TextField } from '../Field.js';
+import { SelectField } from '../SelectField';
+import { useField } from './useField.js';
+
+/** For codes and addresses, which a keyboard must not correct. */
+export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+export function FormText({ name, checks, next, ...rest }) {
+  const { kind, value, onChange, attach, look, onEnter } = useField(name, { checks, next });
+  return (
+    <TextField
+      ref={attach}
+      value={value}
+      onChangeText={onChange}
+      multiline={kind === 'notes'}
+      autoComplete="off"
+      {...look}
+      {...onEnter}
+      {...rest}
+    />
+  );
+}
+
+/** Chips that fill a text field. */
+export function Suggestions({ name, values, toLabel = (value) => value }) {
+  const field = useField(name);
+  if (!values.length) return null;
+  return (
+    <ChipStrip>
+      {values.map((value) => (
+        <Chip key={value} label={toLabel(value)} selected={value === field.value} onPress={() => field.onChange(value)} />
+      ))}
+    </ChipStrip>
+  );
+}
+
+export function FormDate({ name, checks }) {
+  const { value, onChange, look } = useField(name, { checks });
+  return <DateField value={value} onChange={onChange} {...look} />;
+}
+
+const NOTHING = { value: '', label: 'None' };
+
+export function FormSelect({ name, checks, options, canBeEmpty = false, onChanged }) {
+  const { value, onChange, look } = useField(name, { checks });
+  // A reference to a deleted record reads as empty.
+  const isOffered = options.some((option) => option.value === value);
+  function change(chosen) {
+    onChange(chosen);
+    onChanged?.(chosen);
+  }
+  return (
+    <SelectField
+      value={isOffered ? value : ''}
+      options={canBeEmpty || !isOffered ? [NOTHING, ...options] : options}
+      onChange={change}
+      {...look}
+    />
+  );
+}
+
+/** A picker over an ISO list, with the user's recent choices of that `list` first. */
+export function FormCode({ list, options, ...rest }) {
+  const recent = useSelector((state) => selectRecent(state, list));
+  const ordered = useMemo(
+    () => [
+      ...recent.flatMap((code) => options.filter(({ value }) => value === code)),
+      ...options.filter(({ value }) => !recent.includes(value)),
+    ],
+    [options, recent],
+  );
+  return <FormSelect options={ordered} canBeEmpty {...rest} />;
+}

@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { keepDraft } from '../../store/edits.js';
+
+const DELAY_MS = 200;
+
+/** A form's draft belongs to its screen and parameters. */
+export const draftKeyOf = ({ name, params = {} }) =>
+  JSON.stringify([
+    name,
+    ...Object.entries(params)
+      .filter(([, value]) => value)
+      .sort(),
+  ]);
+
+function createKeeper(write) {
+  let timer = null;
+  let waiting = null;
+  function flush() {
+    clearTimeout(timer);
+    if (waiting) write(waiting());
+    timer = waiting = null;
+  }
+  return {
+    flush,
+    note(makeContent) {
+      waiting = makeContent;
+      timer ??= setTimeout(flush, DELAY_MS);
+    },
+  };
+}
+
+/** Gives `note(makeContent)`, which stores the draft shortly, and at once if the form or the app closes first. `flush` does it now. */
+export function useDraft(key) {
+  const dispatch = useDispatch();
+  const [keeper] = useState(() => createKeeper((content) => dispatch(keepDraft(key, content))));
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', keeper.flush);
+    return () => {
+      subscription.remove();
+      keeper.flush();
+    };
+  }, [keeper]);
+  return keeper;
+}

@@ -1,0 +1,30 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { ENTITIES } from '../../../../common/entities.js';
+
+/**
+ * Connects an input to the form's `entity.field`. `look` holds the label, the star and the error, from the entity's description.
+ * `checks` names another field whose error depends on this one. `next` names the field that Enter moves to.
+ */
+export function useField(name, { checks, next } = {}) {
+  const [entity, fieldName] = name.split('.');
+  const { label, isRequired = false, kind, of } = ENTITIES[entity].fields[fieldName];
+  const { setFocus } = useFormContext();
+  const {
+    field: { value, onChange, ref },
+    fieldState: { error },
+  } = useController({ name, rules: { deps: checks } });
+  return {
+    kind,
+    of,
+    value,
+    onChange,
+    attach: ref,
+    look: { label, isRequired, error: error?.message },
+    onEnter: next && {
+      enterKeyHint: 'next',
+      blurOnSubmit: false,
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(next),
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDispatch, useStore } from 'react-redux';
+import { ENTITIES } from '../../../../common/entities.js';
+import { keepDraft, save } from '../../store/edits.js';
+import { changedValues, isTouched, mapValues, openPart, resolveForm, toEdit } from './formParts.js';
+import { draftKeyOf, useDraft } from './useDraft.js';
+
+// Long enough not to scold an email address that is still being typed.
+const ERROR_DELAY_MS = 600;
+
+function draftOf(route, parts, values) {
+  if (!Object.keys(parts).some((entity) => isTouched(parts[entity], values[entity]))) return null;
+  const [entity] = Object.keys(parts);
+  return {
+    route: { name: route.name, params: route.params },
+    entity,
+    title: values[entity][ENTITIES[entity].titleField],
+    parts: mapValues(parts, (part, name) => ({
+      original: part.original,
+      typed: part.original ? changedValues(part, values[name]) : values[name],
+    })),
+  };
+}
+
+/**
+ * The state of a form that adds or edits records, with its draft.
+ *
+ * `describeParts(state)` is called once, and gives `{ [entity]: { id, defaults, extras } }`: the record to edit, or else the
+ * fields that a new one starts with, and any values of the form's own. The first entity is the form's subject.
+ */
+export function useRecordForm(describeParts) {
+  const route = useRoute();
+  const dispatch = useDispatch();
+  const store = useStore();
+  const draftKey = draftKeyOf(route);
+  const [isRestored, setRestored] = useState(() => store.getState().drafts.has(draftKey));
+  const [parts] = useState(() => {
+    const state = store.getState();
+    return mapValues(describeParts(state), (part, entity) => openPart(entity, part, state.records, state.drafts.get(draftKey)));
+  });
+  const fields = useForm({
+    defaultValues: mapValues(parts, ({ typed }) => typed),
+    resolver: resolveForm,
+    mode: 'onChange',
+    delayError: ERROR_DELAY_MS,
+  });
+  const draft = useDraft(draftKey);
+  const isClosing = useRef(false);
+
+  useEffect(
+    () =>
+      fields.subscribe({
+        formState: { values: true },
+        callback: () => isClosing.current || draft.note(() => draftOf(route, parts, fields.getValues())),
+      }),
+    [draft, fields, parts, route],
+  );
+
+  /** Saves the edits once, however often it is tapped, and resolves with whether this call did. */
+  async function commit(edits, message) {
+    if (isClosing.current) return false;
+    isClosing.current = true;
+    draft.flush();
+    isClosing.current = await dispatch(save(edits, { message, draftKey }));
+    return isClosing.current;
+  }
+
+  const [entity, subject] = Object.entries(parts)[0];
+  return {
+    fields,
+    entity,
+    id: subject.id,
+    isNew: !subject.original,
+    isMissing: subject.isMissing,
+    isRestored,
+    commit,
+    isTouched: (name) => isTouched(parts[name], fields.getValues(name)),
+
+    /** `toEdits` gets each part's edit by entity, and gives those to save. `onSaved` runs after the commit. */
+    submit: (toEdits, onSaved) =>
+      fields.handleSubmit(async (values) => {
+        const edits = mapValues(parts, (part, name) => toEdit(name, part, values[name]));
+        if (await commit(toEdits(edits), `${ENTITIES[entity].label} saved`)) onSaved(edits);
+      })(),
+
+    discardDraft() {
+      fields.reset(mapValues(parts, ({ initial }) => initial));
+      draft.note(() => null);
+      dispatch(keepDraft(draftKey, null));
+      setRestored(false);
+    },
+  };
+}

@@ -1,0 +1,44 @@
+// How each kind of record is named in lists. `records` is `state.records`.
+import { formatDayRange, formatMoq, formatPrice, formatStand, joinParts } from './format.js';
+import { countryName } from './isoLists.js';
+import { STATES } from './labels.js';
+
+const STARS = 5;
+
+const DESCRIBERS = {
+  exhibition: ({ name, city, country, startDate, endDate }) => ({
+    title: name,
+    lines: [[city, countryName(country)].filter(Boolean).join(', '), formatDayRange(startDate, endDate)],
+  }),
+  exhibitor: (exhibitor) => ({
+    title: exhibitor.company,
+    lines: [joinParts(formatStand(exhibitor), countryName(exhibitor.country))],
+  }),
+  contact: ({ name, role, company, followUpState }) => ({
+    title: name,
+    lines: [joinParts(role, company)],
+    badge: STATES[followUpState],
+  }),
+  meeting: ({ contactId, place, discussion, nextAction }, records) => ({
+    title: `Meeting with ${records.contact.get(contactId)?.name ?? 'a deleted contact'}`,
+    lines: [place, discussion ?? nextAction],
+  }),
+  product: (product, records) => ({
+    title: product.name,
+    lines: [records.exhibitor.get(product.supplierExhibitorId)?.company, joinParts(formatPrice(product), formatMoq(product))],
+    badge: {
+      icon: 'star',
+      label: `${product.interest}/${STARS}`,
+      spoken: `Interest ${product.interest} of ${STARS}`,
+      tone: 'primary',
+    },
+  }),
+  contactProduct: ({ contactId, productId }, records) => ({
+    title: `Link of ${records.product.get(productId)?.name ?? 'a product'} to ${records.contact.get(contactId)?.name ?? 'a contact'}`,
+  }),
+  replacedVersion: () => ({ title: 'An edit in Review' }),
+  publicCard: () => ({ title: 'My Card' }),
+};
+
+/** `{ title, lines, badge }`, as `RecordCard` takes them. */
+export const describeRecord = (entity, record, records) => DESCRIBERS[entity](record, records);

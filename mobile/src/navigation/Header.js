@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../components/Button.js';
+import { SyncBadge } from '../components/SyncBadge.js';
+import { Text } from '../components/Text.js';
+import { makeStyles, useTheme } from '../theme/index.js';
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  header: { backgroundColor: colors.header },
+  bar: { minHeight: size.header, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  title: { flex: 1, color: colors.onHeader, paddingHorizontal: space.xs },
+  firstTitle: { paddingLeft: space.md },
+}));
+
+/** A screen may set `title`, and `action`: the props of an `IconButton`. */
+export function Header({ navigation, options, back }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View role="banner" style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View style={styles.bar}>
+        {back && <IconButton icon="arrow-left" label="Back" color={colors.onHeader} onPress={() => navigation.goBack()} />}
+        <Text
+          variant="heading"
+          role="heading"
+          aria-level={1}
+          numberOfLines={1}
+          style={[styles.title, !back && styles.firstTitle]}
+        >
+          {options.title}
+        </Text>
+        {options.action && <IconButton color={colors.onHeader} {...options.action} />}
+        <SyncBadge />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+// Every screen. Parameters are plain text, so that a browser's address can hold them.
+import { ContactEditScreen } from '../screens/contacts/ContactEditScreen.js';
+import { MeetingEditScreen } from '../screens/contacts/MeetingEditScreen.js';
+import { UnplacedContactsScreen } from '../screens/contacts/UnplacedContactsScreen.js';
+import { ExhibitionDetailScreen } from '../screens/exhibitions/ExhibitionDetailScreen.js';
+import { ExhibitionEditScreen } from '../screens/exhibitions/ExhibitionEditScreen.js';
+import { ExhibitionsScreen } from '../screens/exhibitions/ExhibitionsScreen.js';
+import { ExhibitorDetailScreen } from '../screens/exhibitors/ExhibitorDetailScreen.js';
+import { ExhibitorEditScreen } from '../screens/exhibitors/ExhibitorEditScreen.js';
+import { ProductDetailScreen } from '../screens/products/ProductDetailScreen.js';
+import { ProductEditScreen } from '../screens/products/ProductEditScreen.js';
+import { ReviewScreen } from '../screens/sync/ReviewScreen.js';
+import { SyncScreen } from '../screens/sync/SyncScreen.js';
+
+/**
+ * Each tab opens on `component`, and has a stack of its own. `selectBadge` gives a count to show on the tab.
+ * A screen waits behind a skeleton until all records are in memory, unless it `opensEarly`.
+ */
+export const TABS = [
+  {
+    name: 'Exhibitions',
+    title: 'Exhibitions',
+    path: 'exhibitions',
+    icon: 'calendar-star',
+    component: ExhibitionsScreen,
+    opensEarly: true,
+  },
+];
+
+const form = (noun) => (params) => `${params?.id ? 'Edit' : 'New'} ${noun}`;
+
+/** These can be opened from any tab, and stay in that tab's stack. */
+export const STACK_SCREENS = [
+  { name: 'ExhibitionDetail', title: 'Exhibition', path: 'exhibition/:id', component: ExhibitionDetailScreen },
+  { name: 'ExhibitionEdit', title: form('exhibition'), path: 'edit-exhibition', component: ExhibitionEditScreen },
+  { name: 'ExhibitorDetail', title: 'Exhibitor', path: 'exhibitor/:id', component: ExhibitorDetailScreen },
+  { name: 'ExhibitorEdit', title: form('exhibitor'), path: 'edit-exhibitor', component: ExhibitorEditScreen },
+  { name: 'ContactEdit', title: form('contact'), path: 'edit-contact', component: ContactEditScreen },
+  { name: 'MeetingEdit', title: form('meeting'), path: 'edit-meeting', component: MeetingEditScreen },
+  { name: 'UnplacedContacts', title: 'Contacts without a show', path: 'no-show', component: UnplacedContactsScreen },
+  { name: 'ProductDetail', title: 'Product', path: 'product/:id', component: ProductDetailScreen },
+  { name: 'ProductEdit', title: form('product'), path: 'edit-product', component: ProductEditScreen },
+  { name: 'Sync', title: 'Sync', path: 'status', component: SyncScreen },
+  { name: 'Review', title: 'Review', path: 'review', component: ReviewScreen },
+];

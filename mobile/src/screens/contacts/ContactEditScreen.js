@@ -1,0 +1,97 @@
+import { useWatch } from 'react-hook-form';
+import { useDispatch, useStore } from 'react-redux';
+import { readList } from '../../../../common/typedInput.js';
+import { FormList } from '../../components/form/FormList.js';
+import { FormPage } from '../../components/form/FormPage.js';
+import { FormExhibition, FormExhibitor } from '../../components/form/FormRelations.js';
+import { FormTags } from '../../components/form/FormTags.js';
+import { FormSelect, FormText, VERBATIM } from '../../components/form/inputs.js';
+import { draftKeyOf } from '../../components/form/useDraft.js';
+import { useRecordForm } from '../../components/form/useRecordForm.js';
+import { Section } from '../../components/Page.js';
+import { PlanUsage, useUsage } from '../../components/PlanUsage.js';
+import { RELATIONSHIP_OPTIONS } from '../../data/labels.js';
+import { keepDraft } from '../../store/edits.js';
+import { selectTags, spellAsKnown } from '../../store/tags.js';
+import { contactParts, toContactEdits } from './contactForm.js';
+import { MeetingFields } from './MeetingFields.js';
+import { SameContactNotice } from './SameContactNotice.js';
+
+const NAME = { autoCapitalize: 'words', autoCorrect: false };
+
+function WatchForTwin(props) {
+  const [emails, phones, handle] = useWatch({ name: ['contact.emails', 'contact.phones', 'contact.handle'] });
+  return <SameContactNotice emails={readList('email', emails)} phones={readList('phone', phones)} handle={handle} {...props} />;
+}
+
+/** Takes `{ id }`, or for a new contact `{ exhibitionId?, exhibitorId? }`. */
+export function ContactEditScreen({ navigation, route: { params = {} } }) {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const form = useRecordForm((state) => contactParts(state, params));
+  const { getValues, setValue } = form.fields;
+  const { isFull } = useUsage('contact');
+
+  function toEdits({ contact, meeting }) {
+    const tags = contact.fields.tags && spellAsKnown(contact.fields.tags, selectTags(store.getState()));
+    const spelled = { ...contact, fields: { ...contact.fields, ...(tags && { tags }) } };
+    return toContactEdits(spelled, meeting, { isMeetingTouched: form.isTouched('meeting') });
+  }
+
+  /** Moves what was noted here into a new meeting with the person who is already known. */
+  async function addMeetingWith(twin) {
+    const { contact, meeting } = getValues();
+    const route = {
+      name: 'MeetingEdit',
+      params: { contactId: twin.id, exhibitionId: contact.exhibitionId, exhibitorId: contact.exhibitorId },
+    };
+    const typed = { ...meeting, ...route.params, discussion: [meeting.discussion, contact.notes].filter(Boolean).join('\n\n') };
+    if (form.isTouched('meeting') || contact.notes)
+      await dispatch(keepDraft(draftKeyOf(route), { route, entity: 'meeting', title: twin.name, parts: { meeting: { typed } } }));
+    form.discardDraft();
+    navigation.replace(route.name, route.params);
+  }
+
+  const atBooth = ({ contact: { fields } }) => ({
+    exhibitionId: fields.exhibitionId ?? params.exhibitionId,
+    exhibitorId: fields.exhibitorId,
+  });
+  const boothFlow = [
+    { label: 'Next booth', screen: 'ExhibitorEdit', params: (edits) => ({ exhibitionId: atBooth(edits).exhibitionId }) },
+    { label: 'Next: product', screen: 'ProductEdit', params: atBooth },
+  ];
+
+  return (
+    <FormPage
+      form={form}
+      toEdits={toEdits}
+      nextSteps={form.isNew && params.exhibitorId ? boothFlow : []}
+      isBlocked={form.isNew && isFull}
+    >
+      {form.isNew && <PlanUsage entity="contact" />}
+      <Section title="Person">
+        <FormText name="contact.name" next="contact.company" autoFocus={form.isNew && !isFull} {...NAME} />
+        <FormText name="contact.company" next="contact.role" {...NAME} />
+        <FormText name="contact.role" next="contact.emails" autoCapitalize="words" />
+        <FormList name="contact.emails" next="contact.phones" />
+        <FormList name="contact.phones" next="contact.handle" />
+        <FormText name="contact.handle" next="meeting.discussion" {...VERBATIM} />
+        <WatchForTwin id={form.id} onAddMeeting={form.isNew ? addMeetingWith : undefined} />
+      </Section>
+      <Section title={form.isNew ? 'Meeting' : 'Latest meeting'}>
+        <MeetingFields exhibitionField="contact.exhibitionId" />
+      </Section>
+      <Section title="Details">
+        <FormTags name="contact.tags" />
+        <FormSelect name="contact.relationshipType" options={RELATIONSHIP_OPTIONS} />
+        <FormText name="contact.notes" />
+        <FormExhibition name="contact.exhibitionId" canBeEmpty onChanged={() => setValue('contact.exhibitorId', '')} />
+        <FormExhibitor
+          name="contact.exhibitorId"
+          exhibitionField="contact.exhibitionId"
+          onChanged={({ company }) => setValue('contact.company', getValues('contact.company') || company)}
+        />
+      </Section>
+    </FormPage>
+  );
+}

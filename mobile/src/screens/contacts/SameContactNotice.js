@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { findSameContact } from '../../../../common/duplicates.js';
+import { Button } from '../../components/Button.js';
+import { Notice } from '../../components/Notice.js';
+import { selectAll } from '../../store/records.js';
+
+/** Warns, without blocking, when another contact has one of these emails, phones or handle. `id` is the contact itself. */
+export function SameContactNotice({ id, emails, phones, handle, onAddMeeting }) {
+  const contacts = useSelector(selectAll('contact'));
+  const twin = useMemo(
+    () => findSameContact({ id, emails, phones, handle }, contacts.values()),
+    [contacts, emails, handle, id, phones],
+  );
+  if (!twin) return null;
+  const { record, shared } = twin;
+  return (
+    <Notice
+      icon="content-duplicate"
+      message={`${record.name}${record.company ? ` (${record.company})` : ''} already has this ${shared}.`}
+    >
+      {onAddMeeting && <Button mode="text" label="Add a meeting" onPress={() => onAddMeeting(record)} />}
+    </Notice>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { MissingRecord } from '../../components/EmptyState.js';
+import { FloatingButton } from '../../components/FloatingButton.js';
+import { SearchBar } from '../../components/SearchBar.js';
+import { SyncNotice } from '../../components/SyncNotice.js';
+import { Text } from '../../components/Text.js';
+import { TopTabs } from '../../components/TopTabs.js';
+import { describeRecord } from '../../data/describe.js';
+import { joinParts } from '../../data/format.js';
+import { RECORD_SCREENS } from '../../navigation/recordScreens.js';
+import { useRecordHeader } from '../../navigation/useRecordHeader.js';
+import {
+  selectContactIdsByExhibition,
+  selectExhibitorsByExhibition,
+  selectProductsByExhibition,
+  useRecord,
+} from '../../store/records.js';
+import { makeStyles } from '../../theme/index.js';
+import { ContactList, ExhibitorList, ProductList } from './ShowLists.js';
+
+const LISTS = {
+  exhibitor: { label: 'Exhibitors', List: ExhibitorList },
+  contact: { label: 'Contacts', List: ContactList },
+  product: { label: 'Products', List: ProductList },
+};
+
+const selectCounts = (state, id) => ({
+  exhibitor: selectExhibitorsByExhibition(state).get(id)?.length ?? 0,
+  contact: selectContactIdsByExhibition(state).get(id)?.size ?? 0,
+  product: selectProductsByExhibition(state).get(id)?.length ?? 0,
+});
+
+const useStyles = makeStyles(({ column, space }) => ({
+  top: { ...column, paddingHorizontal: space.lg, paddingTop: space.md, gap: space.sm },
+}));
+
+export function ExhibitionDetailScreen({ navigation, route }) {
+  const styles = useStyles();
+  const { id, tab } = route.params;
+  const exhibition = useRecord('exhibition', id);
+  const counts = useSelector((state) => selectCounts(state, id), shallowEqual);
+  const [query, setQuery] = useState('');
+  useRecordHeader('exhibition', exhibition);
+  if (!exhibition) return <MissingRecord noun="exhibition" />;
+
+  const entity = Object.hasOwn(LISTS, tab) ? tab : 'exhibitor';
+  const { List } = LISTS[entity];
+  const tabs = Object.entries(LISTS).map(([key, { label }]) => ({ key, label, count: counts[key] }));
+  return (
+    <>
+      <View style={styles.top}>
+        <Text variant="caption" tone="subtle" numberOfLines={2}>
+          {joinParts(exhibition.venue, ...describeRecord('exhibition', exhibition).lines)}
+        </Text>
+        <SyncNotice entity="exhibition" id={id} />
+        <SearchBar value={query} onChange={setQuery} />
+        <TopTabs tabs={tabs} selected={entity} onSelect={(key) => navigation.setParams({ tab: key })} />
+      </View>
+      <List id={id} query={query} />
+      <FloatingButton
+        label={`Add ${entity}`}
+        onPress={() => navigation.navigate(RECORD_SCREENS[entity].edit, { exhibitionId: id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { MissingRecord } from '../../components/EmptyState.js';
+import { LinkedRecords } from '../../components/LinkedRecords.js';
+import { Detail, Page, Section } from '../../components/Page.js';
+import { RelatedRecords } from '../../components/RelatedRecords.js';
+import { SyncNotice } from '../../components/SyncNotice.js';
+import { formatPrice, formatQuantity } from '../../data/format.js';
+import { useRecordHeader } from '../../navigation/useRecordHeader.js';
+import { useRecord } from '../../store/records.js';
+
+export function ProductDetailScreen({
+  route: {
+    params: { id },
+  },
+}) {
+  const product = useRecord('product', id);
+  const exhibition = useRecord('exhibition', product?.exhibitionId);
+  const supplier = useRecord('exhibitor', product?.supplierExhibitorId);
+  useRecordHeader('product', product);
+  if (!product) return <MissingRecord noun="product" />;
+  return (
+    <Page>
+      <SyncNotice entity="product" id={id} />
+      <Section title={product.name}>
+        <Detail label="Indicative price" value={formatPrice(product)} />
+        <Detail label="MOQ" value={formatQuantity(product)} />
+        <Detail label="Interest level" value={`${product.interest} of 5`} />
+        <Detail label="Exhibition" value={exhibition?.name} />
+        <Detail label="Notes" value={product.notes} />
+      </Section>
+      {supplier && <RelatedRecords title="Supplier" entity="exhibitor" records={[supplier]} />}
+      <LinkedRecords entity="product" record={product} />
+    </Page>
+  );
+}

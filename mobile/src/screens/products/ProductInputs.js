@@ -1,0 +1,76 @@
+import { useController, useWatch } from 'react-hook-form';
+import { readPrice } from '../../../../common/numbers.js';
+import { Button } from '../../components/Button.js';
+import { Chip } from '../../components/Chip.js';
+import { useField } from '../../components/form/useField.js';
+import { Notice } from '../../components/Notice.js';
+import { Row } from '../../components/Row.js';
+import { Text } from '../../components/Text.js';
+import { selectContactsByExhibitor, useGroup } from '../../store/records.js';
+import { makeStyles } from '../../theme/index.js';
+
+const LEVELS = [1, 2, 3, 4, 5];
+
+const useStyles = makeStyles(() => ({ level: { flex: 1 } }));
+
+const inWords = (price) => {
+  const [whole, fraction] = price.split('.');
+  return fraction ? `${price} (between ${whole} and ${Number(whole) + 1})` : `${price} (no decimals)`;
+};
+
+/** Says how a price such as 1,250 is being read, and offers the other reading. */
+export function PriceReading() {
+  const { value: typed, onChange } = useField('product.price');
+  const { value, other } = readPrice(typed, useWatch({ name: 'product.currency' }));
+  if (!other) return null;
+  return (
+    <Notice tone="warning" message={`This price is read as ${inWords(value)}.`}>
+      <Button mode="text" label={`I mean ${other}`} onPress={() => onChange(other)} />
+    </Notice>
+  );
+}
+
+export function InterestLevel() {
+  const styles = useStyles();
+  const { value, onChange, look } = useField('product.interest');
+  return (
+    <>
+      <Text variant="caption" tone="subtle">{`${look.label} (1 low, 5 high)`}</Text>
+      <Row>
+        {LEVELS.map((level) => (
+          <Chip
+            key={level}
+            label={String(level)}
+            accessibilityLabel={`${look.label} ${level}`}
+            selected={level === value}
+            showSelectedCheck={false}
+            style={styles.level}
+            onPress={() => onChange(level)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+/** The supplier's people, of whom the selected ones get linked to a new product. */
+export function PeopleToLink() {
+  const {
+    field: { value, onChange },
+  } = useController({ name: 'product.people' });
+  const people = useGroup(selectContactsByExhibitor, useWatch({ name: 'product.supplierExhibitorId' }));
+  if (!people.length) return null;
+  const toggle = (id) => onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
+  return (
+    <>
+      <Text variant="caption" tone="subtle">
+        Linked contacts
+      </Text>
+      <Row wraps>
+        {people.map(({ id, name }) => (
+          <Chip key={id} label={name} selected={value.includes(id)} onPress={() => toggle(id)} />
+        ))}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+import { useRef, useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { emailSchema } from '../../../../common/fieldKinds.js';
+import { plainCharacters } from '../../../../common/text.js';
+import { Button } from '../../components/Button.js';
+import { ConfirmDialog } from '../../components/Dialog.js';
+import { TextField } from '../../components/Field.js';
+import { Notice } from '../../components/Notice.js';
+import { Page } from '../../components/Page.js';
+import { PasswordField } from '../../components/PasswordField.js';
+import { Text } from '../../components/Text.js';
+import { defaultServer, readServerAddress } from '../../services/serverAddress.js';
+import { signIn } from '../../store/auth.js';
+import { makeStyles } from '../../theme/index.js';
+import { LocalAccounts } from './LocalAccounts.js';
+import { Logo } from './Logo.js';
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  screen: { flex: 1 },
+  page: { flexGrow: 1, justifyContent: 'center', maxWidth: size.dialog },
+  logo: { alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  panel: { backgroundColor: colors.panel, borderRadius: radius.panel, padding: space.xl, gap: space.md },
+  title: { color: colors.primary, textAlign: 'center' },
+  centred: { textAlign: 'center' },
+}));
+
+function readForm({ email: typedEmail, password, server: typedServer }) {
+  const email = plainCharacters(typedEmail).trim();
+  const { server, error } = readServerAddress(typedServer);
+  const errors = {
+    email: email ? emailSchema.safeParse(email).error?.issues[0].message : 'Enter your email.',
+    password: password ? undefined : 'Enter your password.',
+    server: error,
+  };
+  return { credentials: { email, password, server }, errors };
+}
+
+export function SignInScreen() {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const { user, notice } = useSelector((state) => state.session);
+  const lastServer = useSelector((state) => state.preferences.device.server);
+  const [typed, setTyped] = useState({ email: user?.email ?? '', password: '', server: lastServer ?? defaultServer() });
+  const [errors, setErrors] = useState({});
+  const [isBusy, setBusy] = useState(false);
+  const [unknownEmail, setUnknownEmail] = useState(null);
+  const passwordBox = useRef(null);
+
+  async function submit(isNew = false) {
+    const { credentials, errors: found } = readForm(typed);
+    setErrors(found);
+    setUnknownEmail(null);
+    if (isBusy || Object.values(found).some(Boolean)) return;
+    setBusy(true);
+    try {
+      await dispatch(signIn({ ...credentials, isNew }));
+    } catch ({ code, message }) {
+      if (code === 'no_account') setUnknownEmail(credentials.email);
+      else setErrors({ [code === 'wrong_password' || code === 'invalid' ? 'password' : 'form']: message });
+      setBusy(false);
+    }
+  }
+
+  const bind = (name) => ({
+    value: typed[name],
+    error: errors[name],
+    onChangeText(text) {
+      setTyped((before) => ({ ...before, [name]: text }));
+      setErrors({});
+    },
+  });
+  const verbatim = { autoCapitalize: 'none', autoCorrect: false };
+
+  return (
+    <SafeAreaView role="main" style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <Page contentStyle={styles.page}>
+          <View style={styles.logo}>
+            <Logo />
+            <Text variant="title">Trade Show Contact Manager</Text>
+          </View>
+          {notice && <Notice message={notice} />}
+          <View style={styles.panel}>
+            <Text variant="brand" role="heading" aria-level={1} style={styles.title}>
+              Sign In
+            </Text>
+            <TextField
+              label="Email"
+              inputMode="email"
+              autoComplete="email"
+              {...verbatim}
+              {...bind('email')}
+              onSubmitEditing={() => passwordBox.current.focus()}
+            />
+            <PasswordField
+              ref={passwordBox}
+              label="Password"
+              enterKeyHint="go"
+              {...bind('password')}
+              onSubmitEditing={() => submit()}
+            />
+            <TextField
+              label="Server address"
+              inputMode="url"
+              {...verbatim}
+              {...bind('server')}
+              onSubmitEditing={() => submit()}
+            />
+            {errors.form && <Notice tone="error" message={errors.form} />}
+            <Button label="Sign in" loading={isBusy} disabled={isBusy} onPress={() => submit()} />
+            <Text variant="caption" tone="subtle" style={styles.centred}>
+              New here? Enter your email and choose a password of 8 characters or more.
+            </Text>
+          </View>
+          <LocalAccounts onChoose={(account) => setTyped({ email: account.user.email, password: '', server: account.server })} />
+        </Page>
+      </KeyboardAvoidingView>
+      {unknownEmail && (
+        <ConfirmDialog
+          title={`Start a new account for ${unknownEmail}?`}
+          message="This email has no account on this server. The password that you typed will be its password."
+          confirmLabel="Start account"
+          isDanger={false}
+          onConfirm={() => submit(true)}
+          onDismiss={() => setUnknownEmail(null)}
+        />
+      )}
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+import { ENTITIES } from '../../../../common/entities.js';
+import { Button } from '../../components/Button.js';
+import { DeleteRecord } from '../../components/form/DeleteRecord.js';
+import { Section } from '../../components/Page.js';
+import { RecordPicker } from '../../components/RecordPicker.js';
+import { Row } from '../../components/Row.js';
+import { StoredRecordCard } from '../../components/StoredRecordCard.js';
+import { Text } from '../../components/Text.js';
+import { save } from '../../store/edits.js';
+
+const NOUNS = { exhibition: 'show', contact: 'contact' };
+
+/** A record whose show or contact was deleted on another device: move it, or delete it. */
+export function OrphanedRecord({ entity, record, parent }) {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const [candidates, setCandidates] = useState(null);
+  const noun = NOUNS[parent.entity];
+
+  function moveTo(target) {
+    setCandidates(null);
+    const message = target ? `Moved to ${target.name}` : 'Kept';
+    dispatch(save([{ entity, id: record.id, fields: { [parent.field]: target?.id ?? null } }], { message, undoable: true }));
+  }
+
+  return (
+    <Section>
+      <StoredRecordCard isPlain entity={entity} record={record} />
+      <Text tone="subtle">{`This ${entity}’s ${noun} was deleted on another device.`}</Text>
+      <Row wraps>
+        <Button
+          label={`Move to another ${noun}`}
+          onPress={() => setCandidates([...store.getState().records[parent.entity].values()].reverse())}
+        />
+        {!ENTITIES[entity].fields[parent.field].isRequired && (
+          <Button mode="contained-tonal" label={`Keep without a ${noun}`} onPress={() => moveTo(null)} />
+        )}
+        <DeleteRecord entity={entity} id={record.id} onDelete={(edits, message) => dispatch(save(edits, { message }))} />
+      </Row>
+      {candidates && (
+        <RecordPicker
+          entity={parent.entity}
+          title={`Move to which ${noun}?`}
+          candidates={candidates}
+          onPick={moveTo}
+          onDismiss={() => setCandidates(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,67 @@
+import { ProgressBar } from 'react-native-paper';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Badge } from '../../components/Badge.js';
+import { Button } from '../../components/Button.js';
+import { Row } from '../../components/Row.js';
+import { SYNC_LOOKS } from '../../components/SyncBadge.js';
+import { Text } from '../../components/Text.js';
+import { countOf, formatInstant, formatTime } from '../../data/format.js';
+import { selectQueueCounts, selectSyncSummary, syncNow } from '../../store/sync.js';
+
+const SAFE = 'Everything you save is kept on this device.';
+
+function explain({ running, online, error, failures, nextTryAt }, { queued, over_limit: overLimit, rejected }) {
+  if (running) return 'Syncing…';
+  if (!online) return `There is no connection. ${SAFE} It goes up by itself once you are back online.`;
+  if (error) {
+    const cause =
+      error.code === 'device' ? 'This device could not store what the server sent. It may be out of storage.' : error.message;
+    return `${cause} ${SAFE} Failed ${countOf(failures, 'time')}${nextTryAt ? `; the next try is at ${formatTime(nextTryAt)}` : ''}.`;
+  }
+  if (queued) return 'Your changes are about to go up.';
+  return overLimit + rejected
+    ? 'Some changes cannot go up yet. The rest are on the server.'
+    : 'Everything on this device is on the server.';
+}
+
+function Progress({ sent, received, waiting }) {
+  const text = [
+    sent + waiting > 0 && `Sent ${sent} of ${countOf(sent + waiting, 'change')}.`,
+    received > 0 && `Received ${countOf(received, 'record')}.`,
+  ];
+  return (
+    <>
+      <View>
+        <ProgressBar
+          accessibilityLabel="Sync progress"
+          indeterminate={!waiting}
+          progress={waiting ? sent / (sent + waiting) : 0}
+        />
+      </View>
+      <Text tone="subtle">{text.filter(Boolean).join(' ')}</Text>
+    </>
+  );
+}
+
+/** The state of the sync in plain words, with Retry. Its children are more buttons. */
+export function SyncStatus({ children }) {
+  const dispatch = useDispatch();
+  const sync = useSelector((state) => state.sync);
+  const counts = useSelector(selectQueueCounts);
+  const { kind, label } = useSelector(selectSyncSummary);
+  return (
+    <>
+      <Badge {...SYNC_LOOKS[kind]} label={label} />
+      <Text>{explain(sync, counts)}</Text>
+      {sync.running && <Progress sent={0} received={0} {...sync.progress} waiting={counts.queued} />}
+      <Text variant="caption" tone="subtle">
+        {sync.lastSyncedAt ? `Last synced ${formatInstant(sync.lastSyncedAt)}` : 'Not synced yet'}
+      </Text>
+      <Row wraps>
+        <Button mode="contained-tonal" icon="sync" label="Retry" onPress={() => dispatch(syncNow())} />
+        {children}
+      </Row>
+    </>
+  );
+}

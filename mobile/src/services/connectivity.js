@@ -1,0 +1,16 @@
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
+
+/** Calls `listener` whenever the app comes to the foreground. Gives a function that stops it. */
+export function onForeground(listener) {
+  const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  return () => subscription.remove();
+}
+
+/** Tells `listener` whether there is a network, now and at each change. A server on the hall's own network needs no internet. */
+export function onConnectivity(listener) {
+  const report = ({ isConnected }) => listener(isConnected !== false);
+  const subscription = addNetworkStateListener(report);
+  getNetworkStateAsync().then(report, () => listener(true));
+  return () => subscription.remove();
+}
