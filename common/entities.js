@@ -38,7 +38,8 @@ const USER_DATA = {
       endDate: ['End date', required(date())],
     }),
     crossCheck: ({ startDate, endDate }) =>
-      startDate && endDate && endDate < startDate && { endDate: 'The end date must be on or after the start date.' },
+      typeof startDate === 'string' && typeof endDate === 'string' && endDate < startDate
+      && { endDate: 'The end date must be on or after the start date.' },
   },
   exhibitor: {
     label: 'Exhibitor',
