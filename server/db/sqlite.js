@@ -1,9 +1,8 @@
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
-import { logFailure } from '../log.js';
+import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { createEraser } from './sqliteEraser.js';
 
 const BUSY_TIMEOUT_MS = 5000;
-const ERASE_RETRY_MS = 1000;
 // Longer statements are bulk ones, whose text differs with every row count.
 const LONGEST_CACHED_STATEMENT = 1000;
 
@@ -45,19 +44,7 @@ export function openSqlite(source) {
   connection.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma temp_store = memory; pragma foreign_keys = on');
   const query = new Kysely({ dialect: dialectFor(connection) });
   const betweenTransactions = (work) => query.connection().execute(work);
-  let eraseRetry;
-
-  /** The log keeps old pages until it is emptied. A backup under way holds it, and is not waited for. */
-  const eraseDeleted = () => betweenTransactions(async (idle) => {
-    clearTimeout(eraseRetry);
-    connection.pragma('busy_timeout = 0');
-    try {
-      const { rows: [{ busy }] } = await sql`pragma wal_checkpoint(truncate)`.execute(idle);
-      if (busy) eraseRetry = setTimeout(() => eraseDeleted().catch((error) => logFailure('Emptying the database log', error)), ERASE_RETRY_MS);
-    } finally {
-      connection.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
-    }
-  });
+  const eraser = createEraser(connection, betweenTransactions);
 
   return {
     query,
@@ -65,10 +52,10 @@ export function openSqlite(source) {
     write: (work) => query.transaction().execute(work),
     // A write transaction already holds the whole database.
     locking: (select) => select,
-    eraseDeleted,
+    eraseDeleted: eraser.erase,
     serialize: () => betweenTransactions(async () => connection.serialize()),
     async close() {
-      clearTimeout(eraseRetry);
+      await eraser.finish();
       await query.destroy();
     },
   };
