@@ -13,7 +13,13 @@ export const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, is
 export const LAPTOP = { viewport: { width: 1440, height: 900 } };
 
 const WAIT_MS = 20_000;
-const QUIET_FLAGS = ['--disable-gpu', '--disable-quic', '--disable-background-networking', '--disable-component-update', '--disable-sync'];
+const QUIET_FLAGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+];
 
 function isRunnable(file) {
   try {
@@ -25,7 +31,9 @@ function isRunnable(file) {
 }
 
 function findChromium() {
-  const onPath = process.env.PATH.split(delimiter).flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
+  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)),
+  );
   const found = process.env.CHROMIUM ?? onPath.find(isRunnable);
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM to its path.');
   return found;
@@ -42,7 +50,11 @@ function actionsOn(page) {
     tap: (name) => actions.button(name).last().click(),
     openTab: (name) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click(),
     /** Opens the card whose label starts with this. */
-    openCard: (title) => page.getByRole('button', { name: new RegExp(`^${title.replace(/[^\p{L}\d ]/gu, '.')}`) }).first().click(),
+    openCard: (title) =>
+      page
+        .getByRole('button', { name: new RegExp(`^${title.replace(/[^\p{L}\d ]/gu, '.')}`) })
+        .first()
+        .click(),
     choose: (label, option) => actions.field(label).selectOption({ label: option }),
     async fill(values) {
       for (const [label, value] of Object.entries(values)) await actions.field(label).fill(value);
@@ -69,7 +81,10 @@ function actionsOn(page) {
       await page.evaluate(await readFile(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8'));
       const { violations } = await page.evaluate(() => window.axe.run());
       const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-      assert.deepEqual(serious.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`), []);
+      assert.deepEqual(
+        serious.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`),
+        [],
+      );
     },
   };
   return actions;
@@ -95,10 +110,19 @@ export async function openWorld(test, serverSettings = { DEFAULT_PLAN: 'paid' })
     contexts.push(context);
     context.setDefaultTimeout(WAIT_MS);
     context.on('weberror', (event) => faults.push(event.error().stack));
-    context.on('request', (request) => /^https?:\/\/(?!127\.0\.0\.1|localhost)/.test(request.url()) && faults.push(`Called ${request.url()}`));
+    context.on(
+      'request',
+      (request) => /^https?:\/\/(?!127\.0\.0\.1|localhost)/.test(request.url()) && faults.push(`Called ${request.url()}`),
+    );
     const [page] = context.pages();
     await page.goto(server.url + path);
-    return { context, page, ...actionsOn(page), setOffline: (isOffline) => context.setOffline(isOffline), close: () => context.close() };
+    return {
+      context,
+      page,
+      ...actionsOn(page),
+      setOffline: (isOffline) => context.setOffline(isOffline),
+      close: () => context.close(),
+    };
   }
 
   const world = {

@@ -35,7 +35,13 @@ export async function createAccount(connection, email = `${randomUUID().slice(0,
         const updatedAt = new Date().toISOString();
         const changes = records
           .slice(start, start + LIMITS.changesPerPush)
-          .map(({ entity, id, fields, remove }) => ({ entity, entityId: id, op: remove ? 'delete' : 'upsert', updatedAt, payload: fields }));
+          .map(({ entity, id, fields, remove }) => ({
+            entity,
+            entityId: id,
+            op: remove ? 'delete' : 'upsert',
+            updatedAt,
+            payload: fields,
+          }));
         const { results } = await api.sync.push({ changes, since: null, maxBytes: 1 });
         const refused = results.find(({ status }) => status !== 'applied');
         if (refused) throw new Error(`Seeding was refused: ${JSON.stringify(refused)}`);
@@ -45,7 +51,7 @@ export async function createAccount(connection, email = `${randomUUID().slice(0,
     /** The server's live records of one entity. */
     async stored(entity) {
       const live = new Map();
-      for (let page = { cursor: null, hasMore: true }; page.hasMore; ) {
+      for (let page = { cursor: null, hasMore: true }; page.hasMore;) {
         page = await api.sync.pull({ since: page.cursor });
         for (const pulled of page.records.filter((one) => one.entity === entity)) live.set(pulled.entityId, pulled.payload);
       }

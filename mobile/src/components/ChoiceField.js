@@ -9,7 +9,7 @@ import { Touchable } from './Touchable.js';
 const useStyles = makeStyles(({ size, space }) => ({
   target: {
     flex: 1,
-    minHeight: size.floatingButton,
+    minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -6,7 +6,7 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
   input: {
     ...type.input,
     fontFamily: 'System',
-    minHeight: size.floatingButton - size.focusLine,
+    minHeight: size.touch,
     width: '100%',
     boxSizing: 'border-box',
     paddingHorizontal: space.lg,

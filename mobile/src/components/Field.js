@@ -9,9 +9,9 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   outline: { borderRadius: radius.control },
   notes: { minHeight: size.notesBox },
   besideButton: { paddingRight: size.touch },
-  button: { position: 'absolute', right: space.xs, bottom: space.xs },
+  button: { position: 'absolute', right: size.line, bottom: size.line },
   box: {
-    minHeight: size.floatingButton,
+    minHeight: size.field,
     marginTop: space.sm - space.xxs,
     justifyContent: 'center',
     backgroundColor: colors.card,

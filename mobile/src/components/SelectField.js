@@ -5,7 +5,7 @@ import { BoxedField } from './Field.js';
 const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
   picker: {
     ...type.input,
-    minHeight: size.floatingButton - size.focusLine,
+    minHeight: size.touch,
     marginHorizontal: space.xs,
     paddingHorizontal: space.sm,
     borderWidth: 0,

@@ -5,6 +5,7 @@ export const radius = { control: 8, card: 12, panel: 20, pill: 999 };
 
 export const size = {
   touch: 48,
+  field: 50,
   header: 56,
   tabBar: 60,
   floatingButton: 56,

@@ -1,4 +1,4 @@
-import { formatStand } from '../../data/format.js';
+import { formatStand, joinParts } from '../../data/format.js';
 
 /** A new meeting starts at the show and the booth where it is being noted. */
 export function meetingDefaults(records, { contactId, exhibitionId, exhibitorId }) {
@@ -6,7 +6,7 @@ export function meetingDefaults(records, { contactId, exhibitionId, exhibitorId 
   return {
     contactId,
     exhibitionId: exhibition?.id,
-    place: [exhibition?.name, formatStand(records.exhibitor.get(exhibitorId))].filter(Boolean).join(', '),
+    place: joinParts(formatStand(records.exhibitor.get(exhibitorId)), exhibition?.name),
   };
 }
 

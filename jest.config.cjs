@@ -1,0 +1,23 @@
+const SHIPPED_AS_ESM = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'uuid',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/test/app'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/nativeModules.js'],
+  moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
+  transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_ESM.join('|')}))`],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,23 @@
+// The state of the phone under the app: what survives a restart, and what the system reports.
+export const phone = {
+  /** The real SQLite database, kept open across restarts. */
+  sqlite: null,
+  keychain: new Map(),
+  isOnline: true,
+  networkListeners: new Set(),
+  appStateListeners: new Set(),
+};
+
+export function setOnline(isOnline) {
+  phone.isOnline = isOnline;
+  for (const listener of phone.networkListeners) listener({ isConnected: isOnline });
+}
+
+export function setAppState(state) {
+  for (const listener of phone.appStateListeners) listener(state);
+}
+
+export function subscribe(listeners, listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
