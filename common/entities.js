@@ -38,8 +38,9 @@ const USER_DATA = {
       endDate: ['End date', required(date())],
     }),
     crossCheck: ({ startDate, endDate }) =>
-      typeof startDate === 'string' && typeof endDate === 'string' && endDate < startDate
-      && { endDate: 'The end date must be on or after the start date.' },
+      typeof startDate === 'string' &&
+      typeof endDate === 'string' &&
+      endDate < startDate && { endDate: 'The end date must be on or after the start date.' },
   },
   exhibitor: {
     label: 'Exhibitor',

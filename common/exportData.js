@@ -15,7 +15,9 @@ export function exportData(recordsByEntity) {
     const references = Object.entries(ENTITIES[entity].fields).filter(([, field]) => field.entity);
     return recordsOf(entity).map((record) => ({
       ...record,
-      ...Object.fromEntries(references.map(([name, field]) => [name, liveIds[field.entity].has(record[name]) ? record[name] : null])),
+      ...Object.fromEntries(
+        references.map(([name, field]) => [name, liveIds[field.entity].has(record[name]) ? record[name] : null]),
+      ),
     }));
   }
 

@@ -38,23 +38,42 @@ async function withCluster(work) {
   const owner = clusterOwner();
   const folder = mkdtempSync(join(tmpdir(), 'trade-show-postgres-'));
   const run = (program, ...options) =>
-    execFileSync(join(binaries, program), ['-D', 'data', ...options], { ...owner, cwd: folder, stdio: ['ignore', 'ignore', 'inherit'] });
+    execFileSync(join(binaries, program), ['-D', 'data', ...options], {
+      ...owner,
+      cwd: folder,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    });
   try {
     const password = randomBytes(16).toString('hex');
     writeFileSync(join(folder, 'password'), password);
     if (owner) for (const path of [folder, join(folder, 'password')]) chownSync(path, owner.uid, owner.gid);
-    run('initdb', '--username=postgres', '--pwfile=password', '--auth=scram-sha-256', '--encoding=UTF8', '--no-locale', '--no-sync');
+    run(
+      'initdb',
+      '--username=postgres',
+      '--pwfile=password',
+      '--auth=scram-sha-256',
+      '--encoding=UTF8',
+      '--no-locale',
+      '--no-sync',
+    );
     const port = await freePort();
     run('pg_ctl', 'start', '--wait', '--log=log', '-o', `-h 127.0.0.1 -p ${port} -k ''`);
-    return await work(`postgres://postgres:${password}@127.0.0.1:${port}/postgres`).finally(() => run('pg_ctl', 'stop', '--mode=immediate'));
+    return await work(`postgres://postgres:${password}@127.0.0.1:${port}/postgres`).finally(() =>
+      run('pg_ctl', 'stop', '--mode=immediate'),
+    );
   } finally {
     rmSync(folder, { recursive: true, force: true });
   }
 }
 
 async function runTests(url) {
-  const files = readdirSync(TESTS, { recursive: true }).filter((name) => name.endsWith('.test.js')).map((name) => join(TESTS, name));
-  const tests = spawn(process.execPath, ['--test', ...process.argv.slice(2), ...files], { env: { ...process.env, TEST_DATABASE_URL: url }, stdio: 'inherit' });
+  const files = readdirSync(TESTS, { recursive: true })
+    .filter((name) => name.endsWith('.test.js'))
+    .map((name) => join(TESTS, name));
+  const tests = spawn(process.execPath, ['--test', ...process.argv.slice(2), ...files], {
+    env: { ...process.env, TEST_DATABASE_URL: url },
+    stdio: 'inherit',
+  });
   // Passed on, so that this process lives to remove the cluster.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => tests.kill(signal));
   const [code] = await once(tests, 'exit');

@@ -15,7 +15,10 @@ const settingsSchema = z.object({
   DEFAULT_PLAN: z.enum(PLANS, 'must be free or paid').default('free'),
   SIGN_UP: z.enum(['open', 'closed'], 'must be open or closed').default('open'),
   // "true" would let any caller choose its own address.
-  TRUST_PROXY: z.string().regex(/^(?!true$|false$)/, 'must be the number of proxies, or their addresses').default('0'),
+  TRUST_PROXY: z
+    .string()
+    .regex(/^(?!true$|false$)/, 'must be the number of proxies, or their addresses')
+    .default('0'),
   WEB_DIR: z.string().default(fileURLToPath(new URL('../../dist', import.meta.url))),
 });
 

@@ -41,7 +41,9 @@ function dialectFor(connection) {
 /** `source` is a file, `:memory:` or what `serialize` gave. */
 export function openSqlite(source) {
   const connection = new Sqlite(source, { timeout: BUSY_TIMEOUT_MS });
-  connection.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma temp_store = memory; pragma foreign_keys = on');
+  connection.exec(
+    'pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma temp_store = memory; pragma foreign_keys = on',
+  );
   const query = new Kysely({ dialect: dialectFor(connection) });
   const betweenTransactions = (work) => query.connection().execute(work);
   const eraser = createEraser(connection, betweenTransactions);

@@ -45,11 +45,12 @@ export function createEraser(connection, betweenTransactions) {
     }
   }
 
-  const run = () => betweenTransactions(async () => {
-    clearTimeout(timer);
-    const wait = attempt();
-    timer = wait ? setTimeout(run, wait) : null;
-  });
+  const run = () =>
+    betweenTransactions(async () => {
+      clearTimeout(timer);
+      const wait = attempt();
+      timer = wait ? setTimeout(run, wait) : null;
+    });
 
   return {
     erase() {

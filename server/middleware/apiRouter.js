@@ -6,14 +6,16 @@ import { ROUTES } from '../routes/index.js';
 import { sendAnswer } from './answers.js';
 import { jsonBody } from './jsonBody.js';
 
-const limitPerAddress = (limit) => rateLimit({
-  limit,
-  windowMs: 60_000,
-  legacyHeaders: false,
-  // Its checks would log callers' addresses.
-  validate: false,
-  handler: (request, _response, next) => next(new Refusal('rate_limited', { retryAfterMs: request.rateLimit.resetTime - Date.now() })),
-});
+const limitPerAddress = (limit) =>
+  rateLimit({
+    limit,
+    windowMs: 60_000,
+    legacyHeaders: false,
+    // Its checks would log callers' addresses.
+    validate: false,
+    handler: (request, _response, next) =>
+      next(new Refusal('rate_limited', { retryAfterMs: request.rateLimit.resetTime - Date.now() })),
+  });
 
 export function apiRouter(services) {
   const router = Router();
@@ -26,7 +28,13 @@ export function apiRouter(services) {
     };
     const answer = async ({ body, query, params }, response) =>
       sendAnswer(response, await route.handle(services, { ...response.locals.caller, body, query, params }));
-    router[route.method](route.path, admit, route.perMinute ? limitPerAddress(route.perMinute) : [], jsonBody(route.bodyBytes), answer);
+    router[route.method](
+      route.path,
+      admit,
+      route.perMinute ? limitPerAddress(route.perMinute) : [],
+      jsonBody(route.bodyBytes),
+      answer,
+    );
   }
   return router;
 }

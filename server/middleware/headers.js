@@ -7,10 +7,12 @@ const SMALLEST_COMPRESSED = 400;
 // Any origin may call: a token is sent on purpose, never by the browser as a cookie is.
 const allowAnyOrigin = cors({ maxAge: 86_400, exposedHeaders: ['Retry-After'] });
 
-export const crossOrigin = (request, response, next) => (request.headers.origin ? allowAnyOrigin(request, response, next) : next());
+export const crossOrigin = (request, response, next) =>
+  request.headers.origin ? allowAnyOrigin(request, response, next) : next();
 
 export const compressLargeAnswers = compression({
   // Its own threshold would still add a Vary header.
   threshold: 0,
-  filter: (request, response) => response.getHeader('Content-Length') >= SMALLEST_COMPRESSED && compression.filter(request, response),
+  filter: (request, response) =>
+    response.getHeader('Content-Length') >= SMALLEST_COMPRESSED && compression.filter(request, response),
 });

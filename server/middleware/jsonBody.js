@@ -16,5 +16,6 @@ function refuseBracketFlood(_request, _response, bytes) {
 /** `limit` counts bytes after decompression. */
 export function jsonBody(limit) {
   const parse = json({ limit, verify: refuseBracketFlood });
-  return (request, response, next) => parse(request, response, (error) => next(error && new Refusal(error.status === 413 ? 'too_large' : 'invalid')));
+  return (request, response, next) =>
+    parse(request, response, (error) => next(error && new Refusal(error.status === 413 ? 'too_large' : 'invalid')));
 }

@@ -6,12 +6,10 @@ const zero = (column) => column.notNull().defaultTo(0);
 const owner = (column) => column.notNull().references('accounts.id').onDelete('cascade');
 
 export async function up({ schema }) {
-  await schema.createTable('settings')
-    .addColumn('name', 'text', primary)
-    .addColumn('value', 'text', required)
-    .execute();
+  await schema.createTable('settings').addColumn('name', 'text', primary).addColumn('value', 'text', required).execute();
 
-  await schema.createTable('accounts')
+  await schema
+    .createTable('accounts')
     .addColumn('id', 'text', primary)
     .addColumn('email', 'text', unique)
     .addColumn('display_name', 'text', required)
@@ -28,14 +26,16 @@ export async function up({ schema }) {
     .addColumn('created_at', 'bigint', required)
     .execute();
 
-  await schema.createTable('sessions')
+  await schema
+    .createTable('sessions')
     .addColumn('account_id', 'text', owner)
     .addColumn('id', 'text', required)
     .addColumn('used_at', 'bigint', required)
     .addPrimaryKeyConstraint('sessions_key', ['account_id', 'id'])
     .execute();
 
-  await schema.createTable('commits')
+  await schema
+    .createTable('commits')
     .addColumn('account_id', 'text', owner)
     .addColumn('head', 'bigint', required)
     .addColumn('mark', 'text', required)
@@ -43,7 +43,8 @@ export async function up({ schema }) {
     .execute();
 
   // The key is "account/entity/id" in one column, which leaves a query planner no scan to prefer for a long list of keys.
-  await schema.createTable('records')
+  await schema
+    .createTable('records')
     .addColumn('key', 'text', primary)
     .addColumn('account_id', 'text', owner)
     .addColumn('version', 'bigint', required)

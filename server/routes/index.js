@@ -14,8 +14,10 @@ const SMALL_BODY_BYTES = 64 * 1024;
  * `handle(services, { account, sessionId, body, query, params })`, which gives `{ status = 200, body }` or throws a Refusal.
  * `isPublic` needs no token, `perMinute` limits calls from one address, and `bodyBytes` bounds the body.
  */
-export const ROUTES = [...syncRoutes, ...authRoutes, ...accountRoutes, ...cardRoutes, ...healthRoutes]
-  .map((route) => ({ bodyBytes: SMALL_BODY_BYTES, ...route }));
+export const ROUTES = [...syncRoutes, ...authRoutes, ...accountRoutes, ...cardRoutes, ...healthRoutes].map((route) => ({
+  bodyBytes: SMALL_BODY_BYTES,
+  ...route,
+}));
 
 /** The answer to an error. `route` names the call in the log, since its real address may hold a card token. */
 export function failureAnswer(error, route) {

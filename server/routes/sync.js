@@ -15,7 +15,9 @@ export const syncRoutes = [
     bodyBytes: LIMITS.requestBytes,
     async handle({ sync }, { account, body }) {
       const answer = await sync.push(account, body);
-      return answer.results.some(({ status }) => status === 'over_limit') ? new Refusal('over_limit', { details: answer }).answer : { body: answer };
+      return answer.results.some(({ status }) => status === 'over_limit')
+        ? new Refusal('over_limit', { details: answer }).answer
+        : { body: answer };
     },
   },
 ];

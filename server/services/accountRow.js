@@ -1,7 +1,8 @@
 // Reading the account row, which every service starts from.
 import { Refusal } from '../refusal.js';
 
-export const accountGone = () => new Refusal('unauthorized', { message: 'This account no longer exists.', details: { accountDeleted: true } });
+export const accountGone = () =>
+  new Refusal('unauthorized', { message: 'This account no longer exists.', details: { accountDeleted: true } });
 
 async function existing(select) {
   const account = await select.executeTakeFirst();
@@ -12,14 +13,15 @@ async function existing(select) {
 const selectAccount = (query, id) => query.selectFrom('accounts').selectAll().where('id', '=', id);
 
 /** Runs `work(transaction, account)` under a lock on the account, with its row as it is then. */
-export const changeAccount = (database, { id }, work) => database.write(async (transaction) =>
-  work(transaction, await existing(database.locking(selectAccount(transaction, id)))));
+export const changeAccount = (database, { id }, work) =>
+  database.write(async (transaction) => work(transaction, await existing(database.locking(selectAccount(transaction, id)))));
 
 /** Runs `work(transaction, account)` on one moment of the database. */
-export const readAccount = (database, { id }, work) => database.read(async (transaction) =>
-  work(transaction, await existing(selectAccount(transaction, id))));
+export const readAccount = (database, { id }, work) =>
+  database.read(async (transaction) => work(transaction, await existing(selectAccount(transaction, id))));
 
-export const updateAccount = (query, { id }, columns) => query.updateTable('accounts').set(columns).where('id', '=', id).execute();
+export const updateAccount = (query, { id }, columns) =>
+  query.updateTable('accounts').set(columns).where('id', '=', id).execute();
 
 export const toUser = (account) => ({
   id: account.id,

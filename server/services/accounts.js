@@ -39,10 +39,17 @@ export function createAccounts({ database, clock, randomText, passwords, session
       password_hash: await passwords.hash(password),
     };
     return database.write(async (transaction) => {
-      const account = await transaction.insertInto('accounts').values(row).onConflict((taken) => taken.column('email').doNothing())
-        .returningAll().executeTakeFirst();
+      const account = await transaction
+        .insertInto('accounts')
+        .values(row)
+        .onConflict((taken) => taken.column('email').doNothing())
+        .returningAll()
+        .executeTakeFirst();
       if (!account) throw new Refusal('email_taken');
-      await transaction.insertInto('commits').values({ account_id: account.id, head: account.head, mark: account.mark }).execute();
+      await transaction
+        .insertInto('commits')
+        .values({ account_id: account.id, head: account.head, mark: account.mark })
+        .execute();
       return toUser(account);
     });
   }

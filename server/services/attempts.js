@@ -11,9 +11,12 @@ const timeLeft = (account, now) => (account.failed_attempts ? account.first_fail
 export function refuseIfLockedOut(account, now) {
   const retryAfterMs = timeLeft(account, now);
   if (account.failed_attempts < MOST_FAILURES || retryAfterMs <= 0) return;
-  throw new Refusal('rate_limited', { message: `Too many wrong passwords. Try again in ${Math.ceil(retryAfterMs / 60_000)} min.`, retryAfterMs });
+  throw new Refusal('rate_limited', {
+    message: `Too many wrong passwords. Try again in ${Math.ceil(retryAfterMs / 60_000)} min.`,
+    retryAfterMs,
+  });
 }
 
 /** The account's columns after one more wrong password. */
 export const oneMoreFailure = (account, now) =>
-  (timeLeft(account, now) > 0 ? { failed_attempts: account.failed_attempts + 1 } : { failed_attempts: 1, first_failed_at: now });
+  timeLeft(account, now) > 0 ? { failed_attempts: account.failed_attempts + 1 } : { failed_attempts: 1, first_failed_at: now };

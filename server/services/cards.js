@@ -14,7 +14,11 @@ const cardInput = z.object({
   baseUpdatedAt: instantSchema.nullish(),
 });
 
-const toCard = (values, visibleKeys, stamp) => ({ fields: approvedFields(values, visibleKeys), visibleKeys, updatedAt: new Date(stamp).toISOString() });
+const toCard = (values, visibleKeys, stamp) => ({
+  fields: approvedFields(values, visibleKeys),
+  visibleKeys,
+  updatedAt: new Date(stamp).toISOString(),
+});
 
 /** The card that stands once `sent` meets `stored`: `stored` itself if nothing changes. */
 function merge(stored, sent) {
@@ -42,14 +46,16 @@ export function createCards({ database, clock, randomText }) {
         const stored = cardOf(account);
         const card = merge(stored, { ...payload, stamp: Math.min(Date.parse(updatedAt), clock.now()), base: baseUpdatedAt });
         const head = account.head + 1;
-        if (card !== stored) await commit(transaction, account, { head, card: JSON.stringify(card), card_version: head }, randomText);
+        if (card !== stored)
+          await commit(transaction, account, { head, card: JSON.stringify(card), card_version: head }, randomText);
         return card;
       });
     },
 
     async find(cardToken) {
-      const owner = CARD_TOKEN.test(cardToken)
-        && await database.query.selectFrom('accounts').select('card').where('card_token', '=', cardToken).executeTakeFirst();
+      const owner =
+        CARD_TOKEN.test(cardToken) &&
+        (await database.query.selectFrom('accounts').select('card').where('card_token', '=', cardToken).executeTakeFirst());
       if (!owner?.card) throw new Refusal('not_found', { message: 'There is no such card.' });
       return cardOf(owner);
     },

@@ -3,11 +3,12 @@ import { toPulled } from '../../common/pushRules.js';
 import { cardOf, readAccount, toUser } from './accountRow.js';
 import { readRange } from './records.js';
 
-export const exportAccount = (database, known) => readAccount(database, known, async (transaction, account) => {
-  const recordsByEntity = {};
-  for (const record of await readRange(transaction, account, 0, account.head)) {
-    const { entity, entityId, updatedAt, deleted, payload } = toPulled(record);
-    if (!deleted) (recordsByEntity[entity] ??= []).push({ id: entityId, updatedAt, ...payload });
-  }
-  return { user: toUser(account), publicCard: cardOf(account), ...exportData(recordsByEntity) };
-});
+export const exportAccount = (database, known) =>
+  readAccount(database, known, async (transaction, account) => {
+    const recordsByEntity = {};
+    for (const record of await readRange(transaction, account, 0, account.head)) {
+      const { entity, entityId, updatedAt, deleted, payload } = toPulled(record);
+      if (!deleted) (recordsByEntity[entity] ??= []).push({ id: entityId, updatedAt, ...payload });
+    }
+    return { user: toUser(account), publicCard: cardOf(account), ...exportData(recordsByEntity) };
+  });

@@ -8,11 +8,17 @@ const CURSOR = /^(\d{1,15})\.([\w-]{8})(?:\.(\d{1,15}))?$/;
 export const newMark = (randomText) => randomText(6);
 
 /** "head.mark", and ".position" if the reader has not reached the head. */
-export const toCursor = ({ head, mark }, position = head) => (position === head ? `${head}.${mark}` : `${head}.${mark}.${position}`);
+export const toCursor = ({ head, mark }, position = head) =>
+  position === head ? `${head}.${mark}` : `${head}.${mark}.${position}`;
 
 async function isInHistory(query, account, head, mark) {
   if (head >= account.head) return head === account.head && mark === account.mark;
-  const commit = await query.selectFrom('commits').select('mark').where('account_id', '=', account.id).where('head', '=', head).executeTakeFirst();
+  const commit = await query
+    .selectFrom('commits')
+    .select('mark')
+    .where('account_id', '=', account.id)
+    .where('head', '=', head)
+    .executeTakeFirst();
   return commit?.mark === mark;
 }
 
@@ -20,7 +26,8 @@ async function isInHistory(query, account, head, mark) {
 export async function positionOf(query, account, cursor) {
   if (cursor == null || cursor === '') return 0;
   const [, head, mark, position = head] = (typeof cursor === 'string' && CURSOR.exec(cursor)) || [];
-  if (!mark || Number(position) > Number(head) || !(await isInHistory(query, account, Number(head), mark))) throw new Refusal('cursor_unknown');
+  if (!mark || Number(position) > Number(head) || !(await isInHistory(query, account, Number(head), mark)))
+    throw new Refusal('cursor_unknown');
   return Number(position);
 }
 

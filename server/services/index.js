@@ -8,7 +8,14 @@ import { createSignIn } from './signIn.js';
 import { createSync } from './sync.js';
 
 /** Everything that the server does, apart from HTTP. No account state is kept in memory, since other processes share the database. */
-export async function createServices({ database, defaultPlan = 'free', isSignUpOpen = true, clock = Date, randomBytes = secureRandomBytes, passwordCost }) {
+export async function createServices({
+  database,
+  defaultPlan = 'free',
+  isSignUpOpen = true,
+  clock = Date,
+  randomBytes = secureRandomBytes,
+  passwordCost,
+}) {
   const context = { database, clock, randomBytes, randomText: (bytes) => randomBytes(bytes).toString('base64url') };
   const passwords = createPasswords(passwordCost);
   const sessions = await createSessions(context);

@@ -30,22 +30,49 @@ function toRow(account, { entity, entityId, version, stamp, writer, settled, edi
 /** A map from each of `keys` that is stored to its record. */
 export async function readRecords(query, account, keys) {
   if (!keys.length) return new Map();
-  const rows = await query.selectFrom('records').selectAll().where('key', 'in', keys.map((key) => rowKey(account, key))).execute();
-  return new Map(rows.map((row) => {
-    const record = { ...contentOf(row), version: row.version, writer: row.writer, settled: JSON.parse(row.settled), edits: JSON.parse(row.edits) };
-    return [recordKey(record.entity, record.entityId), record];
-  }));
+  const rows = await query
+    .selectFrom('records')
+    .selectAll()
+    .where(
+      'key',
+      'in',
+      keys.map((key) => rowKey(account, key)),
+    )
+    .execute();
+  return new Map(
+    rows.map((row) => {
+      const record = {
+        ...contentOf(row),
+        version: row.version,
+        writer: row.writer,
+        settled: JSON.parse(row.settled),
+        edits: JSON.parse(row.edits),
+      };
+      return [recordKey(record.entity, record.entityId), record];
+    }),
+  );
 }
 
 export async function writeRecords(transaction, account, records) {
   if (!records.length) return;
-  await transaction.insertInto('records').values(records.map((record) => toRow(account, record)))
-    .onConflict((stored) => stored.column('key').doUpdateSet(({ ref }) => Object.fromEntries(CHANGING_COLUMNS.map((name) => [name, ref(`excluded.${name}`)]))))
+  await transaction
+    .insertInto('records')
+    .values(records.map((record) => toRow(account, record)))
+    .onConflict((stored) =>
+      stored
+        .column('key')
+        .doUpdateSet(({ ref }) => Object.fromEntries(CHANGING_COLUMNS.map((name) => [name, ref(`excluded.${name}`)]))),
+    )
     .execute();
 }
 
 const inOrder = (query, account, after, upTo) =>
-  query.selectFrom('records').where('account_id', '=', account.id).where('version', '>', after).where('version', '<=', upTo).orderBy('version');
+  query
+    .selectFrom('records')
+    .where('account_id', '=', account.id)
+    .where('version', '>', after)
+    .where('version', '<=', upTo)
+    .orderBy('version');
 
 /** The records with a version after `after`, up to and with `upTo`. */
 export const readRange = async (query, account, after, upTo) =>

@@ -11,8 +11,16 @@ const SECRET_SETTING = 'signing_secret';
 
 /** Of servers that start together, the first to store a secret decides it. */
 async function loadSigningKey({ query }, randomText) {
-  await query.insertInto('settings').values({ name: SECRET_SETTING, value: randomText(32) }).onConflict((made) => made.doNothing()).execute();
-  const { value } = await query.selectFrom('settings').select('value').where('name', '=', SECRET_SETTING).executeTakeFirstOrThrow();
+  await query
+    .insertInto('settings')
+    .values({ name: SECRET_SETTING, value: randomText(32) })
+    .onConflict((made) => made.doNothing())
+    .execute();
+  const { value } = await query
+    .selectFrom('settings')
+    .select('value')
+    .where('name', '=', SECRET_SETTING)
+    .executeTakeFirstOrThrow();
   return createSecretKey(value, 'base64url');
 }
 
@@ -31,7 +39,9 @@ export async function createSessions({ database, clock, randomText }) {
   return {
     async start(transaction, account) {
       const id = randomText(6);
-      await deleteSessions(transaction, account).where('used_at', '<=', clock.now() - LONGEST_UNUSED_MS).execute();
+      await deleteSessions(transaction, account)
+        .where('used_at', '<=', clock.now() - LONGEST_UNUSED_MS)
+        .execute();
       await transaction.insertInto('sessions').values({ account_id: account.id, id, used_at: clock.now() }).execute();
       return jwt.sign(`${account.id}.${id}`, key, { algorithm: ALGORITHM });
     },
@@ -39,9 +49,11 @@ export async function createSessions({ database, clock, randomText }) {
     /** Takes an Authorization header and gives `{ account, sessionId }`, in one query. */
     async authenticate(header = '') {
       const [accountId, sessionId] = verify(/^Bearer (\S+)$/i.exec(header)?.[1]);
-      const account = await database.query.selectFrom('accounts')
+      const account = await database.query
+        .selectFrom('accounts')
         .leftJoin('sessions', (join) => join.onRef('sessions.account_id', '=', 'accounts.id').on('sessions.id', '=', sessionId))
-        .selectAll('accounts').select('sessions.used_at')
+        .selectAll('accounts')
+        .select('sessions.used_at')
         .where('accounts.id', '=', accountId)
         .executeTakeFirst();
       if (!account) throw accountGone();
@@ -50,7 +62,12 @@ export async function createSessions({ database, clock, randomText }) {
       if (unusedMs >= LONGEST_UNUSED_MS) throw new Refusal('unauthorized');
       // At most daily, so that an idle sync writes nothing.
       if (unusedMs >= DAY_MS) {
-        await database.query.updateTable('sessions').set({ used_at: clock.now() }).where('account_id', '=', accountId).where('id', '=', sessionId).execute();
+        await database.query
+          .updateTable('sessions')
+          .set({ used_at: clock.now() })
+          .where('account_id', '=', accountId)
+          .where('id', '=', sessionId)
+          .execute();
       }
       return { account, sessionId };
     },

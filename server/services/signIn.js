@@ -9,7 +9,10 @@ const signInInput = z.object({ email: z.string('Enter an email address.'), passw
 const changeInput = z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema });
 
 export function createSignIn({ database, clock, passwords, sessions, accounts, isSignUpOpen }) {
-  const startSession = async (transaction, account) => ({ token: await sessions.start(transaction, account), user: toUser(account) });
+  const startSession = async (transaction, account) => ({
+    token: await sessions.start(transaction, account),
+    user: toUser(account),
+  });
 
   /**
    * Runs `work` under the account's lock if the password is right; else counts the failure and gives null.

@@ -15,7 +15,11 @@ const WHOLE = 'This must be a whole number of 1 or more.';
 const pullInput = z.object({
   since: z.unknown().optional(),
   seen: z.unknown().optional(),
-  maxBytes: z.int(WHOLE).min(1, WHOLE).nullish().transform((bytes) => Math.min(bytes ?? PAGE_BYTES, PAGE_BYTES)),
+  maxBytes: z
+    .int(WHOLE)
+    .min(1, WHOLE)
+    .nullish()
+    .transform((bytes) => Math.min(bytes ?? PAGE_BYTES, PAGE_BYTES)),
 });
 const pushInput = pullInput.extend({ deviceId: idSchema.nullish(), changes: z.custom(Array.isArray, 'This must be a list.') });
 
@@ -59,16 +63,21 @@ export function createSync({ database, clock, randomBytes, randomText }) {
   /** `known` is the account's row as just read with its session. */
   async function pull(known, input) {
     const request = readInput(pullInput, input);
-    const answer = async (query, account) =>
-      ({ serverTime: serverTime(), ...(await readPage(query, account, await startOf(query, account, request), account.head, request.maxBytes)) });
+    const answer = async (query, account) => ({
+      serverTime: serverTime(),
+      ...(await readPage(query, account, await startOf(query, account, request), account.head, request.maxBytes)),
+    });
     // A device that is up to date, as most are, is answered from that row alone.
     const head = toCursor(known);
-    return request.since === head && (request.seen ?? head) === head ? answer(database.query, known) : readAccount(database, known, answer);
+    return request.since === head && (request.seen ?? head) === head
+      ? answer(database.query, known)
+      : readAccount(database, known, answer);
   }
 
   async function push(known, input) {
     const request = readInput(pushInput, input);
-    if (request.changes.length > LIMITS.changesPerPush) throw new Refusal('too_large', { message: `Send at most ${LIMITS.changesPerPush} changes at a time.` });
+    if (request.changes.length > LIMITS.changesPerPush)
+      throw new Refusal('too_large', { message: `Send at most ${LIMITS.changesPerPush} changes at a time.` });
     const changes = request.changes.map(readChange);
     const sentKeys = new Set(changes.flatMap(({ key }) => key ?? []));
 
@@ -84,8 +93,11 @@ export function createSync({ database, clock, randomBytes, randomText }) {
       });
       const { records, ownAfter, head } = numberWrites(writes, sentKeys, before.head);
       await writeRecords(transaction, before, records);
-      const account = head === before.head ? before : await commit(transaction, before, { head, live_counts: JSON.stringify(liveCounts) }, randomText);
-      const page = request.since !== undefined && await readPage(transaction, account, after, ownAfter, request.maxBytes);
+      const account =
+        head === before.head
+          ? before
+          : await commit(transaction, before, { head, live_counts: JSON.stringify(liveCounts) }, randomText);
+      const page = request.since !== undefined && (await readPage(transaction, account, after, ownAfter, request.maxBytes));
       return { serverTime: serverTime(), head: toCursor(account), results, ...page };
     });
   }

@@ -32,7 +32,13 @@ onEachBackend('Accounts', (backend) => {
   });
 
   it('refuses a bad email, password or name', async () => {
-    const bad = [{ email: 'nobody' }, { email: ['a@b.example'] }, { password: '1234567' }, { password: 12345678 }, { displayName: 'x'.repeat(501) }];
+    const bad = [
+      { email: 'nobody' },
+      { email: ['a@b.example'] },
+      { password: '1234567' },
+      { password: 12345678 },
+      { displayName: 'x'.repeat(501) },
+    ];
     for (const fields of bad) assertRefused(await trySignUp(fields), 400, 'invalid');
   });
 
@@ -46,7 +52,8 @@ onEachBackend('Accounts', (backend) => {
   it('needs a token for all but three calls', async () => {
     const guarded = ROUTES.filter(({ path }) => !['/health', '/auth/sign-up', '/auth/sign-in'].includes(path));
     assert.equal(guarded.length, 9);
-    for (const { method, path } of guarded) assertRefused(await stranger().http.request({ method, url: path }), 401, 'unauthorized');
+    for (const { method, path } of guarded)
+      assertRefused(await stranger().http.request({ method, url: path }), 401, 'unauthorized');
   });
 
   it('refuses a token that it did not sign, without saying that an account is gone', async () => {
@@ -124,11 +131,15 @@ onEachBackend('Accounts', (backend) => {
   });
 });
 
-onEachBackend('A closed server', (backend) => {
-  it('refuses sign-up, and signs in the accounts that the operator made', async () => {
-    const credentials = { email: newEmail(), password: PASSWORD };
-    assertRefused(await clientOf(backend).http.post('/auth/sign-up', credentials), 403, 'sign_up_closed');
-    await backend.services.accounts.create(credentials);
-    assert.equal((await clientOf(backend).signIn(credentials.email)).status, 200);
-  });
-}, { isSignUpOpen: false });
+onEachBackend(
+  'A closed server',
+  (backend) => {
+    it('refuses sign-up, and signs in the accounts that the operator made', async () => {
+      const credentials = { email: newEmail(), password: PASSWORD };
+      assertRefused(await clientOf(backend).http.post('/auth/sign-up', credentials), 403, 'sign_up_closed');
+      await backend.services.accounts.create(credentials);
+      assert.equal((await clientOf(backend).signIn(credentials.email)).status, 200);
+    });
+  },
+  { isSignUpOpen: false },
+);

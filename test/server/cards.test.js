@@ -13,15 +13,23 @@ onEachBackend('Cards', (backend) => {
 
   it('shows another account only the approved fields, once there is a card', async () => {
     const [{ put, path }, reader] = await Promise.all([cardOwner(), signUp(backend)]);
-    for (const missing of [path, `/cards/${'A'.repeat(22)}`, '/cards/me', '/cards/%00']) assertRefused(await reader.http.get(missing), 404, 'not_found');
-    const { data } = await put(card({ name: 'Дина 王 🌱', phone: '+86 20 5550 0142', salary: '1' }, 0, { visibleKeys: ['salary', 'name'] }));
+    for (const missing of [path, `/cards/${'A'.repeat(22)}`, '/cards/me', '/cards/%00'])
+      assertRefused(await reader.http.get(missing), 404, 'not_found');
+    const { data } = await put(
+      card({ name: 'Дина 王 🌱', phone: '+86 20 5550 0142', salary: '1' }, 0, { visibleKeys: ['salary', 'name'] }),
+    );
     assert.deepEqual(data, card({ name: 'Дина 王 🌱' }, 0));
     assert.deepEqual((await reader.http.get(path)).data, data);
   });
 
   it('refuses a card that is malformed or over 800 bytes', async () => {
     const { put } = await cardOwner();
-    const bad = [card({ name: '王'.repeat(200) }, 0), card({ name: 7 }, 0), card({}, 0, { visibleKeys: 'name' }), card({}, 0, { updatedAt: 'today' })];
+    const bad = [
+      card({ name: '王'.repeat(200) }, 0),
+      card({ name: 7 }, 0),
+      card({}, 0, { visibleKeys: 'name' }),
+      card({}, 0, { updatedAt: 'today' }),
+    ];
     for (const body of bad) assertRefused(await put(body), 400, 'invalid');
   });
 
@@ -42,7 +50,10 @@ onEachBackend('Cards', (backend) => {
   });
 
   it('keeps off what either of two devices has off, with the later values', async () => {
-    for (const [at, baseUpdatedAt, name] of [[9, minute(0), 'Sent'], [1, null, 'Stored']]) {
+    for (const [at, baseUpdatedAt, name] of [
+      [9, minute(0), 'Sent'],
+      [1, null, 'Stored'],
+    ]) {
       const { put } = await cardOwner();
       await put(card({ name: 'Stored', role: 'Buyer' }, 5));
       const { data } = await put(card({ name: 'Sent', phone: '1' }, at, { baseUpdatedAt }));

@@ -10,7 +10,8 @@ import { contact, contacts, edit, minute, removal } from '../support/changes.js'
 import { startServer } from '../support/serverProcess.js';
 
 const MARKER = 'zanzibar';
-const filesHolding = ({ dataDir }, text) => readdirSync(dataDir).filter((name) => readFileSync(join(dataDir, name)).includes(text));
+const filesHolding = ({ dataDir }, text) =>
+  readdirSync(dataDir).filter((name) => readFileSync(join(dataDir, name)).includes(text));
 
 async function paidServer(t) {
   const server = await startServer({ DEFAULT_PLAN: 'paid' });
@@ -24,9 +25,16 @@ it("erases a deleted account's text from the SQLite files, after edits have move
   const staying = await signUp(server);
   const [theirs, others] = [contacts(400), contacts(400)];
   for (let round = 0; round < 6; round++) {
-    const rewrite = (people, word) => people.map((person, index) => ((index + round) % 11
-      ? edit(person, { name: word, notes: word.repeat(((index * 37 + round * 101) % 97) ** (index % 50 ? 1 : 1.5)) }, { updatedAt: minute(round) })
-      : removal(person, { updatedAt: minute(round) })));
+    const rewrite = (people, word) =>
+      people.map((person, index) =>
+        (index + round) % 11
+          ? edit(
+              person,
+              { name: word, notes: word.repeat(((index * 37 + round * 101) % 97) ** (index % 50 ? 1 : 1.5)) },
+              { updatedAt: minute(round) },
+            )
+          : removal(person, { updatedAt: minute(round) }),
+      );
     for (let from = 0; from < 400; from += 10) {
       await leaving.push(rewrite(theirs, MARKER).slice(from, from + 10));
       await staying.push(rewrite(others, 'kathmandu').slice(from, from + 10));
@@ -58,7 +66,8 @@ onEachDatabase('Deleting an account', (backend) => {
     const { http, push } = await signUp(backend);
     await push([contact()]);
     const tables = ['accounts', 'sessions', 'commits', 'records'];
-    const counts = () => Promise.all(tables.map(async (table) => (await backend.database.query.selectFrom(table).selectAll().execute()).length));
+    const counts = () =>
+      Promise.all(tables.map(async (table) => (await backend.database.query.selectFrom(table).selectAll().execute()).length));
     assert.deepEqual(await counts(), [1, 1, 2, 1]);
     await http.delete('/account');
     assert.deepEqual(await counts(), [0, 0, 0, 0]);

@@ -20,7 +20,12 @@ it("fails as told, in ways that the app's client recognises", async (t) => {
   const { fake, owner } = await setUp(t);
   const api = createApi({ server: 'https://fake.example', adapter: fake.adapter, token: owner.token });
   const push = (name) => api.sync.push({ since: null, changes: [contact(name)] });
-  for (const [fault, code] of [['timeout', 'timeout'], ['unreachable', 'unreachable'], ['server_error', 'server_error'], ['lost_answer', 'timeout']]) {
+  for (const [fault, code] of [
+    ['timeout', 'timeout'],
+    ['unreachable', 'unreachable'],
+    ['server_error', 'server_error'],
+    ['lost_answer', 'timeout'],
+  ]) {
     fake.failNext(fault);
     await assert.rejects(push(fault), { code });
   }
@@ -41,7 +46,11 @@ it('gives the same answers for the same clock and random source', async (t) => {
   async function story() {
     let state = 1;
     const { owner } = await setUp(t, { random: () => (state = (state * 48271) % 2147483647) / 2147483647 });
-    return [owner.token, owner.user, (await owner.push([contact('Same', { entityId: '11111111-1111-4111-8111-111111111111' })])).data];
+    return [
+      owner.token,
+      owner.user,
+      (await owner.push([contact('Same', { entityId: '11111111-1111-4111-8111-111111111111' })])).data,
+    ];
   }
   assert.deepEqual(await story(), await story());
 });
@@ -66,7 +75,11 @@ it('knows no cursor from after a restored backup, even a partial one whose numbe
 
 it('ends a session after 180 days unused, and not one in use', async (t) => {
   const { owner, clock } = await setUp(t);
-  for (const [days, status] of [[179, 200], [179, 200], [180, 401]]) {
+  for (const [days, status] of [
+    [179, 200],
+    [179, 200],
+    [180, 401],
+  ]) {
     clock.time += days * DAY;
     assert.equal((await owner.pull()).status, status);
   }
@@ -82,7 +95,10 @@ it('writes nothing for an idle sync', async (t) => {
 });
 
 it('forgets wrong passwords after a sign-in, or after 15 minutes', async (t) => {
-  const { owner: { signIn, user }, clock } = await setUp(t);
+  const {
+    owner: { signIn, user },
+    clock,
+  } = await setUp(t);
   const guess = async (times) => {
     for (let count = 0; count < times; count++) assertRefused(await signIn(user.email, 'a guess'), 401, 'wrong_password');
   };

@@ -32,7 +32,10 @@ describe('HTTP', () => {
   after(() => Promise.all([server.stop(), rm(webDir, { recursive: true })]));
 
   async function rawGet(path, headers, agent) {
-    const request = get(server.url + path, { agent, headers: { Authorization: `Bearer ${owner.token}`, 'Accept-Encoding': 'gzip', ...headers } });
+    const request = get(server.url + path, {
+      agent,
+      headers: { Authorization: `Bearer ${owner.token}`, 'Accept-Encoding': 'gzip', ...headers },
+    });
     const [response] = await once(request, 'response');
     return { headers: response.headers, body: await buffer(response), isReused: request.reusedSocket };
   }
@@ -41,7 +44,10 @@ describe('HTTP', () => {
     const agent = new Agent({ keepAlive: true, maxSockets: 1 });
     t.after(() => agent.destroy());
     const { headers, body } = await rawGet('/me', {}, agent);
-    assert.deepEqual({ ...headers }, { 'cache-control': 'no-store', 'content-type': 'application/json', 'content-length': String(body.length) });
+    assert.deepEqual(
+      { ...headers },
+      { 'cache-control': 'no-store', 'content-type': 'application/json', 'content-length': String(body.length) },
+    );
     assert.equal((await rawGet('/me', {}, agent)).isReused, true);
   });
 
@@ -77,7 +83,8 @@ describe('HTTP', () => {
       assert.match(headers['content-security-policy'], /script-src 'self' 'wasm-unsafe-eval';/);
     }
     assertRefused(await http.get('/me', NAVIGATION), 401, 'unauthorized');
-    for (const path of ['/sync/other', '/_expo/missing.js', '/..%2f..%2fserver.sqlite']) assertRefused(await http.get(path, NAVIGATION), 404, 'not_found');
+    for (const path of ['/sync/other', '/_expo/missing.js', '/..%2f..%2fserver.sqlite'])
+      assertRefused(await http.get(path, NAVIGATION), 404, 'not_found');
     assertRefused(await http.get('/exhibitions'), 404, 'not_found');
     assert.match((await http.get(`/_expo/${SCRIPT}`)).headers['cache-control'], /immutable/);
   });
@@ -97,5 +104,6 @@ describe('The limit on sign-ups from one address', () => {
   }
 
   it('ignores a forwarded address by default', async (t) => assertRefused(await afterFlood(t), 429, 'rate_limited'));
-  it('counts forwarded addresses behind a trusted proxy', async (t) => assertRefused(await afterFlood(t, { TRUST_PROXY: '1' }), 400, 'invalid'));
+  it('counts forwarded addresses behind a trusted proxy', async (t) =>
+    assertRefused(await afterFlood(t, { TRUST_PROXY: '1' }), 400, 'invalid'));
 });

@@ -7,14 +7,17 @@ import { contact, contacts, edit, exhibition, minute, namesIn, removal, statuses
 const PHONE = { deviceId: '11111111-1111-4111-8111-111111111111' };
 const LAPTOP = { deviceId: '22222222-2222-4222-8222-222222222222' };
 
-const replacedIn = ({ data }) => data.records.filter(({ entity }) => entity === 'replacedVersion').map(({ payload }) => payload.payload.name);
+const replacedIn = ({ data }) =>
+  data.records.filter(({ entity }) => entity === 'replacedVersion').map(({ payload }) => payload.payload.name);
 
 onEachBackend('Push', (backend) => {
   /** An account with one contact that both devices have seen. */
   async function withSharedContact() {
     const owner = await signUp(backend);
     const first = contact('First', { seq: 1, baseUpdatedAt: null });
-    const { data: { head } } = await owner.push([first], PHONE);
+    const {
+      data: { head },
+    } = await owner.push([first], PHONE);
     const rename = (name, at, seq = 2) => edit(first, { name }, { updatedAt: minute(at), baseUpdatedAt: minute(0), seq });
     return { ...owner, first, head, rename };
   }
@@ -47,7 +50,11 @@ onEachBackend('Push', (backend) => {
   });
 
   it('keeps the loser of a conflict once, whichever arrives first', async () => {
-    for (const [phoneAt, standing, replaced] of [[9, 'Phone', 'Laptop'], [1, 'Laptop', 'Phone'], [5, 'Laptop', 'Phone']]) {
+    for (const [phoneAt, standing, replaced] of [
+      [9, 'Phone', 'Laptop'],
+      [1, 'Laptop', 'Phone'],
+      [5, 'Laptop', 'Phone'],
+    ]) {
       const { push, pull, rename } = await withSharedContact();
       await push([rename('Laptop', 5)], LAPTOP);
       await push([rename('Phone', phoneAt)], PHONE);
@@ -87,7 +94,10 @@ onEachBackend('Push', (backend) => {
     const { push, rename } = await withSharedContact();
     await push([rename('Laptop', 5)], LAPTOP);
     const replaced = (await push([rename('Phone', 1)], { ...PHONE, since: null })).data.records.at(-1);
-    const answer = await push([removal(replaced, { updatedAt: '2999-01-01T00:00:00.000Z' }), upsert('replacedVersion', replaced.payload)], LAPTOP);
+    const answer = await push(
+      [removal(replaced, { updatedAt: '2999-01-01T00:00:00.000Z' }), upsert('replacedVersion', replaced.payload)],
+      LAPTOP,
+    );
     assert.deepEqual(statusesOf(answer), ['applied', 'rejected']);
   });
 
@@ -114,8 +124,11 @@ onEachBackend('Push', (backend) => {
     const [second, extra] = [exhibition('Second'), contact('26th')];
     await push([exhibition(), ...contacts(24)]);
     const answer = await push([
-      second, upsert('exhibitor', { company: 'Lamps', exhibitionId: second.entityId }),
-      upsert('contact', { name: '25th', exhibitionId: second.entityId }), extra, upsert('meeting', { contactId: extra.entityId }),
+      second,
+      upsert('exhibitor', { company: 'Lamps', exhibitionId: second.entityId }),
+      upsert('contact', { name: '25th', exhibitionId: second.entityId }),
+      extra,
+      upsert('meeting', { contactId: extra.entityId }),
     ]);
     assertRefused(answer, 409, 'over_limit');
     assert.deepEqual(statusesOf(answer), ['over_limit', 'over_limit', 'applied', 'over_limit', 'over_limit']);

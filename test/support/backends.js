@@ -31,7 +31,11 @@ export function clientOf({ url = 'https://fake.example', adapter }, token) {
 
 /** A client for a new account, with its `user` and `token`. */
 export async function signUp(backend, fields) {
-  const { status, data } = await clientOf(backend).http.post('/auth/sign-up', { email: newEmail(), password: PASSWORD, ...fields });
+  const { status, data } = await clientOf(backend).http.post('/auth/sign-up', {
+    email: newEmail(),
+    password: PASSWORD,
+    ...fields,
+  });
   assert.equal(status, 201);
   return { ...clientOf(backend, data.token), ...data };
 }
@@ -70,7 +74,12 @@ function describeWith(title, start, suite) {
 
 /** `suite` gets an object that is filled in before its first test. */
 export function onEachDatabase(title, suite, env) {
-  for (const kind of DATABASE_KINDS) describeWith(`${title}, on ${kind}`, () => startRealBackend(kind, env), (backend) => suite(backend, kind));
+  for (const kind of DATABASE_KINDS)
+    describeWith(
+      `${title}, on ${kind}`,
+      () => startRealBackend(kind, env),
+      (backend) => suite(backend, kind),
+    );
 }
 
 export function onEachBackend(title, suite, { defaultPlan = 'free', isSignUpOpen = true } = {}) {

@@ -34,8 +34,15 @@ async function respond(services, { method, url, params, headers, data }) {
   try {
     if (!route) throw new Refusal('not_found');
     const caller = route.isPublic ? {} : await services.sessions.authenticate(headers.Authorization);
-    const query = Object.fromEntries(Object.entries(params ?? {}).flatMap(([name, value]) => (value == null ? [] : [[name, String(value)]])));
-    return await route.handle(services, { ...caller, query, params: { ...pattern.exec(url).groups }, body: parseBody(data, route) });
+    const query = Object.fromEntries(
+      Object.entries(params ?? {}).flatMap(([name, value]) => (value == null ? [] : [[name, String(value)]])),
+    );
+    return await route.handle(services, {
+      ...caller,
+      query,
+      params: { ...pattern.exec(url).groups },
+      body: parseBody(data, route),
+    });
   } catch (error) {
     return failureAnswer(error, route);
   }
@@ -43,8 +50,10 @@ async function respond(services, { method, url, params, headers, data }) {
 
 /** Services whose push applies nothing and finds every change over the limit. */
 function refusingEveryChange(services) {
-  const push = async (account, input) =>
-    ({ ...(await services.sync.push(account, { ...input, changes: [] })), results: input.changes.map(() => ({ status: 'over_limit' })) });
+  const push = async (account, input) => ({
+    ...(await services.sync.push(account, { ...input, changes: [] })),
+    results: input.changes.map(() => ({ status: 'over_limit' })),
+  });
   return { ...services, sync: { ...services.sync, push } };
 }
 
@@ -68,7 +77,11 @@ export async function createFakeBackend({ random, from, ...settings } = {}) {
 
   async function start(bytes) {
     const database = openSqlite(bytes);
-    return { database, underWay: new Set(), services: await createServices({ database, randomBytes, passwordCost: CHEAPEST_PASSWORD_COST, ...settings }) };
+    return {
+      database,
+      underWay: new Set(),
+      services: await createServices({ database, randomBytes, passwordCost: CHEAPEST_PASSWORD_COST, ...settings }),
+    };
   }
 
   async function stop({ database, underWay }) {
@@ -76,7 +89,7 @@ export async function createFakeBackend({ random, from, ...settings } = {}) {
     await database.close();
   }
 
-  let server = await start(from ?? await (template ??= migratedDatabase()));
+  let server = await start(from ?? (await (template ??= migratedDatabase())));
 
   function faultFor({ url }) {
     const applies = (fault) => fault && (fault !== 'over_limit' || url === '/sync/push');

@@ -14,7 +14,9 @@ function launch(env, cwd, onOutput) {
   const child = spawn(process.execPath, [ENTRY], { env, cwd, stdio: ['ignore', 'pipe', 'pipe'] });
   const killChild = () => child.kill('SIGKILL');
   process.on('exit', killChild);
-  const ended = once(child, 'close').then(([code]) => code).finally(() => process.off('exit', killChild));
+  const ended = once(child, 'close')
+    .then(([code]) => code)
+    .finally(() => process.off('exit', killChild));
   return new Promise((resolve, reject) => {
     let output = '';
     for (const stream of [child.stdout, child.stderr]) {

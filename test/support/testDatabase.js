@@ -21,10 +21,19 @@ export async function administer(statement) {
 export async function createTestDatabase(kind) {
   if (kind === 'SQLite') {
     const dataDir = await mkdtemp(join(tmpdir(), 'trade-show-data-'));
-    return { env: { DATA_DIR: dataDir }, open: () => openDatabase({ dataDir }), drop: () => rm(dataDir, { recursive: true, force: true }) };
+    return {
+      env: { DATA_DIR: dataDir },
+      open: () => openDatabase({ dataDir }),
+      drop: () => rm(dataDir, { recursive: true, force: true }),
+    };
   }
   const name = `test_${randomBytes(8).toString('hex')}`;
   await administer(`create database ${name}`);
   const databaseUrl = Object.assign(new URL(ADMIN_URL), { pathname: `/${name}` }).href;
-  return { name, env: { DATABASE_URL: databaseUrl }, open: () => openDatabase({ databaseUrl }), drop: () => administer(`drop database ${name} with (force)`) };
+  return {
+    name,
+    env: { DATABASE_URL: databaseUrl },
+    open: () => openDatabase({ databaseUrl }),
+    drop: () => administer(`drop database ${name} with (force)`),
+  };
 }
