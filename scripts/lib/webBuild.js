@@ -1,0 +1,31 @@
+// Builds the web app into dist, and knows when that is out of date.
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { filesAt, ROOT, runTool } from './tools.js';
+
+const DIST = join(ROOT, 'dist');
+const UNFINISHED = join(ROOT, '.expo', 'web-build');
+const STAMP = '.sources';
+const SOURCES = ['mobile', 'common', 'scripts/lib', 'app.json', 'package-lock.json', 'babel.config.cjs', 'metro.config.cjs'];
+
+function hashSources() {
+  const hash = createHash('sha256');
+  for (const file of SOURCES.flatMap(filesAt)) hash.update(relative(ROOT, file)).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+/** The last build stays in place until the new one is whole. */
+export async function buildWeb() {
+  const sources = hashSources();
+  console.log('Building the web app. This takes about a minute.');
+  await runTool('expo', ['export', '--platform', 'web', '--output-dir', UNFINISHED]);
+  writeFileSync(join(UNFINISHED, STAMP), sources);
+  rmSync(DIST, { recursive: true, force: true });
+  renameSync(UNFINISHED, DIST);
+}
+
+export async function buildWebIfStale() {
+  const stamp = join(DIST, STAMP);
+  if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== hashSources()) await buildWeb();
+}
