@@ -2,6 +2,7 @@ import { ENTITIES } from './entities.js';
 import { digitsOf, fold } from './text.js';
 
 const SEARCHED_KINDS = ['line', 'notes', 'list'];
+const FEWEST_DIGITS = 4;
 const PHONE_LIKE = /^[\d\s+().-]+$/;
 
 const searchedFields = (entity) =>
@@ -27,6 +28,7 @@ export function createMatcher(query) {
   const wanted = fold(query).trim();
   if (!wanted) return null;
   const words = wanted.split(/\s+/);
-  const digits = PHONE_LIKE.test(wanted) && /\d{3}/.test(wanted) && digitsOf(wanted).replace(/^0+(?=\d{5})/, '');
-  return (text) => words.every((word) => text.includes(word)) || (Boolean(digits) && digits.length > 4 && text.includes(digits));
+  // A number that is dialled at home starts with a zero that its stored form lacks.
+  const digits = PHONE_LIKE.test(wanted) ? digitsOf(wanted).replace(/^0+(?=\d{5})/, '') : '';
+  return (text) => words.every((word) => text.includes(word)) || (digits.length >= FEWEST_DIGITS && text.includes(digits));
 }

@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { findSameContact, findSameStand } from '../../common/duplicates.js';
+import { createMatcher, searchText } from '../../common/search.js';
+
+const finds = (query, contact) => createMatcher(query)(searchText('contact', contact));
+
+test('search ignores case, accents, letter variants and width', () => {
+  const pairs = [
+    ['ines', 'Inês'],
+    ['INÊS', 'ines'],
+    ['ine\u0302s', 'Inês'],
+    ['灯饰', '中山明辉灯饰厂'],
+    ['strasse', 'Straße'],
+    ['yilmaz', 'Yılmaz'],
+    ['istanbul', 'İSTANBUL'],
+    ['lodz', 'Łódź'],
+    ['soren', 'Søren'],
+    ['dang', 'Đặng'],
+    ['ＬＥＤ', 'led'],
+    ['ｻｸﾗ', 'さくら'],
+    ['οδοσ', 'ΟΔΌΣ'],
+    ['елка', 'Ёлка'],
+    ['احمد', 'أَحْمَد'],
+    ["o'dowd", 'O’Dowd'],
+    ['민준', '김민준'],
+    ['silva ines', 'Inês Silva'],
+  ];
+  for (const [query, name] of pairs) assert.ok(finds(query, { name }), `${query} finds ${name}`);
+  assert.equal(finds('ines costa', { name: 'Inês Silva' }), false);
+  assert.equal(finds('.*', { name: 'Inês Silva' }), false);
+  assert.equal(createMatcher('  '), null);
+});
+
+test('a phone is found however its digits are spaced', () => {
+  const contact = { name: 'Amy', phones: ['+86 20 5550 0142'] };
+  for (const query of ['55500142', '5550-0142', '(020) 5550 0142', '+8620', '５５５０']) assert.ok(finds(query, contact), query);
+  assert.equal(finds('55500143', contact), false);
+});
+
+test('a shared email, phone or handle marks the same person', () => {
+  const amy = { id: 'a', emails: ['Amy@x.example'], phones: ['+86 20 5550 0142', '101'], handle: '@Amy_88' };
+  const shared = (fields) => findSameContact(fields, [amy])?.shared;
+  assert.equal(shared({ emails: ['amy@X.example'] }), 'email');
+  assert.equal(shared({ phones: ['020-55500142'] }), 'phone');
+  assert.equal(shared({ handle: 'amy_88 ' }), 'handle');
+  assert.equal(shared({ emails: ['leo@x.example'], phones: ['101'], handle: '' }), undefined);
+  assert.equal(shared(amy), undefined);
+});
+
+test('a stand is the same however it was typed', () => {
+  const known = [
+    { id: 'a', hall: '4.1', booth: 'B02' },
+    { id: 'b', hall: '4.1', booth: null },
+    { id: 'c', hall: '1-1', booth: 'A1' },
+  ];
+  assert.equal(findSameStand({ hall: 'Hall 4.1', booth: 'b-2' }, known), known[0]);
+  for (const other of [
+    { hall: '4.2', booth: 'B02' },
+    { hall: '4.1', booth: '' },
+    { hall: '11', booth: 'A1' },
+  ])
+    assert.equal(findSameStand(other, known), undefined);
+});

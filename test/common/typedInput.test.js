@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { readPrice } from '../../common/numbers.js';
+import { fromTyped, toTyped } from '../../common/typedInput.js';
+
+const SHOW = '3b241101-e2bb-4255-8caf-4136c566a962';
+const read = (entity, start, typed) => fromTyped(entity, { ...toTyped(entity, start), ...typed });
+const product = (typed) => read('product', { exhibitionId: SHOW, name: 'Lamp', currency: 'USD' }, typed);
+const contact = (typed) => read('contact', { name: 'Inês' }, typed);
+
+test('a price is read in any convention and keeps its digits', () => {
+  const cases = {
+    '2,35': '2.35',
+    2.35: '2.35',
+    '1.234,50': '1234.50',
+    '1 234.50': '1234.50',
+    '1,234.50': '1234.50',
+    '1\u202f234,5': '1234.5',
+    "1'234.50": '1234.50',
+    '1,234,567': '1234567',
+    '1.234.567': '1234567',
+    '1,00,000.00': '100000.00',
+    '２．３５': '2.35',
+    '2。35': '2.35',
+    '٢٫٣٥': '2.35',
+    '.5': '0.5',
+    '5.': '5',
+    ' 0 ': '0',
+    '0,125': '0.125',
+    '1234,567': '1234.567',
+    '1 250': '1250',
+    '0.10': '0.10',
+    '$2.35': '2.35',
+    '2.35 usd': '2.35',
+    'USD 1,250.00': '1250.00',
+  };
+  for (const [typed, value] of Object.entries(cases)) assert.deepEqual(readPrice(typed, 'USD'), { value }, typed);
+});
+
+test('a price that reads two ways gives both', () => {
+  assert.deepEqual(readPrice('1,250', 'USD'), { value: '1250', other: '1.250' });
+  assert.deepEqual(readPrice('1.250', 'USD'), { value: '1.250', other: '1250' });
+});
+
+test('a price that cannot be read is refused with its cause', () => {
+  for (const price of ['-1', '2-3', '1,2,3', '1.2.3', '12,34.5', '1 23', '.', 'cheap', '1e3', '9'.repeat(16)])
+    assert.ok(product({ price }).errors.price, price);
+  assert.match(product({ price: '€2.35' }).errors.price, /Leave out “€”/);
+  assert.match(product({ price: '2k' }).errors.price, /Leave out “k”/);
+  assert.deepEqual(product({ price: '0', currency: '' }).errors, { currency: 'Choose a currency for the price.' });
+});
+
+test('every stored price reads back as itself', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^\d{1,15}(\.\d{1,10})?$/), (price) => product({ price }).fields.price === price),
+    { seed: 1, numRuns: 2000 },
+  );
+});
+
+test('an MOQ is a whole number, with or without separators', () => {
+  for (const moq of ['1,000', '1.000', '１０００', '1 000', ' 1000 ', '١٠٠٠'])
+    assert.equal(product({ moq }).fields.moq, 1000, moq);
+  for (const moq of ['0', '-5', '1.5', '2,50', '1k', '9'.repeat(20)])
+    assert.match(product({ moq }).errors.moq, /whole number of 1 or more/, moq);
+  assert.equal(product({ moq: ' ' }).fields.moq, null);
+});
+
+test('emails are trimmed, and pasted lists are split', () => {
+  const emails = (...typed) => contact({ emails: typed }).fields.emails;
+  assert.deepEqual(emails(" n.o'dowd+fair@lamps.example "), ["n.o'dowd+fair@lamps.example"]);
+  assert.deepEqual(emails('a@x.example; b@x.example c@x.example', '', 'a@x.example'), [
+    'a@x.example',
+    'b@x.example',
+    'c@x.example',
+  ]);
+  assert.deepEqual(emails('Amy Chen <amy@x.example>', 'mailto:leo@x.example', 'ｍｅｉ＠x。example'), [
+    'amy@x.example',
+    'leo@x.example',
+    'mei@x.example',
+  ]);
+  for (const bad of ['amy', 'amy@x', 'amy chen@x.example', 'a@@x.example', 'a@x..example'])
+    assert.match(contact({ emails: [bad] }).errors.emails, /not an email address/, bad);
+});
+
+test('tags that differ in case, width or spacing are one tag', () => {
+  assert.deepEqual(contact({ tags: ['LED', 'led ', 'ＬＥＤ, audit  ok', 'Audit OK', ' '] }).fields.tags, ['LED', 'audit ok']);
+});
+
+test('phones lose the invisible marks that a contacts app copies with them', () => {
+  assert.deepEqual(contact({ phones: ['\u202a+86 20 5550 0142\u202c', 'tel:０２０'] }).fields.phones, [
+    '+86 20 5550 0142',
+    '020',
+  ]);
+});
+
+test('text past a limit is refused under its own field', () => {
+  assert.equal(contact({ name: 'x'.repeat(500), notes: 'x'.repeat(20_000) }).errors, null);
+  assert.deepEqual(
+    contact({ name: 'x'.repeat(501), notes: 'x'.repeat(20_001), tags: Array.from({ length: 51 }, (_none, n) => `t${n}`) }).errors,
+    { name: 'Use at most 500 characters.', notes: 'Use at most 20,000 characters.', tags: 'Use at most 50.' },
+  );
+  assert.deepEqual(contact({ name: ' \u3000 ' }).errors, { name: 'This is required.' });
+});
+
+test('whatever is typed gives fields or errors, and never throws', () => {
+  const text = fc.string({ unit: 'binary' });
+  fc.assert(
+    fc.property(text, text, (one, other) => {
+      assert.ok(product({ name: one, price: other, moq: other }).fields);
+      assert.ok(contact({ name: one, emails: [other], phones: [other], tags: [one, other] }).fields);
+    }),
+    { seed: 2, numRuns: 1000 },
+  );
+});
