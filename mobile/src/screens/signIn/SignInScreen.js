@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -11,6 +11,7 @@ import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
 import { PasswordField } from '../../components/PasswordField.js';
 import { Text } from '../../components/Text.js';
+import { forgetLocation } from '../../services/location';
 import { defaultServer, readServerAddress } from '../../services/serverAddress.js';
 import { signIn } from '../../store/auth.js';
 import { makeStyles } from '../../theme/index.js';
@@ -47,6 +48,7 @@ export function SignInScreen() {
   const [isBusy, setBusy] = useState(false);
   const [unknownEmail, setUnknownEmail] = useState(null);
   const passwordBox = useRef(null);
+  useEffect(forgetLocation, []);
 
   async function submit(isNew = false) {
     const { credentials, errors: found } = readForm(typed);

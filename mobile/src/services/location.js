@@ -1,0 +1,2 @@
+/** A phone keeps no address between sign-ins. */
+export const forgetLocation = () => {};
