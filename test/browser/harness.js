@@ -48,6 +48,7 @@ function actionsOn(page) {
     field: (label) => shown(page.getByLabel(label, { exact: true })),
     text: (words) => shown(page.getByText(words)),
     tap: (name) => actions.button(name).last().click(),
+    toggle: (name) => page.getByRole('switch', exactly(name)).click(),
     openTab: (name) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click(),
     /** Opens the card whose label starts with this. */
     openCard: (title) =>

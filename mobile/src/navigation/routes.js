@@ -9,8 +9,10 @@ import { ExhibitorDetailScreen } from '../screens/exhibitors/ExhibitorDetailScre
 import { ExhibitorEditScreen } from '../screens/exhibitors/ExhibitorEditScreen.js';
 import { ProductDetailScreen } from '../screens/products/ProductDetailScreen.js';
 import { ProductEditScreen } from '../screens/products/ProductEditScreen.js';
+import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
 import { ReviewScreen } from '../screens/sync/ReviewScreen.js';
 import { SyncScreen } from '../screens/sync/SyncScreen.js';
+import { selectIsDeletionUnconfirmed } from '../store/deletion.js';
 
 /**
  * Each tab opens on `component`, and has a stack of its own. `selectBadge` gives a count to show on the tab.
@@ -24,6 +26,15 @@ export const TABS = [
     icon: 'calendar-star',
     component: ExhibitionsScreen,
     opensEarly: true,
+  },
+  {
+    name: 'Settings',
+    title: 'Settings',
+    path: 'settings',
+    icon: 'cog-outline',
+    component: SettingsScreen,
+    selectBadge: (state) => Number(selectIsDeletionUnconfirmed(state)),
+    badgeNoun: 'warning',
   },
 ];
 

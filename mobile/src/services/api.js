@@ -39,6 +39,7 @@ const noAnswer = ({ code }) =>
 /** `adapter` replaces axios's transport, for tests. `onUnauthorized` hears the server's own 401 for this token. */
 export function createApi({ server, token: firstToken, adapter, onUnauthorized = () => {} }) {
   let token = firstToken;
+  let renewal = null;
   const inFlight = new AbortController();
   const http = createHttpClient({
     baseURL: server,
@@ -59,7 +60,10 @@ export function createApi({ server, token: firstToken, adapter, onUnauthorized =
     const response = await http.request(request);
     if (isExpected(response.data, response.status)) return response.data;
     const error = refusal(response);
-    if (error.code === 'unauthorized' && sentWith === token) onUnauthorized(error);
+    if (error.code !== 'unauthorized') throw error;
+    await renewal;
+    if (sentWith !== token) return call(isExpected, request);
+    onUnauthorized(error);
     throw error;
   }
 
@@ -67,6 +71,8 @@ export function createApi({ server, token: firstToken, adapter, onUnauthorized =
 
   return {
     setToken: (next) => (token = next),
+    /** Until `promise` settles a 401 waits, and its call is sent again if the token was replaced meanwhile. */
+    awaitToken: (promise) => (renewal = promise.catch(() => {})),
     abort: () => inFlight.abort(),
     auth: {
       signIn: (credentials) => post(isSession, '/auth/sign-in', credentials),

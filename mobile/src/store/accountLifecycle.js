@@ -83,7 +83,7 @@ export const openAccount =
     });
 
     await dispatch(loadAccountPreferences(user));
-    dispatch(accountOpened({ server, user: account.user }));
+    dispatch(accountOpened({ server, user: account.user, deleting: account.deleting }));
     dispatch(loadAndSync(account, engine)).catch((error) =>
       dispatch(startFailed(`The data on this device could not be read: ${error.message}`)),
     );

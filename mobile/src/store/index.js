@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { calendarSlice } from './calendar.js';
+import { deletionSlice } from './deletion.js';
 import { feedbackSlice } from './feedback.js';
 import { drafts, loaded, queue, records } from './mirror.js';
 import { preferencesSlice } from './preferences.js';
@@ -19,6 +20,7 @@ export function createAppStore({ adapter } = {}) {
       drafts,
       loaded,
       session: sessionSlice.reducer,
+      isDeletionUnconfirmed: deletionSlice.reducer,
       sync: syncSlice.reducer,
       preferences: preferencesSlice.reducer,
       toast: feedbackSlice.reducer,

@@ -23,6 +23,7 @@ const press = async (name, role = 'button') => fireEvent.press((await screen.fin
 /** What a person does, by the words on screen. */
 export const user = {
   tap: (name) => press(name),
+  toggle: (name) => press(name, 'switch'),
   openTab: (name) => press(startingWith(name), 'tab'),
   /** Opens the card whose label starts with this. */
   openCard: async (title) => fireEvent.press((await screen.findAllByLabelText(startingWith(title)))[0]),

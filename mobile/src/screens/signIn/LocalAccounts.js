@@ -45,6 +45,11 @@ export function LocalAccounts({ onChoose }) {
               <Text variant="caption" tone={account.unsent ? 'warning' : 'subtle'}>
                 {countOf(account.unsent, 'unsent change')}
               </Text>
+              {account.deleting && (
+                <Text variant="caption" tone="error">
+                  You asked to delete this account. Its data is still on this device.
+                </Text>
+              )}
             </Touchable>
           </Fill>
           <Button

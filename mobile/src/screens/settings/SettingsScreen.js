@@ -1,0 +1,47 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button.js';
+import { Chip } from '../../components/Chip.js';
+import { Page, Section } from '../../components/Page.js';
+import { Row } from '../../components/Row.js';
+import { Text } from '../../components/Text.js';
+import { setDevicePreferences } from '../../store/preferences.js';
+import { SyncStatus } from '../sync/SyncStatus.js';
+import { AccountSection } from './AccountSection.js';
+import { DeleteAccount, UnconfirmedDeletion } from './DeleteAccount.js';
+import { PlanSection } from './PlanSection.js';
+
+const THEME_CHOICES = { system: 'System', light: 'Light', dark: 'Dark' };
+
+function ThemeChoice() {
+  const dispatch = useDispatch();
+  const chosen = useSelector((state) => state.preferences.device.theme);
+  return (
+    <Row wraps>
+      {Object.entries(THEME_CHOICES).map(([theme, label]) => (
+        <Chip key={theme} label={label} selected={theme === chosen} onPress={() => dispatch(setDevicePreferences({ theme }))} />
+      ))}
+    </Row>
+  );
+}
+
+export function SettingsScreen({ navigation }) {
+  return (
+    <Page>
+      <UnconfirmedDeletion />
+      <AccountSection />
+      <PlanSection />
+      <Section title="Sync status">
+        <SyncStatus>
+          <Button mode="text" label="Sync details" onPress={() => navigation.navigate('Sync')} />
+        </SyncStatus>
+      </Section>
+      <Section title="Theme">
+        <ThemeChoice />
+      </Section>
+      <Section title="Privacy">
+        <Text>Your data is not sold or used for advertising. The app has no analytics, and talks only to your server.</Text>
+        <DeleteAccount />
+      </Section>
+    </Page>
+  );
+}
