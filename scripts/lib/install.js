@@ -3,15 +3,18 @@ import { join } from 'node:path';
 import { readJson, ROOT, run } from './tools.js';
 
 // npm writes this last, so an install that was cut short has none.
-const INSTALLED_LIST = join(ROOT, 'node_modules', '.package-lock.json');
+const FINISHED_MARK = join(ROOT, 'node_modules', '.package-lock.json');
 
-function isInstalled() {
-  if (!existsSync(INSTALLED_LIST)) return false;
-  const installed = readJson(INSTALLED_LIST).packages;
-  return Object.entries(readJson('package-lock.json').packages).every(
-    ([path, { version, optional }]) => !path || optional || installed[path]?.version === version,
-  );
+function installedVersion(folder) {
+  const manifest = join(ROOT, folder, 'package.json');
+  return existsSync(manifest) && readJson(manifest).version;
 }
+
+const isInstalled = () =>
+  existsSync(FINISHED_MARK) &&
+  Object.entries(readJson('package-lock.json').packages).every(
+    ([folder, { version, optional }]) => !folder || optional || installedVersion(folder) === version,
+  );
 
 export async function installIfMissing() {
   if (isInstalled()) return;
