@@ -1,14 +1,23 @@
+import { ANSWER_TYPE, encodeAnswer } from '../../common/wire.js';
 import { Refusal } from '../refusal.js';
 import { failureAnswer } from '../routes/index.js';
 
+const JSON_TYPE = 'application/json';
+
+/** Only a caller that names the compact encoding gets it, and never for an error. */
+function represent(body, status, { locals, req: request }) {
+  const isCompact = status === 200 && locals.route?.isCompact && request.accepts(JSON_TYPE, ANSWER_TYPE) === ANSWER_TYPE;
+  return isCompact ? [ANSWER_TYPE, encodeAnswer(body)] : [JSON_TYPE, JSON.stringify(body)];
+}
+
 /** Sends as few headers as will do: on an idle sync they outweigh the body. HTTP/1.1 keeps the connection open unasked. */
 export function sendAnswer(response, { status = 200, headers, body }) {
-  const text = JSON.stringify(body);
+  const [type, content] = represent(body, status, response);
   response.sendDate = false;
   if (response.shouldKeepAlive && response.req.httpVersion === '1.1') response.removeHeader('Connection');
   response.status(status).set({ ...headers, 'Cache-Control': 'no-store' });
-  if (text) response.setHeader('Content-Type', 'application/json').setHeader('Content-Length', Buffer.byteLength(text));
-  response.end(text);
+  if (content) response.setHeader('Content-Type', type).setHeader('Content-Length', Buffer.byteLength(content));
+  response.end(content);
 }
 
 export const answerNotFound = (_request, response) => sendAnswer(response, new Refusal('not_found').answer);

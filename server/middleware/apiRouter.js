@@ -4,7 +4,7 @@ import { rateLimit } from 'express-rate-limit';
 import { Refusal } from '../refusal.js';
 import { ROUTES } from '../routes/index.js';
 import { sendAnswer } from './answers.js';
-import { jsonBody } from './jsonBody.js';
+import { bodyReaders } from './body.js';
 
 const limitPerAddress = (limit) =>
   rateLimit({
@@ -28,13 +28,7 @@ export function apiRouter(services) {
     };
     const answer = async ({ body, query, params }, response) =>
       sendAnswer(response, await route.handle(services, { ...response.locals.caller, body, query, params }));
-    router[route.method](
-      route.path,
-      admit,
-      route.perMinute ? limitPerAddress(route.perMinute) : [],
-      jsonBody(route.bodyBytes),
-      answer,
-    );
+    router[route.method](route.path, admit, route.perMinute ? limitPerAddress(route.perMinute) : [], bodyReaders(route), answer);
   }
   return router;
 }

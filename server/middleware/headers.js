@@ -1,5 +1,7 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
+import { ANSWER_TYPE } from '../../common/wire.js';
 
 // Below this, the headers of compression cost more than it saves.
 const SMALLEST_COMPRESSED = 400;
@@ -14,5 +16,8 @@ export const compressLargeAnswers = compression({
   // Its own threshold would still add a Vary header.
   threshold: 0,
   filter: (request, response) =>
-    response.getHeader('Content-Length') >= SMALLEST_COMPRESSED && compression.filter(request, response),
+    response.getHeader('Content-Length') >= SMALLEST_COMPRESSED &&
+    (response.getHeader('Content-Type') === ANSWER_TYPE || compression.filter(request, response)),
+  // The next step that saves much, 10, takes twenty times as long.
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } },
 });

@@ -5,6 +5,7 @@ export const syncRoutes = [
   {
     method: 'get',
     path: '/sync/pull',
+    isCompact: true,
     async handle({ sync }, { account, query: { since, seen, maxBytes } }) {
       return { body: await sync.pull(account, { since, seen, maxBytes: maxBytes === undefined ? null : Number(maxBytes) }) };
     },
@@ -12,6 +13,7 @@ export const syncRoutes = [
   {
     method: 'post',
     path: '/sync/push',
+    isCompact: true,
     bodyBytes: LIMITS.requestBytes,
     async handle({ sync }, { account, body }) {
       const answer = await sync.push(account, body);

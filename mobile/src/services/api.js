@@ -1,4 +1,5 @@
 import { create as createHttpClient } from 'axios';
+import { COMPACT_SYNC } from './compactSync.js';
 
 const CALL_TIMEOUT_MS = 15_000;
 const SYNC_TIMEOUT_MS = 30_000;
@@ -36,7 +37,10 @@ const noAnswer = ({ code }) =>
     ? new ApiError('timeout', 'The server took too long to answer. Check your connection and try again.')
     : new ApiError('unreachable', 'The server could not be reached. Check your connection and try again.');
 
-/** `adapter` replaces axios's transport, for tests. `onUnauthorized` hears the server's own 401 for this token. */
+/**
+ * `adapter` replaces axios's transport, for tests, and is spoken to in plain JSON.
+ * `onUnauthorized` hears the server's own 401 for this token.
+ */
 export function createApi({ server, token: firstToken, adapter, onUnauthorized = () => {} }) {
   let token = firstToken;
   let renewal = null;
@@ -45,6 +49,9 @@ export function createApi({ server, token: firstToken, adapter, onUnauthorized =
     baseURL: server,
     timeout: CALL_TIMEOUT_MS,
     validateStatus: null,
+    // The server never redirects, and has no use for axios's name. Phones and browsers decide both for themselves.
+    maxRedirects: 0,
+    headers: { 'User-Agent': false },
     signal: inFlight.signal,
     ...(adapter && { adapter }),
   });
@@ -68,6 +75,7 @@ export function createApi({ server, token: firstToken, adapter, onUnauthorized =
   }
 
   const post = (isExpected, url, data) => call(isExpected, { method: 'post', url, data });
+  const syncOptions = { timeout: SYNC_TIMEOUT_MS, ...(!adapter && COMPACT_SYNC) };
 
   return {
     setToken: (next) => (token = next),
@@ -86,13 +94,13 @@ export function createApi({ server, token: firstToken, adapter, onUnauthorized =
       putMine: (card) => call(isCard, { method: 'put', url: '/cards/me', data: card }),
     },
     sync: {
-      pull: (position) => call(isPage, { url: '/sync/pull', params: position, timeout: SYNC_TIMEOUT_MS }),
+      pull: (position) => call(isPage, { url: '/sync/pull', params: position, ...syncOptions }),
       push: (batch) =>
         call((body) => isPage(body) && body.results?.length === batch.changes.length, {
           method: 'post',
           url: '/sync/push',
           data: batch,
-          timeout: SYNC_TIMEOUT_MS,
+          ...syncOptions,
         }),
     },
   };

@@ -1,0 +1,110 @@
+// The compact encoding of a push and of a sync's answer. It reads back as the same JSON would. docs/api.md has the layout.
+import { Gzip, strFromU8, strToU8 } from 'fflate';
+import { LIMITS } from './limits.js';
+import { partFor } from './wireCodes.js';
+import { fromTable, TooLargeError, toTable } from './wireTable.js';
+
+export { TooLargeError };
+
+export const ANSWER_TYPE = 'application/x-cols';
+// Not a Content-Encoding: React Native on Android drops that header from a binary body.
+export const PUSH_TYPE = `${ANSWER_TYPE}+gzip`;
+
+// Messages carry the positions in this list: never change it. Any other field goes by its name.
+const NUMBERED_FIELDS = ['serverTime', 'cursor', 'hasMore', 'records', 'plan', 'head', 'results', 'deviceId', 'since', 'changes'];
+// Far above any page of the server's, with the records that 1,000 results may carry.
+const ANSWER_LIMITS = { rows: 100_000, bytes: 32 * LIMITS.requestBytes };
+const PUSH_LIMITS = { rows: LIMITS.changesPerPush, bytes: LIMITS.requestBytes };
+// A shorter part does not repay a code table of its own.
+const SMALLEST_BLOCK = 1000;
+
+const packFields = (message) =>
+  Object.entries(message)
+    .filter(([, value]) => value !== undefined)
+    .flatMap(([name, value]) => [NUMBERED_FIELDS.includes(name) ? NUMBERED_FIELDS.indexOf(name) : name, value]);
+
+function unpackFields(list) {
+  const entries = [];
+  for (let at = 0; at < list.length; at += 2) {
+    const name = typeof list[at] === 'number' ? NUMBERED_FIELDS[list[at]] : list[at];
+    if (typeof name !== 'string' || at + 1 === list.length) throw new TypeError('A field has no name or no value.');
+    entries.push([name, list[at + 1]]);
+  }
+  return Object.fromEntries(entries);
+}
+
+/** Figures, short text, prose and ids, apart, because each compresses best on its own. */
+function toParts(message, listName) {
+  const rows = message[listName];
+  if (!rows?.length) return [strToU8(JSON.stringify([packFields(message)]))];
+  const { shapes, order, columns, idBytes } = toTable(rows);
+  const texts = [JSON.stringify([packFields({ ...message, [listName]: undefined }), shapes, order]).slice(0, -1), '', ''];
+  for (const column of columns) {
+    texts[partFor(column[0])] += `,${JSON.stringify(column)}`;
+  }
+  texts[2] += ']\0';
+  return [...texts.map((text) => strToU8(text)), idBytes];
+}
+
+function fromBytes(bytes, listName, limits) {
+  const textEnd = bytes.includes(0) ? bytes.indexOf(0) : bytes.length;
+  const [fields, shapes, order, ...columns] = JSON.parse(strFromU8(bytes.subarray(0, textEnd)));
+  if (!Array.isArray(fields)) throw new TypeError('A message starts with its fields.');
+  if (fields.length > limits.rows || order?.length > limits.rows) throw new TooLargeError();
+  const message = unpackFields(fields);
+  const idBytes = bytes.subarray(textEnd + 1);
+  return shapes
+    ? { ...message, [listName]: fromTable({ shapes, order, columns, idBytes }, limits.bytes - bytes.length) }
+    : message;
+}
+
+function concatenate(parts) {
+  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  parts.reduce((at, part) => (bytes.set(part, at), at + part.length), 0);
+  return bytes;
+}
+
+/** `[count, result]` for each run of equal results. */
+function toRuns(results) {
+  const runs = [];
+  let last;
+  for (const result of results) {
+    const text = JSON.stringify(result);
+    if (text === last) runs[runs.length - 1][0]++;
+    else runs.push([1, result]);
+    last = text;
+  }
+  return runs;
+}
+
+function fromRuns(runs) {
+  let total = 0;
+  return runs.flatMap(([count, result]) => {
+    if (!Number.isInteger(count) || count < 1) throw new TypeError('A run has no length.');
+    if ((total += count) > LIMITS.changesPerPush) throw new TooLargeError();
+    return Array(count).fill(result);
+  });
+}
+
+const withResults = (answer, convert) => (answer.results ? { ...answer, results: convert(answer.results) } : answer);
+
+/** A push's body, gzipped. */
+export function encodePush(push) {
+  const chunks = [];
+  const gzip = new Gzip({ mem: 4, mtime: 0 }, (chunk) => chunks.push(chunk));
+  const parts = toParts(push, 'changes');
+  for (const [index, part] of parts.entries()) {
+    const isLast = index === parts.length - 1;
+    gzip.push(part, isLast);
+    if (!isLast && part.length >= SMALLEST_BLOCK) gzip.flush();
+  }
+  return concatenate(chunks);
+}
+
+/** Takes the body once it is gunzipped. Throws a TooLargeError past the limits of a push, and another error if it is malformed. */
+export const decodePush = (bytes) => fromBytes(bytes, 'changes', PUSH_LIMITS);
+
+/** Not compressed: HTTP does that, in native code at both ends. */
+export const encodeAnswer = (answer) => concatenate(toParts(withResults(answer, toRuns), 'records'));
+
+export const decodeAnswer = (bytes) => withResults(fromBytes(bytes, 'records', ANSWER_LIMITS), fromRuns);
