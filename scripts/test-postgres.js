@@ -4,8 +4,10 @@ import { main, runNode } from './lib/tools.js';
 
 await main((paths) =>
   withPostgres((url) =>
-    runNode('The run on PostgreSQL', ['scripts/test.js', ...(paths.length ? paths : ['test/server'])], {
-      env: { TEST_DATABASE_URL: url },
-    }),
+    runNode(
+      'The run on PostgreSQL',
+      ['scripts/test.js', ...(paths.length ? paths : ['test/server', 'test/commands/accounts.test.js'])],
+      { env: { TEST_DATABASE_URL: url } },
+    ),
   ),
 );

@@ -2,12 +2,14 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { isIPv6 } from 'node:net';
 import { createApp } from './app.js';
-import { openDatabase } from './db/index.js';
+import { describeDatabase, openDatabase } from './db/index.js';
 import { createServices } from './services/index.js';
 
 // Outlasts the minute between two syncs, so that a device need not shake hands again.
 const KEEP_ALIVE_MS = 130_000;
 const STOP_GRACE_MS = 8000;
+// A whole hall reconnects at once when its Wi-Fi comes back.
+const WAITING_CONNECTIONS = 4096;
 
 /** Lets the requests under way finish, and waits for no idle connection. */
 async function drain(server) {
@@ -18,17 +20,26 @@ async function drain(server) {
   clearTimeout(deadline);
 }
 
+async function listen(server, { port, host }) {
+  try {
+    await once(server.listen({ port, host, backlog: WAITING_CONNECTIONS }), 'listening');
+  } catch (error) {
+    throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Set PORT to another.`) : error;
+  }
+}
+
 /** Serves until SIGTERM or SIGINT. */
 export async function serve(config) {
   const database = await openDatabase(config);
   const services = await createServices({ database, defaultPlan: config.defaultPlan, isSignUpOpen: config.isSignUpOpen });
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(services, config));
-  await once(server.listen(config.port, config.host), 'listening');
+  await listen(server, config);
 
   let stopped;
   const stop = () => (stopped ??= drain(server).then(database.close));
   process.on('SIGTERM', stop).on('SIGINT', stop);
 
   const host = isIPv6(config.host) ? `[${config.host}]` : config.host;
+  console.log(`The data is kept in ${describeDatabase(config)}`);
   console.log(`Listening on http://${host}:${server.address().port}`);
 }

@@ -31,10 +31,10 @@ function userDataDir(env) {
   return env.XDG_DATA_HOME ?? join(homedir(), '.local', 'share');
 }
 
-/** Reads the environment and `.env`. An empty setting counts as unset. */
-export function loadConfig() {
+/** Reads `overrides`, then the environment, then `.env`. An empty setting counts as unset. */
+export function loadConfig(overrides = {}) {
   loadDotenv({ quiet: true });
-  const env = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
+  const env = Object.fromEntries([process.env, overrides].flatMap(Object.entries).filter(([, value]) => value));
   const { data, error } = settingsSchema.safeParse(env);
   if (error) throw new Error(`${error.issues[0].path[0]} ${error.issues[0].message}.`);
   return {

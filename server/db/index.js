@@ -6,6 +6,9 @@ import { openSqlite } from './sqlite.js';
 
 export const sqliteFile = (dataDir) => join(dataDir, 'server.sqlite');
 
+/** Where the data is, without a password. */
+export const describeDatabase = ({ databaseUrl, dataDir }) => (databaseUrl ? 'PostgreSQL' : sqliteFile(dataDir));
+
 /** Only the server's user may read the data. SQLite gives its journal the same mode. */
 function privateFile(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });

@@ -13,6 +13,7 @@ const NO_RECORDS = JSON.stringify(Object.fromEntries(LIMITED_ENTITIES.map((entit
 const emailInput = z.object({ email: lineSchema.trim().toLowerCase().pipe(emailSchema) });
 const passwordInput = z.object({ password: newPasswordSchema });
 const planInput = z.object({ plan: z.enum(PLANS, `Choose ${PLANS.join(' or ')}.`) });
+const idInput = z.object({ id: z.string().regex(/^[\w-]{16}$/, 'An account id has 16 letters, digits, - or _.') });
 const accountInput = z.object({ ...emailInput.shape, ...passwordInput.shape, displayName: lineSchema.trim().nullish() });
 
 export function createAccounts({ database, clock, randomText, passwords, sessions, defaultPlan }) {
@@ -24,12 +25,12 @@ export function createAccounts({ database, clock, randomText, passwords, session
     return account;
   }
 
-  /** The plan comes apart from the input, so that a sign-up cannot choose it. */
-  async function create(input, plan = defaultPlan) {
+  /** The plan and the id come apart from the input, so that a sign-up cannot choose them. */
+  async function create(input, plan = defaultPlan, id = randomText(12)) {
     const { email, password, displayName } = readInput(accountInput, input);
     const row = {
       ...readInput(planInput, { plan }),
-      id: randomText(12),
+      ...readInput(idInput, { id }),
       email,
       display_name: displayName ?? '',
       live_counts: NO_RECORDS,
@@ -39,6 +40,8 @@ export function createAccounts({ database, clock, randomText, passwords, session
       password_hash: await passwords.hash(password),
     };
     return database.write(async (transaction) => {
+      const holder = await transaction.selectFrom('accounts').select('email').where('id', '=', id).executeTakeFirst();
+      if (holder) throw new Refusal('invalid', { message: `This id belongs to ${holder.email}.` });
       const account = await transaction
         .insertInto('accounts')
         .values(row)
@@ -52,6 +55,11 @@ export function createAccounts({ database, clock, randomText, passwords, session
         .execute();
       return toUser(account);
     });
+  }
+
+  async function list() {
+    const rows = await database.query.selectFrom('accounts').selectAll().orderBy('email').execute();
+    return rows.map((account) => ({ ...toUser(account), counts: JSON.parse(account.live_counts) }));
   }
 
   async function setPlan(email, plan) {
@@ -79,5 +87,5 @@ export function createAccounts({ database, clock, randomText, passwords, session
     await database.eraseDeleted();
   }
 
-  return { find, create, setPlan, replacePassword, resetPassword, remove };
+  return { find, list, create, setPlan, replacePassword, resetPassword, remove };
 }

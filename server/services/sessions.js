@@ -16,6 +16,10 @@ async function loadSigningKey({ query }, randomText) {
     .values({ name: SECRET_SETTING, value: randomText(32) })
     .onConflict((made) => made.doNothing())
     .execute();
+  return readSigningKey(query);
+}
+
+async function readSigningKey(query) {
   const { value } = await query
     .selectFrom('settings')
     .select('value')
@@ -25,15 +29,23 @@ async function loadSigningKey({ query }, randomText) {
 }
 
 export async function createSessions({ database, clock, randomText }) {
-  const key = await loadSigningKey(database, randomText);
+  // A restore can bring another secret, so it is read again before a token is signed or refused.
+  let key = await loadSigningKey(database, randomText);
   const deleteSessions = (query, account) => query.deleteFrom('sessions').where('account_id', '=', account.id);
 
   function verify(token) {
     try {
       return jwt.verify(token, key, { algorithms: [ALGORITHM] }).split('.');
     } catch {
-      throw new Refusal('unauthorized');
+      return null;
     }
+  }
+
+  async function verifyAfresh(token) {
+    if (token) key = await readSigningKey(database.query);
+    const ids = verify(token);
+    if (!ids) throw new Refusal('unauthorized');
+    return ids;
   }
 
   return {
@@ -43,12 +55,13 @@ export async function createSessions({ database, clock, randomText }) {
         .where('used_at', '<=', clock.now() - LONGEST_UNUSED_MS)
         .execute();
       await transaction.insertInto('sessions').values({ account_id: account.id, id, used_at: clock.now() }).execute();
-      return jwt.sign(`${account.id}.${id}`, key, { algorithm: ALGORITHM });
+      return jwt.sign(`${account.id}.${id}`, await readSigningKey(transaction), { algorithm: ALGORITHM });
     },
 
     /** Takes an Authorization header and gives `{ account, sessionId }`, in one query. */
     async authenticate(header = '') {
-      const [accountId, sessionId] = verify(/^Bearer (\S+)$/i.exec(header)?.[1]);
+      const token = /^Bearer (\S+)$/i.exec(header)?.[1];
+      const [accountId, sessionId] = verify(token) ?? (await verifyAfresh(token));
       const account = await database.query
         .selectFrom('accounts')
         .leftJoin('sessions', (join) => join.onRef('sessions.account_id', '=', 'accounts.id').on('sessions.id', '=', sessionId))

@@ -9,9 +9,15 @@ import { SETTING_NAMES } from '../../server/config/index.js';
 
 const ENTRY = fileURLToPath(new URL('../../server/index.js', import.meta.url));
 
+/** This process's environment, with `settings` in place of the developer's own. */
+export function envWith(settings) {
+  const inherited = Object.entries(process.env).filter(([name]) => !SETTING_NAMES.includes(name));
+  return { ...Object.fromEntries(inherited), ...settings };
+}
+
 /** Resolves once it listens, and rejects with its output if it ends first. */
-function launch(env, cwd, onOutput) {
-  const child = spawn(process.execPath, [ENTRY], { env, cwd, stdio: ['ignore', 'pipe', 'pipe'] });
+function launch([command, ...args], env, cwd, onOutput) {
+  const child = spawn(command, args, { env, cwd, stdio: ['ignore', 'pipe', 'pipe'] });
   const killChild = () => child.kill('SIGKILL');
   process.on('exit', killChild);
   const ended = once(child, 'close')
@@ -35,13 +41,12 @@ function launch(env, cwd, onOutput) {
  * Starts the server with the given settings, on a free port and in a temporary folder unless they say otherwise.
  * It inherits no setting from the developer's shell or `.env`.
  */
-export async function startServer(settings = {}) {
+export async function startServer(settings = {}, commandLine = [process.execPath, ENTRY]) {
   const folder = await mkdtemp(join(tmpdir(), 'trade-show-server-'));
   const removeFolder = () => rm(folder, { recursive: true, force: true });
-  const inherited = Object.entries(process.env).filter(([name]) => !SETTING_NAMES.includes(name));
-  const env = { ...Object.fromEntries(inherited), PORT: '0', DATA_DIR: join(folder, 'data'), ...settings };
+  const env = envWith({ PORT: '0', DATA_DIR: join(folder, 'data'), ...settings });
   let output = '';
-  const start = (more) => launch({ ...env, ...more }, folder, (text) => (output += text));
+  const start = (more) => launch(commandLine, { ...env, ...more }, folder, (text) => (output += text));
 
   let running = await start().catch(async (error) => {
     await removeFolder();

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import { openLocalDatabase } from '../../mobile/src/db/index.js';
+import { createApi } from '../../mobile/src/services/api.js';
+import { createSyncEngine, systemClock } from '../../mobile/src/sync/engine.js';
+import { PASSWORD } from '../support/backends.js';
+import { openNodeSqlite } from '../support/nodeSqlite.js';
+
+/** The app's own database and sync engine, on a real server. */
+export async function createDevice({ url: server }) {
+  const database = await openLocalDatabase(openNodeSqlite(), { clock: systemClock, newId: randomUUID });
+  const items = new Map();
+  const storage = { getItem: async (key) => items.get(key) ?? null, setItem: async (key, value) => items.set(key, value) };
+  return {
+    async signIn(email) {
+      const { token, user } = await createApi({ server }).auth.signIn({ email, password: PASSWORD });
+      const account = await database.openAccount(server, user);
+      const engine = createSyncEngine({ account, api: createApi({ server, token }), storage });
+      return {
+        user,
+        sync: engine.syncNow,
+        addContact: (name) => account.save([{ entity: 'contact', id: randomUUID(), fields: { name } }]),
+      };
+    },
+  };
+}
