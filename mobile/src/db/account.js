@@ -10,12 +10,13 @@ import { loadRecords } from './rows.js';
  * Listeners hear of each commit: `{ records: [{ entity, id, record }] }` (null once deleted),
  * `{ pending: [{ entity, id, change }] }` (null once acknowledged), `{ user }`, and `{ saved: true }` after a local write.
  */
-export function createAccount(row, { connection, deviceId, clock }) {
+export function createAccount(row, { connection, deviceId, saveNumbers, clock }) {
   const listeners = new Set();
   const account = {
     ...row,
     connection,
     deviceId,
+    saveNumbers,
     /** The device's clock, corrected by the server's last known time. */
     now: () => clock.now() + account.clockOffset,
     emit: (event) => listeners.forEach((listener) => listener(event)),

@@ -1,6 +1,7 @@
 import { createAccount } from './account.js';
 import { createConnection } from './connection.js';
 import { migrate } from './migrations.js';
+import { openSaveNumbers } from './saveNumbers.js';
 
 const ACCOUNT_COLUMNS = 'id, server, user, seen, seen_at AS seenAt, clock_offset AS clockOffset, deleting';
 const parseAccount = (row) => ({ ...row, user: JSON.parse(row.user), deleting: Boolean(row.deleting) });
@@ -11,11 +12,14 @@ const parseAccount = (row) => ({ ...row, user: JSON.parse(row.user), deleting: B
  */
 export async function openLocalDatabase(sqlite, { clock, newId }) {
   const connection = createConnection(sqlite);
+  // A save flushes one page of each table and index, so smaller pages flush less. Only a new file takes this.
+  await connection.read((sql) => sql.exec('PRAGMA page_size = 2048'));
   await migrate(connection);
   const [{ id: deviceId }] = await connection.read(async (sql) => {
     const known = await sql.all('SELECT id FROM device');
     return known.length ? known : sql.all('INSERT INTO device (id) VALUES (?) RETURNING id', newId());
   });
+  const saveNumbers = await openSaveNumbers(connection);
 
   return {
     deviceId,
@@ -30,7 +34,7 @@ export async function openLocalDatabase(sqlite, { clock, newId }) {
           JSON.stringify(user),
         );
         const [row] = await sql.all(`SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE server = ? AND user_id = ?`, server, user.id);
-        return createAccount(parseAccount(row), { connection, deviceId, clock });
+        return createAccount(parseAccount(row), { connection, deviceId, saveNumbers, clock });
       }),
 
     /** The accounts with data on this device, each with its count of `unsent` changes. */
@@ -47,6 +51,7 @@ export async function openLocalDatabase(sqlite, { clock, newId }) {
 
     async removeAccount(id) {
       await connection.write(async (sql) => {
+        await saveNumbers.keep(sql);
         for (const table of ['records', 'pending_changes', 'drafts']) await sql.run(`DELETE FROM ${table} WHERE account = ?`, id);
         await sql.run('DELETE FROM accounts WHERE id = ?', id);
       });

@@ -2,55 +2,50 @@
 import { ITS_CHANGE, keyList, LISTED_RECORDS, parseRow, ROW_COLUMNS } from './rows.js';
 
 const CHANGES = `pending_changes p CROSS JOIN records r ON ${ITS_CHANGE}`;
-const NOTICE_COLUMNS =
-  'r.entity, r.id, r.deleted, iif(r.deleted, r.payload, NULL) AS payload, p.status, p.attempts, p.last_error AS lastError';
+// Each write returns these, to spare a second statement. `removed` is JSON for a delete, and null for any other change.
+const NOTICE_COLUMNS = `entity, entity_id AS id, status, attempts, last_error AS lastError,
+  (SELECT coalesce(payload, 'null') FROM records r WHERE deleted AND r.account = pending_changes.account
+   AND r.entity = pending_changes.entity AND r.id = entity_id) AS removed`;
 
 /** What the app is told of a waiting change. A delete carries the fields that it removes, so that it can be named. */
-const toNotice = ({ entity, id, deleted, payload, status, attempts, lastError }) => ({
+const toNotice = ({ entity, id, removed, status, attempts, lastError }) => ({
   entity,
   id,
-  change: { entity, id, op: deleted ? 'delete' : 'upsert', removed: JSON.parse(payload), status, attempts, lastError },
+  change: { entity, id, op: removed ? 'delete' : 'upsert', removed: JSON.parse(removed), status, attempts, lastError },
 });
 
 export const loadChanges = (account) =>
   account.connection.read(async (sql) => {
-    const rows = await sql.all(`SELECT ${NOTICE_COLUMNS} FROM ${CHANGES} WHERE p.account = ? ORDER BY p.position`, account.id);
+    const rows = await sql.all(`SELECT ${NOTICE_COLUMNS} FROM pending_changes WHERE account = ? ORDER BY position`, account.id);
     account.emit({ pending: rows.map(toNotice) });
   });
 
-async function announce(sql, account, keys) {
-  const rows = await sql.all(
-    `SELECT ${NOTICE_COLUMNS} FROM ${LISTED_RECORDS} JOIN pending_changes p ON ${ITS_CHANGE}`,
-    keyList(keys),
-    account.id,
-  );
+async function writeAndAnnounce(sql, account, statement, ...values) {
+  const rows = await sql.all(`${statement} RETURNING ${NOTICE_COLUMNS}`, ...values);
   sql.afterCommit(() => account.emit({ pending: rows.map(toNotice) }));
 }
 
 /** Queues these `{ entity, id }` as one save. A record that is already waiting keeps its place and its failed attempts. */
 export async function enqueue(sql, account, keys) {
   if (!keys.length) return;
-  // Never below the clock, so that a phone restored from its own backup does not reuse numbers.
-  const [{ seq }] = await sql.all('UPDATE device SET last_seq = max(last_seq + 1, ?) RETURNING last_seq AS seq', account.now());
-  await sql.run(
+  await writeAndAnnounce(
+    sql,
+    account,
     `INSERT INTO pending_changes (account, entity, entity_id, seq) SELECT ?, value ->> 0, value ->> 1, ? FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET seq = excluded.seq, status = 'queued', last_error = iif(status = 'queued', last_error, NULL)`,
     account.id,
-    seq,
+    account.saveNumbers.next(account.now()),
     keyList(keys),
   );
-  await announce(sql, account, keys);
 }
 
 /** Waiting changes of one status with their rows, oldest first. `cards` picks the owner's card in place of the records. */
 export async function readChanges(sql, account, { status, limit = -1, cards = false }) {
   const rows = await sql.all(
     `SELECT ${ROW_COLUMNS}, p.position, p.seq, coalesce(length(CAST(r.payload AS BLOB)), 0) AS bytes FROM ${CHANGES}
-     WHERE p.account = ? AND p.status = ? AND (p.entity = 'publicCard') = ? ORDER BY p.position LIMIT ?`,
+     WHERE p.account = ? AND p.status = ? AND (p.entity = 'publicCard') = ${Number(cards)} ORDER BY p.position LIMIT ${Number(limit)}`,
     account.id,
     status,
-    Number(cards),
-    limit,
   );
   return rows.map(parseRow);
 }
@@ -61,8 +56,7 @@ const asRead = (changes) => JSON.stringify(changes.map(({ position, seq }) => [p
 
 async function update(sql, account, changes, assignments, ...values) {
   if (!changes.length) return;
-  await sql.run(`UPDATE pending_changes SET ${assignments} WHERE ${AS_READ}`, ...values, asRead(changes));
-  await announce(sql, account, changes);
+  await writeAndAnnounce(sql, account, `UPDATE pending_changes SET ${assignments} WHERE ${AS_READ}`, ...values, asRead(changes));
 }
 
 export const setStatus = (sql, account, changes, status, message = null) =>
@@ -74,6 +68,7 @@ export const countFailure = (sql, account, changes, message) =>
 /** Drops changes that the server now holds, and purges what they deleted. */
 export async function acknowledge(sql, account, changes) {
   if (!changes.length) return;
+  await account.saveNumbers.keep(sql);
   const settled = await sql.all(
     `DELETE FROM pending_changes WHERE ${AS_READ} RETURNING entity, entity_id AS id`,
     asRead(changes),
