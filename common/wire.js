@@ -1,7 +1,8 @@
 // The compact encoding of a push and of a sync's answer. It reads back as the same JSON would. docs/api.md has the layout.
 import { Gzip, strFromU8, strToU8 } from 'fflate';
 import { LIMITS } from './limits.js';
-import { partFor } from './wireCodes.js';
+import { createCellReader, createCellWriter, INSTANT, partFor, PLAIN } from './wireCodes.js';
+import { packName, unpackName } from './wireNames.js';
 import { fromTable, TooLargeError, toTable } from './wireTable.js';
 
 export { TooLargeError };
@@ -10,25 +11,28 @@ export const ANSWER_TYPE = 'application/x-cols';
 // Not a Content-Encoding: React Native on Android drops that header from a binary body.
 export const PUSH_TYPE = `${ANSWER_TYPE}+gzip`;
 
-// Messages carry the positions in this list: never change it. Any other field goes by its name.
-const NUMBERED_FIELDS = ['serverTime', 'cursor', 'hasMore', 'records', 'plan', 'head', 'results', 'deviceId', 'since', 'changes'];
 // Far above any page of the server's, with the records that 1,000 results may carry.
 const ANSWER_LIMITS = { rows: 100_000, bytes: 32 * LIMITS.requestBytes };
 const PUSH_LIMITS = { rows: LIMITS.changesPerPush, bytes: LIMITS.requestBytes };
 // A shorter part does not repay a code table of its own.
 const SMALLEST_BLOCK = 1000;
 
-const packFields = (message) =>
-  Object.entries(message)
-    .filter(([, value]) => value !== undefined)
-    .flatMap(([name, value]) => [NUMBERED_FIELDS.includes(name) ? NUMBERED_FIELDS.indexOf(name) : name, value]);
+const fieldColumn = (name) => ({ code: name === 'serverTime' ? INSTANT : PLAIN });
+
+function packFields(message) {
+  const { write } = createCellWriter();
+  return Object.entries(message).flatMap(([name, value]) =>
+    value === undefined ? [] : [packName(name), write(fieldColumn(name), value)],
+  );
+}
 
 function unpackFields(list) {
+  if (!Array.isArray(list) || list.length % 2) throw new TypeError('Fields come as names and values.');
+  const read = createCellReader();
   const entries = [];
   for (let at = 0; at < list.length; at += 2) {
-    const name = typeof list[at] === 'number' ? NUMBERED_FIELDS[list[at]] : list[at];
-    if (typeof name !== 'string' || at + 1 === list.length) throw new TypeError('A field has no name or no value.');
-    entries.push([name, list[at + 1]]);
+    const name = unpackName(list[at]);
+    entries.push([name, read(fieldColumn(name), list[at + 1])]);
   }
   return Object.fromEntries(entries);
 }
@@ -40,7 +44,7 @@ function toParts(message, listName) {
   const { shapes, order, columns, idBytes } = toTable(rows);
   const texts = [JSON.stringify([packFields({ ...message, [listName]: undefined }), shapes, order]).slice(0, -1), '', ''];
   for (const column of columns) {
-    texts[partFor(column[0])] += `,${JSON.stringify(column)}`;
+    texts[partFor(unpackName(column[0]))] += `,${JSON.stringify(column)}`;
   }
   texts[2] += ']\0';
   return [...texts.map((text) => strToU8(text)), idBytes];
@@ -49,8 +53,7 @@ function toParts(message, listName) {
 function fromBytes(bytes, listName, limits) {
   const textEnd = bytes.includes(0) ? bytes.indexOf(0) : bytes.length;
   const [fields, shapes, order, ...columns] = JSON.parse(strFromU8(bytes.subarray(0, textEnd)));
-  if (!Array.isArray(fields)) throw new TypeError('A message starts with its fields.');
-  if (fields.length > limits.rows || order?.length > limits.rows) throw new TooLargeError();
+  if (fields?.length > limits.rows || order?.length > limits.rows) throw new TooLargeError();
   const message = unpackFields(fields);
   const idBytes = bytes.subarray(textEnd + 1);
   return shapes

@@ -1,10 +1,12 @@
 // A list of changes or records as columns, so that like values stand together and field names are spelled once.
 import { codeFor, createCellReader, createCellWriter, PLAIN } from './wireCodes.js';
+import { packName, unpackName } from './wireNames.js';
 
 // Of the characters that nobody types, the only one that JSON writes as a single byte.
 const SEPARATOR = '\x7f';
 // These follow from the kind of row, so they are kept in its shape.
 const FIXED_FIELDS = new Set(['entity', 'op', 'deleted']);
+const NAME_PUNCTUATION = '"":'.length;
 
 export class TooLargeError extends Error {}
 
@@ -46,10 +48,14 @@ export function toTable(rows) {
   });
 
   return {
-    shapes: [...shapes.values()].map(({ shape }) => shape),
+    shapes: [...shapes.values()].map(({ shape: [fixed, outer, inner] }) => [
+      fixed,
+      outer.map(packName),
+      inner?.map(packName) ?? null,
+    ]),
     order,
     columns: [...columns.values()].map(({ name, code, cells }) => [
-      name,
+      packName(name),
       code,
       cells.every(isJoinable) ? cells.join(SEPARATOR) : cells,
     ]),
@@ -78,7 +84,7 @@ function cellsOf(cells) {
 /** The reverse of `toTable`. `room` is how much the names, ids and times may add to the message once they are written out. */
 export function fromTable({ shapes, order, columns, idBytes }, room) {
   const read = createCellReader(idBytes);
-  const byName = new Map(columns.map(([name, code, cells]) => [name, { name, code, next: cellsOf(cells) }]));
+  const byName = new Map(columns.map(([name, code, cells]) => [name, { name: unpackName(name), code, next: cellsOf(cells) }]));
   const layouts = new Map();
 
   function spend(characters) {
@@ -86,14 +92,18 @@ export function fromTable({ shapes, order, columns, idBytes }, room) {
   }
 
   function columnFor(name) {
-    if (typeof name !== 'string' || name === '__proto__' || !byName.has(name)) throw new TypeError('There is no such column.');
+    if (name === '__proto__' || !byName.has(name)) throw new TypeError('There is no such column.');
     return byName.get(name);
   }
 
   function layoutOf(number) {
     if (!Number.isInteger(number) || !hasFields(shapes[number][0])) throw new TypeError('There is no such shape.');
     const [fixed, outer, inner] = shapes[number];
-    return { fixed, outer: outer.map(columnFor), inner: inner?.map(columnFor), size: JSON.stringify(shapes[number]).length };
+    const size = [...outer, ...(inner ?? [])].reduce(
+      (sum, name) => sum + columnFor(name).name.length + NAME_PUNCTUATION,
+      JSON.stringify(fixed).length,
+    );
+    return { fixed, outer: outer.map(columnFor), inner: inner?.map(columnFor), size };
   }
 
   function fill(object, sources) {

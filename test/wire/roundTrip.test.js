@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import * as fc from 'fast-check';
 import { parse as idToBytes } from 'uuid';
 import { createWorkload } from '../../bench/peers/workload.js';
 import { decodeAnswer, decodePush, encodeAnswer, encodePush } from '../../common/wire.js';
+import { unpackName } from '../../common/wireNames.js';
 import { answers, asJson, forged, pushes, throughWire } from './messages.js';
 
 const RUNS = { seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.RUNS ?? 150) };
@@ -42,15 +44,21 @@ describe('The compact encoding', () => {
     assert.ok(encodePush(push).length < 0.75 * gzipSync(JSON.stringify(push)).length);
   });
 
+  it('keeps the numbers that released apps use for field names', () => {
+    const names = Array.from({ length: 50 }, (_, number) => unpackName(number));
+    assert.equal(createHash('sha256').update(names.join()).digest('hex').slice(0, 16), '91049589f59714c6');
+    assert.throws(() => unpackName(names.length));
+  });
+
   it('reads the documented layout, with fields and options that this release does not know', () => {
     const [first, second] = ['0b8f6a52-3c1d-4e7f-9a21-5b7e4d90a3c8', '7c9e6679-7425-40de-944b-e07fc1f90ae7'];
     const bytes = forged(
       [
         [8, null, 'locale', 'de'],
-        [[{ entity: 'badge', op: 'upsert' }, ['entityId', 'updatedAt', 'seq'], ['standId', 'printedAt', 'source']]],
+        [[{ entity: 'badge', op: 'upsert' }, ['entityId', 11, 'seq'], ['standId', 'printedAt', 'source']]],
         [0, 0, [7]],
         ['entityId', 1, [0, 1]],
-        ['updatedAt', 2, [1000, 500]],
+        [11, 2, [1000, 500]],
         ['seq', 4, [0, 2]],
         ['standId', 1, [1, ['no id']]],
         ['printedAt', 3, [null, -1]],
