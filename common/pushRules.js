@@ -2,11 +2,13 @@
 import { z } from 'zod';
 import { ENTITIES, ENTITY_NAMES, parentKeys, recordKey } from './entities.js';
 import { idSchema, instantSchema } from './fieldKinds.js';
+import { fingerprint, FINGERPRINTS_KEPT } from './fingerprint.js';
 import { hasRoom } from './plans.js';
 import { describeErrors, sameContent, validate } from './validation.js';
 
-const EDITS_REMEMBERED = 50;
 const iso = (stamp) => new Date(stamp).toISOString();
+
+const isFingerprintList = (list) => Array.isArray(list) && list.length <= FINGERPRINTS_KEPT && list.every(Number.isSafeInteger);
 
 const changeSchema = z.object(
   {
@@ -17,6 +19,7 @@ const changeSchema = z.object(
     seq: z.int('This must be a whole number.').nonnegative().nullish(),
     baseUpdatedAt: instantSchema.nullish(),
     lostSince: instantSchema.nullish(),
+    replaces: z.custom(isFingerprintList, `This must be a list of at most ${FINGERPRINTS_KEPT} whole numbers.`).nullish(),
   },
   'This must be an object.',
 );
@@ -25,7 +28,7 @@ const changeSchema = z.object(
 export function readChange(raw) {
   const { data, error } = changeSchema.safeParse(raw);
   if (error) return { rejected: `${error.issues[0].path[0] ?? 'change'}: ${error.issues[0].message}` };
-  const { entity, entityId, op, seq, baseUpdatedAt, lostSince } = data;
+  const { entity, entityId, op, seq, baseUpdatedAt, lostSince, replaces } = data;
   if (entity === 'replacedVersion' && op === 'upsert' && !lostSince)
     return { rejected: 'A replaced version can only be dismissed.' };
   const { payload = null, errors } = op === 'delete' ? {} : validate(entity, raw.payload);
@@ -39,7 +42,8 @@ export function readChange(raw) {
     seq,
     stamp: Date.parse(data.updatedAt),
     base: baseUpdatedAt && Date.parse(baseUpdatedAt),
-    lostSince: lostSince && Date.parse(lostSince),
+    lostSince,
+    replaces,
   };
 }
 
@@ -52,30 +56,32 @@ export const toPulled = ({ entity, entityId, stamp, payload }) => ({
   ...(payload && { payload }),
 });
 
-/** The first edit that the record got after the server was restored, as `[server time, stamp that its author had seen]`. */
-const firstEditSince = (stored, lostSince) => stored.edits.find(([time]) => time > lostSince);
-
 /** A version that the server once acknowledged, sent back unchanged after a restore. */
 const isRecovery = (change) => Boolean(change.lostSince) && change.base === change.stamp;
+
+const overwritesKnowingly = (change, stored) => Boolean(change.replaces?.includes(fingerprint(stored.payload)));
 
 /**
  * How a change stands to the stored version: it `follows` it, is in `conflict` with it,
  * or is `plain`: the later stamp wins and the loser is not worth keeping.
  */
 function relate(change, stored, deviceId) {
-  if (change.base === undefined || change.entity === 'replacedVersion') return 'plain';
-  const editSinceRestore = change.lostSince && firstEditSince(stored, change.lostSince);
-  if (isRecovery(change)) return editSinceRestore && editSinceRestore[1] < change.stamp ? 'conflict' : 'plain';
-  if (change.lostSince && !editSinceRestore && change.base && stored.stamp <= change.base) return 'follows';
-  return change.base === stored.stamp || (deviceId && stored.writer === deviceId) ? 'follows' : 'conflict';
+  if (change.base === undefined) return 'plain';
+  // A restored server may have given the same stamp to another version.
+  if (change.base === stored.stamp && !change.lostSince) return 'follows';
+  // A phone restored from its own backup has not seen its own later writes.
+  if (deviceId && stored.writer === deviceId && (!change.replaces || overwritesKnowingly(change, stored))) return 'follows';
+  const isSameVersion = isRecovery(change) && sameContent(change.payload, stored.payload);
+  return change.entity === 'replacedVersion' || isSameVersion ? 'plain' : 'conflict';
 }
 
-/** What `firstEditSince` reads. A recovered version is no new edit, but it is accounted for from now on. */
-function editsAfter(change, stored, wins, now) {
-  if (!stored) return isRecovery(change) ? [] : [[now, change.base ?? 0]];
-  if (isRecovery(change))
-    return stored.edits.map(([time, seen]) => [time, time > change.lostSince ? Math.max(seen, change.stamp) : seen]);
-  return wins ? [...stored.edits, [now, Math.max(change.base ?? 0, stored.stamp)]].slice(-EDITS_REMEMBERED) : stored.edits;
+/** A restore brings old versions together again. One that was already overwritten or put in Review is no news. */
+const isLoserAccountedFor = (change, stored, wins) =>
+  wins ? overwritesKnowingly(change, stored) : isRecovery(change) && stored.edits.includes(fingerprint(change.payload));
+
+function editsAfter(change, stored, wins) {
+  const loser = stored ? [fingerprint(wins ? stored.payload : change.payload)] : [];
+  return [...new Set([...(stored?.edits ?? []), ...(change.replaces ?? []), ...loser])].slice(-FINGERPRINTS_KEPT);
 }
 
 /** A creation time that the sender left out is the record's first stamp. */
@@ -99,6 +105,7 @@ const replacedVersion = ({ entity, entityId, payload, stamp }, id, now) => ({
  *
  * `stored` maps each change's key to the server's record, if it has one:
  * `{ entity, entityId, payload (null once deleted), stamp, writer, settled: { deviceId: seq }, edits }`.
+ * `edits` holds the fingerprints of its versions that were overwritten or put in Review.
  * `liveCounts` holds the number of live records of each limited entity.
  *
  * Gives the HTTP `results`, the new `liveCounts`, and `writes`: a map from key to the record to store. A record with
@@ -132,13 +139,13 @@ export function applyChanges(changes, { stored: before, liveCounts: countsBefore
     overLimit.delete(key);
     if (entity in liveCounts) liveCounts[entity] += growth;
 
-    if (relation === 'conflict' && !sameContent(payload, stored.payload)) {
+    if (relation === 'conflict' && !sameContent(payload, stored.payload) && !isLoserAccountedFor(change, stored, wins)) {
       const loser = replacedVersion(wins ? stored : { entity, entityId, payload, stamp }, newId(), now);
       writes.set(recordKey(loser.entity, loser.entityId), loser);
     }
 
     const settled = numbered ? { ...stored?.settled, [deviceId]: seq } : (stored?.settled ?? {});
-    const edits = editsAfter(change, stored, wins, now);
+    const edits = editsAfter(change, stored, wins);
     if (wins) {
       writes.set(key, {
         entity,
@@ -159,6 +166,9 @@ export function applyChanges(changes, { stored: before, liveCounts: countsBefore
     if (change.rejected) return { status: 'rejected', message: change.rejected };
     if (status === 'over_limit') return { status };
     const record = current(change.key);
+    // Only a restored phone still waits for the answer to an outdated number. It sends the change again above `lastSeq`.
+    const lastSeq = before.get(change.key)?.settled[deviceId];
+    if (change.replaces && change.seq != null && change.seq < lastSeq) return { status, record: toPulled(record), lastSeq };
     const holdsWhatWasSent = record.stamp === change.stamp && sameContent(record.payload, change.sent);
     return holdsWhatWasSent ? { status } : { status, record: toPulled(record) };
   }

@@ -3,6 +3,7 @@ import { OWN_CARD, validateOwnCard } from '../../../common/card.js';
 import { ENTITIES, recordKey } from '../../../common/entities.js';
 import { allowance, upgradeNote } from '../../../common/plans.js';
 import { describeErrors, sameContent, validate } from '../../../common/validation.js';
+import { forgetReplaced, rememberReplaced } from '../sync/lineage.js';
 import { findDependents } from './dependents.js';
 import { deleteDraft } from './drafts.js';
 import { enqueue } from './pendingChanges.js';
@@ -41,7 +42,8 @@ function applyEdit(edit, row, now) {
   if (sameContent(payload, before)) return null;
   const touched = Object.keys(patch);
   // A pull changed the same field while the form was open. The user never saw that version, so the server must keep it for Review.
-  if (before && original && !sameContent(pick(before, touched), pick(original, touched))) next.baseUpdatedAt = null;
+  if (before && original && !sameContent(pick(before, touched), pick(original, touched)))
+    Object.assign(next, { baseUpdatedAt: null, overwritesUnseen: true });
   return {
     row: { ...next, payload, deleted: false },
     undo: before ? { entity, id, fields: pick(before, touched) } : { entity, id, remove: true },
@@ -99,6 +101,16 @@ export const saveEdits = (account, edits, { draftKey } = {}) =>
     }
 
     const rows = [...written.values()];
+    await rememberReplaced(
+      sql,
+      account,
+      [...written.keys()].flatMap((key) => stored.get(key) ?? []),
+    );
+    await forgetReplaced(
+      sql,
+      account,
+      rows.filter((row) => row.overwritesUnseen),
+    );
     await writeRows(sql, account, rows);
     await checkPlan(sql, account, added);
     await enqueue(sql, account, rows);

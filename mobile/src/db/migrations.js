@@ -43,6 +43,20 @@ const STEPS = [
    CREATE INDEX pending_in_order ON pending_changes (account, status);
 
    CREATE TABLE drafts (account INTEGER NOT NULL, key TEXT NOT NULL, content TEXT NOT NULL, PRIMARY KEY (account, key));`,
+
+  `CREATE TABLE lineage (
+     account INTEGER NOT NULL,
+     entity TEXT NOT NULL,
+     id TEXT NOT NULL,
+     fingerprint INTEGER NOT NULL,             -- of a version that the record had on this device
+     position INTEGER                          -- of its pending change, if that version was still waiting
+   );
+   CREATE INDEX lineage_by_key ON lineage (account, entity, id);
+   CREATE TRIGGER lineage_keeps_100 AFTER INSERT ON lineage BEGIN
+     DELETE FROM lineage WHERE rowid = (SELECT rowid FROM lineage WHERE account = new.account AND entity = new.entity AND id = new.id
+                                        ORDER BY rowid DESC LIMIT 1 OFFSET 100);
+   END;
+   CREATE TRIGGER lineage_goes_with_account AFTER DELETE ON accounts BEGIN DELETE FROM lineage WHERE account = old.id; END;`,
 ];
 
 export class NewerDatabaseError extends Error {

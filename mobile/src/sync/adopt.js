@@ -2,6 +2,7 @@
 import { recordKey } from '../../../common/entities.js';
 import { sameContent } from '../../../common/validation.js';
 import { readRows, writeRows } from '../db/rows.js';
+import { rememberReplaced } from './lineage.js';
 
 const holdsSame = (row, version) => row.updatedAt === version.updatedAt && sameContent(row.payload, version.payload);
 
@@ -12,8 +13,11 @@ function mayAdopt(row, version) {
   return row.lostSince ? holdsSame(row, version) : !holdsSame(row, version);
 }
 
-/** `pulled` are records in the shape of a pull, oldest first. */
-export async function adoptRecords(sql, account, pulled) {
+/**
+ * `pulled` are records in the shape of a pull, oldest first. Only a page is `inOrder`: whatever a record of it beat in a
+ * conflict has already arrived for Review, so the version that it replaces here is accounted for.
+ */
+export async function adoptRecords(sql, account, pulled, { inOrder = false } = {}) {
   const versions = new Map(
     pulled.map(({ entity, entityId: id, updatedAt, deleted, payload = null }) => [
       recordKey(entity, id),
@@ -21,9 +25,16 @@ export async function adoptRecords(sql, account, pulled) {
     ]),
   );
   const stored = await readRows(sql, account, [...versions.values()]);
+  const adopted = [...versions].filter(([key, version]) => mayAdopt(stored.get(key), version));
+  if (inOrder)
+    await rememberReplaced(
+      sql,
+      account,
+      adopted.flatMap(([key]) => stored.get(key) ?? []),
+    );
   await writeRows(
     sql,
     account,
-    [...versions].filter(([key, version]) => mayAdopt(stored.get(key), version)).map(([, version]) => version),
+    adopted.map(([, version]) => version),
   );
 }

@@ -1,8 +1,17 @@
-import { acknowledge, setStatus } from '../db/pendingChanges.js';
+import { acknowledge, enqueue, setStatus } from '../db/pendingChanges.js';
 import { adoptRecords } from './adopt.js';
 import { adoptCard } from './card.js';
 
+/** A phone restored from its own backup can reuse numbers, which the server takes for repeats. Those changes go again. */
+async function renumber(sql, account, batch, results) {
+  const outdated = batch.filter((_change, index) => results[index].lastSeq);
+  if (!outdated.length) return;
+  account.saveNumbers.skipPast(Math.max(...results.map(({ lastSeq = 0 }) => lastSeq)));
+  await enqueue(sql, account, outdated);
+}
+
 async function settle(sql, account, batch, results) {
+  await renumber(sql, account, batch, results);
   const withStatus = (...statuses) => batch.filter((_change, index) => statuses.includes(results[index].status));
   await acknowledge(sql, account, withStatus('applied', 'superseded'));
   await setStatus(sql, account, withStatus('over_limit'), 'over_limit');
@@ -16,7 +25,12 @@ export const storeAnswer = (account, batch, answer, receivedAt) =>
   account.connection.write(async (sql) => {
     const { results = [], records, card, plan, cursor, serverTime } = answer;
     await settle(sql, account, batch, results);
-    await adoptRecords(sql, account, [...results.flatMap(({ record }) => record ?? []), ...records]);
+    await adoptRecords(sql, account, records, { inOrder: true });
+    await adoptRecords(
+      sql,
+      account,
+      results.flatMap(({ record }) => record ?? []),
+    );
     if (card) await adoptCard(sql, account, card);
 
     const state = {

@@ -1,10 +1,16 @@
 // Picks the changes for the next push.
 import { LIMITS } from '../../../common/limits.js';
 import { readChanges } from '../db/pendingChanges.js';
+import { withReplaced } from './lineage.js';
 import { holdChildren } from './planLimits.js';
 
+// What a change takes beside its payload, so that a batch of deletes can be halved too.
+const ENVELOPE_BYTES = 200;
+
+export const sizeOf = (change) => ENVELOPE_BYTES + (change.deleted ? 0 : change.bytes);
+
 /** A waiting change in the shape of a push. */
-export const toPushed = ({ entity, id, payload, deleted, updatedAt, seq, baseUpdatedAt, lostSince }) => ({
+export const toPushed = ({ entity, id, payload, deleted, updatedAt, seq, baseUpdatedAt, replaces, lostSince }) => ({
   entity,
   entityId: id,
   op: deleted ? 'delete' : 'upsert',
@@ -12,6 +18,9 @@ export const toPushed = ({ entity, id, payload, deleted, updatedAt, seq, baseUpd
   ...(!deleted && { payload }),
   seq,
   baseUpdatedAt,
+  replaces,
+  // The server takes a replaced version only as one that it has lost, which Undo of a delete also brings back.
+  ...(entity === 'replacedVersion' && !deleted && { lostSince: updatedAt }),
   ...(lostSince && { lostSince }),
 });
 
@@ -23,8 +32,8 @@ export const nextBatch = (account, maxBytes) =>
       if (!queued.length) return queued;
       let bytes = 0;
       const batch = (await holdChildren(sql, account, queued)).filter(
-        (change, index) => (bytes += change.bytes) <= maxBytes || index === 0,
+        (change, index) => (bytes += sizeOf(change)) <= maxBytes || index === 0,
       );
-      if (batch.length) return batch;
+      if (batch.length) return withReplaced(sql, account, batch);
     }
   });

@@ -58,7 +58,7 @@ export function createSyncEngine({ account, api, storage, clock = systemClock, o
       await run({
         onProgress: (progress) => report({ progress, online: true }),
         isStopped: () => isStopped,
-        countsAsFailure: () => status.online,
+        countsAsFailure: () => status.online && !isStopped,
       });
       report({ ...ended, failures: 0, error: null, lastSyncedAt: account.seenAt });
       schedule(INTERVAL_MS);
@@ -99,7 +99,8 @@ export function createSyncEngine({ account, api, storage, clock = systemClock, o
 
     /** Tells the engine what the system says of the network. */
     setOnline(online) {
-      if (online === status.online) return;
+      // Another network while still online is a reconnect too.
+      if (online === status.online && !(online && status.failures)) return;
       report({ online, nextTryAt: null });
       if (online && isStarted) syncNow();
     },

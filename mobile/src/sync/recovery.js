@@ -5,7 +5,7 @@ import { ITS_CHANGE } from '../db/rows.js';
 /** Marks every version that the server once acknowledged as in doubt. The pull from the start clears those that it still has. */
 export const doubtEverything = (account) =>
   account.connection.write(async (sql) => {
-    await sql.run('UPDATE records SET lost_since = ? WHERE account = ? AND lost_since IS NULL', account.seenAt, account.id);
+    await sql.run('UPDATE records SET lost_since = ? WHERE account = ?', account.seenAt, account.id);
     await sql.run('UPDATE accounts SET seen = NULL WHERE id = ?', account.id);
     sql.afterCommit(() => Object.assign(account, { seen: null }));
   });

@@ -1,7 +1,7 @@
 // One sync: round trips until nothing is queued and nothing is left to pull.
 import { countFailure, setStatus } from '../db/pendingChanges.js';
 import { storeAnswer } from './answer.js';
-import { nextBatch, toPushed } from './batch.js';
+import { nextBatch, sizeOf, toPushed } from './batch.js';
 import { queuedCard, sendCard } from './card.js';
 import { createCursor } from './cursor.js';
 import { releaseOverLimit } from './planLimits.js';
@@ -31,7 +31,7 @@ export function createRunner({ account, api, storage, clock }) {
   }
 
   function halve(batch) {
-    const sentBytes = batch.reduce((sum, change) => sum + change.bytes, 0);
+    const sentBytes = batch.reduce((sum, change) => sum + sizeOf(change), 0);
     maxBytes = Math.floor(Math.min(maxBytes, batch.length > 1 ? sentBytes : maxBytes) / 2);
   }
 
