@@ -7,6 +7,7 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
   selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
   // Paper's touch area is as tall as its text and margins.
   text: { marginVertical: (size.touch - type.body.lineHeight) / 2, minWidth: size.smallIcon, textAlign: 'center', flexShrink: 1 },
+  selectedText: { color: colors.onPrimaryContainer },
   strip: { flexGrow: 0, flexShrink: 0 },
   stripContent: { gap: space.sm, alignItems: 'center' },
 }));
@@ -20,7 +21,7 @@ export function Chip({ label, selected = false, accessibilityLabel = label, styl
       selected={selected}
       accessibilityLabel={accessibilityLabel}
       style={[styles.chip, selected && styles.selected, style]}
-      textStyle={styles.text}
+      textStyle={[styles.text, selected && styles.selectedText]}
       {...rest}
     >
       {label}

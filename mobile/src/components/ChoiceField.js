@@ -14,6 +14,7 @@ const useStyles = makeStyles(({ size, space }) => ({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
   },
   text: { flex: 1 },
 }));

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { LIMITS } from '../../../common/limits.js';
 import { makeStyles, useTheme } from '../theme/index.js';
@@ -13,14 +14,25 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  input: { ...type.input, flex: 1, minWidth: 0, minHeight: size.touch, paddingHorizontal: space.xs, color: colors.text },
+  focused: { borderColor: colors.primary, outlineColor: colors.primary, outlineWidth: size.line, outlineStyle: 'solid' },
+  input: {
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    ...type.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    paddingHorizontal: space.xs,
+    color: colors.text,
+  },
 }));
 
 export function SearchBar({ label = 'Search', value, onChange, style, ...rest }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const [isFocused, setFocused] = useState(false);
   return (
-    <Row style={[styles.bar, style]}>
+    <Row style={[styles.bar, isFocused && styles.focused, style]}>
       <Icon name="magnify" />
       <TextInput
         role="searchbox"
@@ -33,6 +45,8 @@ export function SearchBar({ label = 'Search', value, onChange, style, ...rest })
         maxLength={LIMITS.lineLength}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={styles.input}
         {...rest}
       />

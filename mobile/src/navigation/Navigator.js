@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Skeleton } from '../components/Skeleton.js';
+import { recallScreens, rememberScreens } from '../services/location';
 import { selectIsLoaded } from '../store/records.js';
 import { makeStyles, useTheme } from '../theme/index.js';
 import { Header } from './Header.js';
@@ -15,7 +16,11 @@ import { TabBar } from './TabBar.js';
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
-const useStyles = makeStyles(() => ({ body: { flex: 1 } }));
+const useStyles = makeStyles(() => ({
+  body: { flex: 1 },
+  // In a browser the other tabs stay in the page, where the keyboard would reach them.
+  offstage: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+}));
 
 function ScreenBody({ opensEarly, children }) {
   const isReady = useSelector((state) => opensEarly || selectIsLoaded(state));
@@ -41,16 +46,26 @@ const TAB_OPTIONS = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: (options) => `${options?.title ?? TABS[0].title} · Trade Show Contacts` };
 
 const tabScreens = TABS.map((tab) => {
-  const TabStack = () => (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>{[tab, ...STACK_SCREENS].map(stackScreen)}</Stack.Navigator>
-  );
+  const stack = <Stack.Navigator screenOptions={STACK_OPTIONS}>{[tab, ...STACK_SCREENS].map(stackScreen)}</Stack.Navigator>;
+  function TabStack() {
+    const styles = useStyles();
+    const isFocused = useIsFocused();
+    return <View style={[styles.body, !isFocused && styles.offstage]}>{stack}</View>;
+  }
   return <Tabs.Screen key={tab.name} name={tabName(tab)} component={TabStack} />;
 });
 
 export function Navigator() {
   const [linking] = useState(createLinking);
+  const [initialState] = useState(recallScreens);
   return (
-    <NavigationContainer theme={useTheme().navigation} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={useTheme().navigation}
+      linking={linking}
+      initialState={initialState}
+      onStateChange={rememberScreens}
+      documentTitle={DOCUMENT_TITLE}
+    >
       <Tabs.Navigator backBehavior="history" screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
         {tabScreens}
       </Tabs.Navigator>

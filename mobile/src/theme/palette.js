@@ -48,7 +48,7 @@ export const dark = {
   panel: '#2a2a3f',
   text: '#f5f5f7',
   subtleText: '#b0b0b0',
-  border: '#3a3a3a',
+  border: '#444448',
   outline: '#8a8a94',
   skeleton: '#3d3d3d',
   pressed: 'rgba(182, 183, 224, 0.16)',
