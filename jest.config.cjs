@@ -16,7 +16,7 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test/app'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/app/support/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/nativeModules.js', '<rootDir>/test/app/support/hardware.js'],
   moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
   transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_ESM.join('|')}))`],
   testTimeout: 120_000,

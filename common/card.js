@@ -37,3 +37,45 @@ export function validateOwnCard({ values = {}, visibleKeys = [] }) {
   }
   return { payload: { values: data, visibleKeys: CARD_KEYS.filter((key) => visibleKeys.includes(key)) } };
 }
+
+/** The card of an owner who has not touched it. */
+export const NEW_CARD = { values: {}, visibleKeys: ['name'] };
+
+// Line breaks, other control characters, and the marks that reverse the reading order of what follows.
+const UNPRINTABLE = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]+/gu;
+
+/** A card's value as one line that reads as it is stored. */
+export const cardLine = (text) => text.replace(UNPRINTABLE, ' ').trim();
+
+// Each edit is laid over the card as it is at the commit, so that it changes its own key and no other.
+const cardEdit = (change) => ({
+  ...OWN_CARD,
+  fields: ({ values = NEW_CARD.values, visibleKeys = NEW_CARD.visibleKeys }) => change({ values, visibleKeys }),
+});
+
+export const withValue = (card, key, text) => ({ ...card, values: { ...card.values, [key]: cardLine(text) } });
+
+export const valueEdit = (key, text) => cardEdit((card) => withValue(card, key, text));
+
+export const visibilityEdit = (key, isOn) =>
+  cardEdit(({ values, visibleKeys }) => ({
+    values,
+    visibleKeys: isOn ? [...visibleKeys, key] : visibleKeys.filter((other) => other !== key),
+  }));
+
+/** Common NFC tags, and the bytes of NDEF message that each holds. */
+export const COMMON_TAGS = [
+  { name: 'NTAG213', bytes: 137 },
+  { name: 'NTAG215', bytes: 492 },
+  { name: 'NTAG216', bytes: 868 },
+];
+
+const LANGUAGE_BYTES = 3;
+const SHORT_RECORD = { header: 4, under: 255 };
+const LONG_RECORD_HEADER = 7;
+
+/** What a card of `size` bytes takes on a tag, as one NDEF text record marked `en`. */
+export function sizeOnTag(size) {
+  const body = size + LANGUAGE_BYTES;
+  return body + (body < SHORT_RECORD.under ? SHORT_RECORD.header : LONG_RECORD_HEADER);
+}

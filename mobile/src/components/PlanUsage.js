@@ -7,14 +7,18 @@ import { Notice } from './Notice.js';
 export const useUsage = (entity) => useSelector((state) => selectUsage(state, entity), shallowEqual);
 
 /** The free plan's counter, with the upgrade note once it is full. A paid plan shows nothing. */
-export function PlanUsage({ entity }) {
+export function PlanUsage({ entity, keepsDraft = true }) {
   const { used, allowed, isFull } = useUsage(entity);
   if (allowed === Infinity) return null;
   return (
     <>
       <Badge tone={isFull ? 'warning' : 'primary'} label={`${used}/${allowed} ${entity}s on the free plan`} />
       {isFull && (
-        <Notice tone="warning" icon="lock-outline" message={`${upgradeNote(entity)} What you type here is kept as a draft.`} />
+        <Notice
+          tone="warning"
+          icon="lock-outline"
+          message={upgradeNote(entity) + (keepsDraft ? ' What you type here is kept as a draft.' : '')}
+        />
       )}
     </>
   );

@@ -7,8 +7,10 @@ import { ExhibitionEditScreen } from '../screens/exhibitions/ExhibitionEditScree
 import { ExhibitionsScreen } from '../screens/exhibitions/ExhibitionsScreen.js';
 import { ExhibitorDetailScreen } from '../screens/exhibitors/ExhibitorDetailScreen.js';
 import { ExhibitorEditScreen } from '../screens/exhibitors/ExhibitorEditScreen.js';
+import { MyCardScreen } from '../screens/myCard/MyCardScreen.js';
 import { ProductDetailScreen } from '../screens/products/ProductDetailScreen.js';
 import { ProductEditScreen } from '../screens/products/ProductEditScreen.js';
+import { ScanCardScreen } from '../screens/scan/ScanCardScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
 import { ReviewScreen } from '../screens/sync/ReviewScreen.js';
 import { SyncScreen } from '../screens/sync/SyncScreen.js';
@@ -27,6 +29,8 @@ export const TABS = [
     component: ExhibitionsScreen,
     opensEarly: true,
   },
+  { name: 'ScanCard', title: 'Scan Card', path: 'scan', icon: 'qrcode-scan', component: ScanCardScreen },
+  { name: 'MyCard', title: 'My Card', path: 'my-card', icon: 'card-account-details-outline', component: MyCardScreen },
   {
     name: 'Settings',
     title: 'Settings',

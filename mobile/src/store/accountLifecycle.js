@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApi } from '../services/api.js';
 import { onConnectivity, onForeground } from '../services/connectivity.js';
+import { discardExport } from '../services/exportFile';
 import { sessionStore } from '../services/sessionStore';
 import { cursorKey } from '../sync/cursor.js';
 import { createSyncEngine } from '../sync/engine.js';
@@ -39,6 +40,7 @@ export const closeAccount =
     const { account } = runtime;
     if (!account) return;
     await dispatch(suspendAccount());
+    discardExport();
     // Data first: if the app dies in between, the stored session still leads back here.
     if (removeData) await dispatch(removeLocalAccount(account));
     await sessionStore.clear();

@@ -17,6 +17,8 @@ export const size = {
   logo: 88,
   notesBox: 96,
   halfField: 130,
+  qrCode: 280,
+  qrMargin: 32,
   dialog: 480,
   content: 760,
   wideScreen: 900,

@@ -8,6 +8,7 @@ import { setDevicePreferences } from '../../store/preferences.js';
 import { SyncStatus } from '../sync/SyncStatus.js';
 import { AccountSection } from './AccountSection.js';
 import { DeleteAccount, UnconfirmedDeletion } from './DeleteAccount.js';
+import { ExportSection } from './ExportSection.js';
 import { PlanSection } from './PlanSection.js';
 
 const THEME_CHOICES = { system: 'System', light: 'Light', dark: 'Dark' };
@@ -30,6 +31,7 @@ export function SettingsScreen({ navigation }) {
       <UnconfirmedDeletion />
       <AccountSection />
       <PlanSection />
+      <ExportSection />
       <Section title="Sync status">
         <SyncStatus>
           <Button mode="text" label="Sync details" onPress={() => navigation.navigate('Sync')} />
