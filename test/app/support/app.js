@@ -93,3 +93,9 @@ export async function launchSignedIn({ records = [], ...options } = {}) {
   await user.seeBadge('Synced');
   return Object.assign(app, { account });
 }
+
+/** Passes each call to `url`, a path or a pattern, through `intercept(send, request)`. */
+export function interceptCalls({ backend }, url, intercept) {
+  const { adapter } = backend;
+  backend.adapter = (request) => (request.url.match(url) ? intercept(() => adapter(request), request) : adapter(request));
+}

@@ -9,7 +9,7 @@ jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => (mockPhone.sqli
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-linking', () => ({
   createURL: (path) => `tradeshowcontacts://${path}`,
-  openSettings: jest.fn(),
+  openSettings: jest.fn(async () => {}),
   openURL: jest.fn(async () => true),
 }));
 jest.mock('expo-secure-store', () => ({

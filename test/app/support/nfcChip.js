@@ -1,10 +1,8 @@
 // The native half of react-native-nfc-manager, with the callbacks and error texts of its Java and Swift code.
 // The library's own JavaScript runs on top of it.
-import { NativeModules, Platform } from 'react-native';
-
 export const nfc = {};
 
-const isIos = () => Platform.OS === 'ios';
+const isIos = () => nfc.system === 'ios';
 const tagLost = () => (isIos() ? 'NFCError:100' : 'android.nfc.TagLostException');
 const ascii = (text) => [...Buffer.from(text)];
 
@@ -87,8 +85,8 @@ const nativeModule = {
   formatNdef: write,
 };
 
-export function resetNfc() {
+export function resetNfc({ NativeModules, Platform } = require('react-native')) {
   NativeModules.NfcManager = nativeModule;
   const idle = { isHeld: false, isRegistered: false, waiting: null, tag: null, sheetError: null };
-  Object.assign(nfc, { isSupported: true, isEnabled: true, ...idle });
+  Object.assign(nfc, { system: Platform.OS, isSupported: true, isEnabled: true, ...idle });
 }
