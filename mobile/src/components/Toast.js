@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { save } from '../store/edits.js';
+import { undoLast } from '../store/edits.js';
 import { dismissToast } from '../store/feedback.js';
 import { makeStyles, useTheme } from '../theme/index.js';
 import { Button } from './Button.js';
@@ -57,7 +57,8 @@ export function Toast() {
         <Row style={[styles.toast, !toast.isError && !toast.undo && styles.passing]}>
           <Icon name={toast.isError ? 'alert-circle' : 'check-circle'} color={colors.toastAction} />
           <Text style={styles.message}>{toast.message}</Text>
-          {toast.undo && <Button {...action} label="Undo" onPress={() => dispatch(save(toast.undo, { message: 'Undone' }))} />}
+          {toast.offer && <Button {...action} {...toast.offer} />}
+          {toast.undo && <Button {...action} label="Undo" onPress={() => dispatch(undoLast())} />}
           {toast.isError && <Button {...action} label="Dismiss" onPress={() => dispatch(dismissToast())} />}
         </Row>
       )}

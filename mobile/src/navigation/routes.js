@@ -1,4 +1,6 @@
 // Every screen. Parameters are plain text, so that a browser's address can hold them.
+import { BoardScreen } from '../screens/board/BoardScreen.js';
+import { ContactDetailScreen } from '../screens/contactDetail/ContactDetailScreen.js';
 import { ContactEditScreen } from '../screens/contacts/ContactEditScreen.js';
 import { MeetingEditScreen } from '../screens/contacts/MeetingEditScreen.js';
 import { UnplacedContactsScreen } from '../screens/contacts/UnplacedContactsScreen.js';
@@ -14,6 +16,7 @@ import { ScanCardScreen } from '../screens/scan/ScanCardScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
 import { ReviewScreen } from '../screens/sync/ReviewScreen.js';
 import { SyncScreen } from '../screens/sync/SyncScreen.js';
+import { selectOverdueCount } from '../store/board.js';
 import { selectIsDeletionUnconfirmed } from '../store/deletion.js';
 
 /**
@@ -31,6 +34,15 @@ export const TABS = [
   },
   { name: 'ScanCard', title: 'Scan Card', path: 'scan', icon: 'qrcode-scan', component: ScanCardScreen },
   { name: 'MyCard', title: 'My Card', path: 'my-card', icon: 'card-account-details-outline', component: MyCardScreen },
+  {
+    name: 'FollowUps',
+    title: 'Follow-ups',
+    path: 'follow-ups',
+    icon: 'view-column-outline',
+    component: BoardScreen,
+    selectBadge: selectOverdueCount,
+    badgeNoun: 'overdue',
+  },
   {
     name: 'Settings',
     title: 'Settings',
@@ -50,6 +62,7 @@ export const STACK_SCREENS = [
   { name: 'ExhibitionEdit', title: form('exhibition'), path: 'edit-exhibition', component: ExhibitionEditScreen },
   { name: 'ExhibitorDetail', title: 'Exhibitor', path: 'exhibitor/:id', component: ExhibitorDetailScreen },
   { name: 'ExhibitorEdit', title: form('exhibitor'), path: 'edit-exhibitor', component: ExhibitorEditScreen },
+  { name: 'ContactDetail', title: 'Contact', path: 'contact/:id', component: ContactDetailScreen },
   { name: 'ContactEdit', title: form('contact'), path: 'edit-contact', component: ContactEditScreen },
   { name: 'MeetingEdit', title: form('meeting'), path: 'edit-meeting', component: MeetingEditScreen },
   { name: 'UnplacedContacts', title: 'Contacts without a show', path: 'no-show', component: UnplacedContactsScreen },

@@ -9,6 +9,8 @@ import { createSyncEngine } from '../sync/engine.js';
 import { accountClosed, accountOpened, committed, entitiesLoaded } from './actions.js';
 import { MIRRORED_ENTITIES } from './mirror.js';
 import { accountPreferencesKey, loadAccountPreferences } from './preferences.js';
+import { alignReminders, followReminders } from './reminders.js';
+import { warmSearch } from './searchIndex.js';
 import { startFailed } from './session.js';
 import { syncStatusChanged } from './sync.js';
 
@@ -45,6 +47,7 @@ export const closeAccount =
     if (removeData) await dispatch(removeLocalAccount(account));
     await sessionStore.clear();
     dispatch(accountClosed(notice));
+    dispatch(alignReminders());
   };
 
 function afterRefusal(account, { details }) {
@@ -62,6 +65,7 @@ const loadAndSync = (account, engine) => async (dispatch, _getState, runtime) =>
   if (runtime.account !== account) return;
   dispatch(entitiesLoaded('all'));
   runtime.stoppers.push(onConnectivity(engine.setOnline), onForeground(engine.syncNow));
+  runtime.stoppers.push(dispatch(followReminders()), dispatch(warmSearch()));
   engine.start();
 };
 

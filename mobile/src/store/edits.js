@@ -13,17 +13,23 @@ export function describeSaveFailure(error) {
  * `message` is the toast for success, and with `undoable` it offers Undo.
  */
 export const save =
-  (edits, { message, undoable = false, draftKey } = {}) =>
+  (edits, { message, undoable = false, offer, draftKey } = {}) =>
   async (dispatch, _getState, runtime) => {
     try {
       const undo = await runtime.account.save(edits, { draftKey });
-      if (message) dispatch(showToast(message, { undo: undoable && undo.length ? undo : undefined }));
+      if (message) dispatch(showToast(message, { undo: undoable && undo.length ? undo : undefined, offer }));
       return true;
     } catch (error) {
       dispatch(showError(describeSaveFailure(error)));
       return false;
     }
   };
+
+/** Takes back the change that the toast reports. */
+export const undoLast = () => (dispatch, getState) => {
+  const undo = getState().toast?.undo;
+  return undo && dispatch(save(undo, { message: 'Undone' }));
+};
 
 /** Resolves with the `{ entity, id }` that would be deleted along with this record. */
 export const findDependents = (entity, id) => (_dispatch, _getState, runtime) => runtime.account.dependentsOf(entity, id);

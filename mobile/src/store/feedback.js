@@ -6,9 +6,9 @@ export const feedbackSlice = createSlice({
   name: 'toast',
   initialState: null,
   reducers: {
-    /** `undo` holds edits that the toast offers to save. */
+    /** `undo` holds edits that the toast offers to save. `offer` is one more button, as `{ label, onPress }`. */
     showToast: {
-      prepare: (message, { undo } = {}) => ({ payload: { id: nanoid(), message, undo } }),
+      prepare: (message, { undo, offer } = {}) => ({ payload: { id: nanoid(), message, undo, offer } }),
       reducer: (_state, { payload }) => payload,
     },
     showError: {
@@ -16,8 +16,9 @@ export const feedbackSlice = createSlice({
       reducer: (_state, { payload }) => payload,
     },
     dismissToast: () => null,
+    withdrawOffer: (state) => (state?.offer ? { ...state, offer: undefined } : state),
   },
   extraReducers: (builder) => builder.addCase(accountClosed, () => null),
 });
 
-export const { showToast, showError, dismissToast } = feedbackSlice.actions;
+export const { showToast, showError, dismissToast, withdrawOffer } = feedbackSlice.actions;

@@ -3,23 +3,27 @@
 import { OWN_CARD } from '../../../common/card.js';
 import { ENTITY_NAMES, recordKey } from '../../../common/entities.js';
 import { accountClosed, committed, entitiesLoaded } from './actions.js';
+import { nextVersion } from './changes.js';
 
 export const MIRRORED_ENTITIES = [...ENTITY_NAMES, OWN_CARD.entity];
 
 const put = (map, key, value) => (value ? map.set(key, value) : map.delete(key));
 
-const NO_RECORDS = Object.fromEntries(MIRRORED_ENTITIES.map((entity) => [entity, new Map()]));
+export const NO_RECORDS = Object.fromEntries(MIRRORED_ENTITIES.map((entity) => [entity, new Map()]));
 
 /** `state.records[entity]` maps id to live record, oldest first. */
 export function records(state = NO_RECORDS, action) {
   if (accountClosed.match(action)) return NO_RECORDS;
   if (!committed.match(action) || !action.payload.records) return state;
   const next = { ...state };
+  const versions = {};
   for (const { entity, id, record } of action.payload.records) {
     // A newer release's entity stays in the database, unseen.
     if (!state[entity]) continue;
-    if (next[entity] === state[entity]) next[entity] = new Map(state[entity]);
-    put(next[entity], id, record);
+    const { copy, ids } = (versions[entity] ??= nextVersion(state[entity]));
+    put(copy, id, record);
+    ids.push(id);
+    next[entity] = copy;
   }
   return next;
 }

@@ -2,6 +2,7 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { allowance } from '../../../common/plans.js';
+import { changedIds } from './changes.js';
 
 /** Remembers only its last result. The default keeps one for every Map that is still reachable. */
 export const derive = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize });
@@ -19,19 +20,53 @@ export function addTo(groups, key, value) {
   else groups.set(key, [value]);
 }
 
+/** Like `selectAll`, for work that reads only ids and `fields`: it gives the same Map until one of those changes. */
+export function selectAllFor(entity, fields = NONE) {
+  let [given, seen] = [new Map(), new Map()];
+  const differs = (a, b) => !a || !b || fields.some((field) => a[field] !== b[field]);
+  return (state) => {
+    const records = state.records[entity];
+    if (records === seen) return given;
+    if ([...changedIds(seen, records)].some((id) => differs(seen.get(id), records.get(id)))) given = records;
+    seen = records;
+    return given;
+  };
+}
+
 const sameItems = (a, b) => a?.length === b.length && a.every((item, index) => item === b[index]);
+
+function groupAll(records, field, previous) {
+  const groups = new Map();
+  for (const record of records.values()) addTo(groups, record[field], record);
+  for (const [key, group] of groups) {
+    if (sameItems(previous.get(key), group)) groups.set(key, previous.get(key));
+  }
+  return groups;
+}
+
+/** The groups after edits that left each record in its group, or null after any other change. */
+function groupEdits(before, records, field, previous) {
+  const edits = [...changedIds(before, records)].map((id) => [before.get(id), records.get(id)]);
+  if (edits.some(([old, edited]) => !old || !edited || old[field] !== edited[field])) return null;
+  const groups = new Map(previous);
+  for (const key of new Set(edits.map(([old]) => old[field]))) {
+    groups.set(
+      key,
+      previous.get(key).map(({ id }) => records.get(id)),
+    );
+  }
+  return groups;
+}
 
 /** A selector of a Map from a field's value to the records that have it. A group that did not change stays the same array. */
 function groupedBy(entity, field) {
-  let previous = new Map();
-  return derive([selectAll(entity)], (records) => {
-    const groups = new Map();
-    for (const record of records.values()) addTo(groups, record[field], record);
-    for (const [key, group] of groups) {
-      if (sameItems(previous.get(key), group)) groups.set(key, previous.get(key));
-    }
-    return (previous = groups);
-  });
+  let [seen, groups] = [new Map(), new Map()];
+  return (state) => {
+    const records = state.records[entity];
+    if (records !== seen) groups = groupEdits(seen, records, field, groups) ?? groupAll(records, field, groups);
+    seen = records;
+    return groups;
+  };
 }
 
 export const selectExhibitorsByExhibition = groupedBy('exhibitor', 'exhibitionId');
@@ -51,7 +86,7 @@ export const NO_EXHIBITION = 'none';
 
 /** A Map from exhibition id to the Set of contacts that were captured there or have a meeting there. */
 export const selectContactIdsByExhibition = derive(
-  [selectAll('exhibition'), selectAll('contact'), selectAll('meeting')],
+  [selectAll('exhibition'), selectAllFor('contact', ['exhibitionId']), selectAllFor('meeting', ['contactId', 'exhibitionId'])],
   (exhibitions, contacts, meetings) => {
     const members = new Map([...exhibitions.keys()].map((id) => [id, new Set()]));
     const unplaced = new Set();

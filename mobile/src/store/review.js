@@ -1,6 +1,6 @@
 // What Review lists: edits that lost a conflict, and records whose parent was deleted on another device.
 import { PARENTS } from '../../../common/entities.js';
-import { derive, NONE, selectAll, selectIsLoaded } from './records.js';
+import { derive, NONE, selectAll, selectAllFor, selectIsLoaded } from './records.js';
 
 /** A link has nothing of its own to save, so one with a missing end is simply not shown. */
 const ADOPTABLE = ['exhibitor', 'product', 'meeting'];
@@ -10,7 +10,7 @@ const selectIsComplete = (state) => selectIsLoaded(state) && !state.sync.progres
 
 const selectOrphansOf = (entity) =>
   derive(
-    [selectIsComplete, selectAll(entity), ...PARENTS[entity].map((parent) => selectAll(parent.entity))],
+    [selectIsComplete, selectAll(entity), ...PARENTS[entity].map((parent) => selectAllFor(parent.entity))],
     (isComplete, records, ...parentMaps) => {
       if (!isComplete) return NONE;
       const orphans = [];

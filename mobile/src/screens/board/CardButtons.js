@@ -1,0 +1,103 @@
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { STATES } from '../../data/labels.js';
+import { board } from '../../theme/board.js';
+import { makeStyles, useTheme } from '../../theme/index.js';
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    minWidth: size.touch,
+    height: size.touch,
+    paddingTop: space.md,
+    paddingRight: space.sm,
+    alignItems: 'flex-end',
+  },
+  state: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.sm,
+    paddingRight: space.xxs,
+    paddingVertical: space.xxs,
+    borderRadius: radius.pill,
+  },
+  foot: {
+    flexDirection: 'row',
+    paddingRight: space.xs,
+    borderTopWidth: size.line,
+    borderTopColor: colors.border,
+    borderBottomLeftRadius: radius.card - size.line,
+    borderBottomRightRadius: radius.card - size.line,
+  },
+  overdue: { backgroundColor: colors.tones.error.fill, borderTopColor: colors.tones.error.fill },
+  plan: { flex: 1, minWidth: 0, justifyContent: 'center', paddingLeft: space.md },
+  quick: { minWidth: size.touch, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  accent: { color: colors.primary },
+}));
+
+/** The state chip, which opens the card's menu. */
+export function MenuButton({ contact, onPress }) {
+  const styles = useStyles();
+  const { colors, size } = useTheme();
+  const { label, tone } = STATES[contact.followUpState];
+  return (
+    <Touchable aria-label={`Move or reach ${contact.name}`} style={styles.corner} onPress={onPress}>
+      <View style={[styles.state, { backgroundColor: colors.tones[tone].fill }]}>
+        <Text variant="tab" tone={tone} maxFontSizeMultiplier={board.tightTextScale}>
+          {label}
+        </Text>
+        <Icon name="dots-vertical" size={size.smallIcon} color={colors.tones[tone].text} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function SelectionMark({ isSelected }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[useStyles().corner, { pointerEvents: 'none' }]}>
+      <Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} color={colors.primary} />
+    </View>
+  );
+}
+
+function QuickButton({ icon, label, name, onPress }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable aria-label={`${label}: ${name}`} style={styles.quick} onPress={onPress}>
+      <Icon name={icon} size={board.cardIcon} color={colors.primary} />
+      <Text variant="tab" maxFontSizeMultiplier={board.tightTextScale} style={styles.accent}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The lower part of a card: the next action, which opens to be snoozed or changed, then "Done" and "Log contact". */
+export function CardFoot({ card, words: { name, urgency, action }, height, actions }) {
+  const styles = useStyles();
+  const tone = urgency.tone === 'neutral' ? 'subtle' : urgency.tone;
+  return (
+    <View style={[styles.foot, urgency.tone === 'error' && styles.overdue, { height }]}>
+      <Touchable
+        aria-label={`${action ? 'Snooze or edit' : 'Set'} next action: ${name}`}
+        style={styles.plan}
+        onPress={() => actions.plan(card.id)}
+      >
+        <Text variant="badge" tone={tone} numberOfLines={1}>
+          {urgency.label}
+        </Text>
+        <Text numberOfLines={1} style={!action && styles.accent}>
+          {action ?? 'Set next action'}
+        </Text>
+      </Touchable>
+      {action && <QuickButton icon="check-circle-outline" label="Done" name={name} onPress={() => actions.finish(card.action)} />}
+      <QuickButton icon="message-check-outline" label="Log contact" name={name} onPress={() => actions.log(card.id)} />
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { fold, tagKey } from '../../../../common/text.js';
+import { Button } from '../../components/Button.js';
+import { Chip } from '../../components/Chip.js';
+import { Dialog } from '../../components/Dialog.js';
+import { Row } from '../../components/Row.js';
+import { SearchBar } from '../../components/SearchBar.js';
+import { SelectField } from '../../components/SelectField';
+import { Text } from '../../components/Text.js';
+import { countOf } from '../../data/format.js';
+import { changeFilters, NO_FILTERS, selectFilteredColumns, selectFilters } from '../../store/board.js';
+import { NO_EXHIBITION, selectExhibitionList } from '../../store/records.js';
+import { selectTags } from '../../store/tags.js';
+import { DueFilterChips } from './DueFilterChips.js';
+
+export const NO_SHOW = 'Without a show';
+const EVERY_SHOW = 'all';
+const MOST_TAGS = 20;
+
+function TagChoices({ chosen, onChange }) {
+  const known = useSelector(selectTags);
+  const [query, setQuery] = useState('');
+  if (!known.length) return null;
+  const [keys, wanted] = [chosen.map(tagKey), fold(query.trim())];
+  const offered = known
+    .filter(({ key }) => fold(key).includes(wanted))
+    .filter(({ key }, index) => index < MOST_TAGS || keys.includes(key));
+  return (
+    <>
+      <Text variant="strong">Tags</Text>
+      {known.length > MOST_TAGS && <SearchBar label="Find a tag" value={query} onChange={setQuery} />}
+      <Row wraps>
+        {offered.map(({ key, tag }) => (
+          <Chip
+            key={key}
+            label={tag}
+            selected={keys.includes(key)}
+            onPress={() => onChange(keys.includes(key) ? chosen.filter((other) => tagKey(other) !== key) : [...chosen, tag])}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const selectShownCount = (state) => Object.values(selectFilteredColumns(state)).reduce((sum, cards) => sum + cards.length, 0);
+
+/** Each choice takes effect at once. */
+export function FilterDialog({ onClose }) {
+  const dispatch = useDispatch();
+  const filters = useSelector(selectFilters);
+  const exhibitions = useSelector(selectExhibitionList);
+  const count = useSelector(selectShownCount);
+  const change = (changes) => dispatch(changeFilters(changes));
+  const shows = [
+    { value: EVERY_SHOW, label: 'All shows' },
+    ...exhibitions.map(({ id, name }) => ({ value: id, label: name })),
+    { value: NO_EXHIBITION, label: NO_SHOW },
+  ];
+  return (
+    <Dialog
+      title="Filters"
+      dismissLabel={`Show ${countOf(count, 'contact')}`}
+      onDismiss={onClose}
+      actions={<Button mode="text" label="Clear" onPress={() => change(NO_FILTERS)} />}
+    >
+      <SelectField
+        label="Exhibition"
+        value={filters.exhibitionId ?? EVERY_SHOW}
+        options={shows}
+        onChange={(id) => change({ exhibitionId: id === EVERY_SHOW ? null : id })}
+      />
+      <Text variant="strong">Next action</Text>
+      <Row wraps>
+        <DueFilterChips />
+      </Row>
+      <TagChoices chosen={filters.tags} onChange={(tags) => change({ tags })} />
+    </Dialog>
+  );
+}

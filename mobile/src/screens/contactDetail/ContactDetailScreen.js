@@ -1,0 +1,56 @@
+import { useSelector } from 'react-redux';
+import { MissingRecord } from '../../components/EmptyState.js';
+import { ReachRows } from '../../components/followUp/ReachRows.js';
+import { LinkedRecords } from '../../components/LinkedRecords.js';
+import { Detail, Page, Section } from '../../components/Page.js';
+import { StoredRecordCard } from '../../components/StoredRecordCard.js';
+import { SyncNotice } from '../../components/SyncNotice.js';
+import { Text } from '../../components/Text.js';
+import { formatInstant } from '../../data/format.js';
+import { capitalise } from '../../data/labels.js';
+import { useRecordHeader } from '../../navigation/useRecordHeader.js';
+import { selectCard } from '../../store/board.js';
+import { waysToReach } from '../../store/reach.js';
+import { useRecord } from '../../store/records.js';
+import { ContactSummary } from './ContactSummary.js';
+import { MeetingHistory } from './MeetingHistory.js';
+
+const SOURCES = { manual: 'Typed in', scan: 'Scanned card' };
+
+export function ContactDetailScreen({ route: { params } }) {
+  const card = useSelector((state) => selectCard(state, params.id));
+  const contact = card?.contact;
+  const exhibition = useRecord('exhibition', contact?.exhibitionId);
+  const exhibitor = useRecord('exhibitor', contact?.exhibitorId);
+  useRecordHeader('contact', contact);
+  if (!contact) return <MissingRecord noun="contact" />;
+
+  return (
+    <Page>
+      <SyncNotice entity="contact" id={contact.id} />
+      <ContactSummary card={card} />
+      <Section title="Get in touch">
+        {waysToReach(contact).length ? (
+          <ReachRows contact={contact} />
+        ) : (
+          <Text tone="subtle">No phone, email or messaging handle yet. Edit the contact to add one.</Text>
+        )}
+      </Section>
+      <MeetingHistory contact={contact} />
+      <LinkedRecords entity="contact" record={contact} />
+      <Section title="Details">
+        <Detail label="Notes" value={contact.notes} />
+        <Detail label="Relationship type" value={capitalise(contact.relationshipType)} />
+        <Detail label="Exhibition" value={exhibition?.name} />
+        <Detail label="Last contacted" value={contact.lastContactedAt && formatInstant(contact.lastContactedAt)} />
+        <Detail label="Added" value={contact.createdAt && formatInstant(contact.createdAt)} />
+        <Detail label="Source" value={SOURCES[contact.source]} />
+      </Section>
+      {exhibitor && (
+        <Section title="Exhibitor">
+          <StoredRecordCard isPlain entity="exhibitor" record={exhibitor} />
+        </Section>
+      )}
+    </Page>
+  );
+}

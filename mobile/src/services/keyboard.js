@@ -1,0 +1,18 @@
+// A phone moves a hardware keyboard's focus by itself, and reports no key but Back.
+import { BackHandler } from 'react-native';
+
+/** Takes Android's Back for `listener`. Gives a function that hands it back. */
+export function onBackKey(listener) {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    listener();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+export const HAS_SHORTCUTS = false;
+export const onShortcut = () => () => {};
+export const onFocusChange = () => () => {};
+export const wasKeyLast = () => false;
+export const nextFrame = async () => {};
+export const focusOn = async () => {};

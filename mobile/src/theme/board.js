@@ -1,0 +1,28 @@
+// The follow-up board's measures. Every card is as tall as every other, so where one stands is arithmetic.
+import { size, space, type } from './measures.js';
+
+export const board = {
+  gap: space.sm,
+  narrowestColumn: 232,
+  widestColumn: 340,
+  peek: 32,
+  /** How near the side a dragged card turns the page. */
+  edge: 36,
+  dot: 10,
+  cardIcon: 20,
+  searchWidth: 300,
+  wideToolbar: 1200,
+  /** Labels that share a fixed row grow no further than this with the system's text size. */
+  tightTextScale: 1.3,
+  tilt: '2deg',
+  slideMs: 180,
+  liftedOpacity: 0.3,
+};
+
+/** The heights of a card's two parts at the system's text size. */
+export function cardHeights(fontScale) {
+  const lines = (...styles) => Math.ceil(styles.reduce((sum, { lineHeight }) => sum + lineHeight, 0) * Math.max(1, fontScale));
+  const body = space.md + lines(type.title, type.body, type.caption, type.caption) + 2 * space.xs + space.sm;
+  const foot = Math.max(size.touch, lines(type.badge, type.body) + space.sm);
+  return { body, foot, whole: body + foot + 2 * size.line };
+}
