@@ -10,6 +10,7 @@ import { Toast } from './components/Toast.js';
 import { Navigator } from './navigation/Navigator.js';
 import { BlockedScreen } from './screens/signIn/BlockedScreen.js';
 import { SignInScreen } from './screens/signIn/SignInScreen.js';
+import { hideSplash } from './services/splash';
 import { applyTheme } from './services/systemTheme';
 import { suspendAccount } from './store/accountLifecycle.js';
 import { startApp } from './store/auth.js';
@@ -27,6 +28,7 @@ function ThemedApp() {
   useEffect(() => applyTheme(choice), [choice]);
 
   const Screen = SCREENS[phase];
+  useEffect(() => void (Screen && hideSplash()), [Screen]);
   return (
     <ThemeContext.Provider value={theme}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>

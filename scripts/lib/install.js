@@ -20,5 +20,5 @@ export async function installIfMissing() {
   if (isInstalled()) return;
   console.log('Installing the libraries. The first time takes a few minutes.');
   // On Windows npm is a batch file, which only a shell runs.
-  await run('The install', 'npm install --no-save --include=dev --no-audit --no-fund', [], { shell: true });
+  await run('The install', 'npm install --no-global --no-save --include=dev --no-audit --no-fund', [], { shell: true });
 }

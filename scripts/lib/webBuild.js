@@ -6,8 +6,19 @@ import { filesAt, ROOT, runTool } from './tools.js';
 
 const DIST = join(ROOT, 'dist');
 const UNFINISHED = join(ROOT, '.expo', 'web-build');
+const CUT_ICONS = join(ROOT, 'build', 'icons');
 const STAMP = '.sources';
-const SOURCES = ['mobile', 'common', 'scripts/lib', 'app.json', 'package-lock.json', 'babel.config.cjs', 'metro.config.cjs'];
+const SOURCES = [
+  'mobile',
+  'common',
+  'public',
+  'server/routes',
+  'scripts/lib',
+  'app.json',
+  'package-lock.json',
+  'babel.config.cjs',
+  'metro.config.cjs',
+];
 
 function hashSources() {
   const hash = createHash('sha256');
@@ -19,7 +30,11 @@ function hashSources() {
 export async function buildWeb() {
   const sources = hashSources();
   console.log('Building the web app. This takes about a minute.');
-  await runTool('expo', ['export', '--platform', 'web', '--output-dir', UNFINISHED]);
+  // These need libraries that were not yet installed when this module loaded.
+  const [{ cutIconFont }, { finishWebRelease }] = await Promise.all([import('./iconFont.js'), import('./webRelease.js')]);
+  await cutIconFont(CUT_ICONS);
+  await runTool('expo', ['export', '--platform', 'web', '--output-dir', UNFINISHED], { env: { CUT_ICONS } });
+  await finishWebRelease(UNFINISHED);
   writeFileSync(join(UNFINISHED, STAMP), sources);
   rmSync(DIST, { recursive: true, force: true });
   renameSync(UNFINISHED, DIST);

@@ -1,15 +1,19 @@
 // Serves the app's web build, if there is one.
 import { basename, extname } from 'node:path';
-import { Router, static as serveFiles } from 'express';
+import { Router } from 'express';
+import servePrecompressed from 'express-static-gzip';
 import helmet from 'helmet';
 import { ROUTES } from '../routes/index.js';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
-const firstSegment = (path) => path.split('/')[1];
-const API_SEGMENTS = new Set(ROUTES.map(({ path }) => firstSegment(path)));
+const apiSegments = new Set(ROUTES.map(({ path }) => path.split('/')[1]));
+/** The addresses that are never the web app's. */
+export const API_PATH = new RegExp(`^/(${[...apiSegments].join('|')})([/?]|$)`);
 
 const securityHeaders = helmet({
+  // The operator's other sites are not ours to bind to HTTPS.
+  strictTransportSecurity: { includeSubDomains: false },
   contentSecurityPolicy: {
     directives: {
       // SQLite and the QR decoder are WebAssembly.
@@ -32,9 +36,13 @@ const setCaching = (response, file) =>
 const isDeepLink = ({ path, headers }) => !extname(path) && Boolean(headers.accept?.includes('text/html'));
 
 export function webApp(webDir) {
-  const files = serveFiles(webDir, { setHeaders: setCaching, redirect: false });
+  const files = servePrecompressed(webDir, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: { setHeaders: setCaching, redirect: false },
+  });
   return Router().use(
-    (request, _response, next) => next(API_SEGMENTS.has(firstSegment(request.path)) ? 'router' : undefined),
+    (request, _response, next) => next(API_PATH.test(request.path) ? 'router' : undefined),
     securityHeaders,
     (request, response, next) => {
       if (isDeepLink(request)) request.url = '/index.html';

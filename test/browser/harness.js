@@ -12,6 +12,9 @@ import { startServer } from '../support/serverProcess.js';
 export const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true, deviceScaleFactor: 2 };
 export const LAPTOP = { viewport: { width: 1440, height: 900 } };
 
+/** To the browser this is another machine, though it leads to this one. */
+export const OTHER_HOST = 'contacts.test';
+
 const WAIT_MS = 20_000;
 const QUIET_FLAGS = [
   '--disable-gpu',
@@ -95,8 +98,8 @@ function actionsOn(page) {
  * A server, and browser profiles that use it. `close` fails if a page threw an error or called another host.
  * Pass a test's context to have it closed after that test.
  */
-export async function openWorld(test, serverSettings = { DEFAULT_PLAN: 'paid' }) {
-  const server = await startServer(serverSettings);
+export async function openWorld(test, serverSettings = { DEFAULT_PLAN: 'paid' }, commandLine) {
+  const server = await startServer(serverSettings, commandLine);
   const root = await mkdtemp(join(tmpdir(), 'trade-show-browser-'));
   const contexts = [];
   const faults = [];
@@ -105,7 +108,11 @@ export async function openWorld(test, serverSettings = { DEFAULT_PLAN: 'paid' })
   async function openDevice({ profile = `profile-${contexts.length}`, args = [], path = '/', ...options } = PHONE) {
     const context = await chromium.launchPersistentContext(join(root, profile), {
       executablePath: findChromium(),
-      args: [...QUIET_FLAGS, '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost', ...args],
+      args: [
+        ...QUIET_FLAGS,
+        `--host-resolver-rules=MAP ${OTHER_HOST} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost`,
+        ...args,
+      ],
       ...options,
     });
     contexts.push(context);
@@ -113,7 +120,8 @@ export async function openWorld(test, serverSettings = { DEFAULT_PLAN: 'paid' })
     context.on('weberror', (event) => faults.push(event.error().stack));
     context.on(
       'request',
-      (request) => /^https?:\/\/(?!127\.0\.0\.1|localhost)/.test(request.url()) && faults.push(`Called ${request.url()}`),
+      (request) =>
+        /^https?:\/\/(?!127\.0\.0\.1|localhost|contacts\.test)/.test(request.url()) && faults.push(`Called ${request.url()}`),
     );
     const [page] = context.pages();
     await page.goto(server.url + path);

@@ -3,6 +3,7 @@ import { openLocalDatabase } from '../db/index.js';
 import { createApi } from '../services/api.js';
 import { claimDatabase } from '../services/exclusiveUse';
 import { newId } from '../services/ids.js';
+import { keepOfflineCopy } from '../services/offlineCopy';
 import { sessionStore } from '../services/sessionStore';
 import { systemClock } from '../sync/engine.js';
 import { closeAccount, openAccount } from './accountLifecycle.js';
@@ -17,6 +18,7 @@ export const startApp = () => async (dispatch, _getState, runtime) => {
   try {
     await dispatch(loadDevicePreferences());
     await claimDatabase(() => dispatch(waitingForOtherTab()));
+    await keepOfflineCopy();
     runtime.database = await openLocalDatabase(await openDatabaseAsync(DATABASE_FILE), { clock: systemClock, newId });
     const session = JSON.parse(await sessionStore.read());
     await dispatch(session ? openAccount(session) : accountClosed());

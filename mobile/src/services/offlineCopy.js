@@ -1,0 +1,2 @@
+/** A phone's app is installed whole, and updated by its store. */
+export const keepOfflineCopy = async () => {};
