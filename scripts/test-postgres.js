@@ -6,7 +6,7 @@ await main((paths) =>
   withPostgres((url) =>
     runNode(
       'The run on PostgreSQL',
-      ['scripts/test.js', ...(paths.length ? paths : ['test/server', 'test/commands/accounts.test.js'])],
+      ['scripts/test.js', ...(paths.length ? paths : ['test/server', 'test/processes', 'test/commands/accounts.test.js'])],
       { env: { TEST_DATABASE_URL: url } },
     ),
   ),

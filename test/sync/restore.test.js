@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { HOUR, story } from './support/story.js';
+
+async function editAndSync(device, id, notes) {
+  await device.edit('contact', id, { notes });
+  await device.sync();
+}
+
+it(
+  'heals a restored server of its missing records, edits and deletes',
+  story(async ({ phone, backend, sharedContact, addDevice }) => {
+    const [edited, removed] = [await sharedContact(), await sharedContact()];
+    const backup = await backend.snapshot();
+    const added = await sharedContact();
+    await phone.remove('contact', removed);
+    await editAndSync(phone, edited, 'after the backup');
+    await backend.restore(backup);
+    await phone.sync();
+    const fresh = await addDevice();
+    await fresh.sync();
+    assert.deepEqual(
+      [edited, added, removed].map((id) => fresh.get(id)?.notes),
+      ['after the backup', 'first', undefined],
+    );
+    assert.deepEqual([fresh.review(), phone.pending()], [[], []]);
+  }),
+);
+
+for (const first of ['phone', 'laptop']) {
+  it(
+    `puts nothing in Review for a device that was merely behind, when the ${first} heals first`,
+    story(async (scene) => {
+      const { phone, laptop, backend } = scene;
+      const id = await scene.sharedContact();
+      const backup = await backend.snapshot();
+      await editAndSync(phone, id, 'second');
+      await laptop.sync();
+      await editAndSync(phone, id, 'third');
+      await backend.restore(backup);
+      await scene.syncAll(scene[first], phone, laptop);
+      assert.deepEqual([phone.get(id).notes, laptop.get(id).notes, laptop.review()], ['third', 'third', []]);
+    }),
+  );
+}
+
+it(
+  'keeps a lost version that an edit after the restore never saw',
+  story(async ({ phone, laptop, backend, sharedContact, syncAll }) => {
+    const id = await sharedContact();
+    const backup = await backend.snapshot();
+    await editAndSync(phone, id, 'lost');
+    await backend.restore(backup);
+    await editAndSync(laptop, id, 'after the restore');
+    await syncAll();
+    assert.deepEqual([phone.get(id).notes, phone.notesInReview()], ['after the restore', ['lost']]);
+  }),
+);
+
+it(
+  'keeps both branches when the same backup is restored twice',
+  story(async ({ phone, laptop, backend, sharedContact, syncAll }) => {
+    const id = await sharedContact();
+    const backup = await backend.snapshot();
+    await editAndSync(phone, id, 'first branch');
+    await backend.restore(backup);
+    await editAndSync(laptop, id, 'second branch');
+    await backend.restore(backup);
+    await syncAll(laptop, phone);
+    assert.deepEqual([phone.get(id).notes, phone.notesInReview()], ['second branch', ['first branch']]);
+  }),
+);
+
+it(
+  'heals Review too, and leaves a dismissed entry dismissed',
+  story(async ({ phone, laptop, backend, time, sharedContact, syncAll }) => {
+    async function conflict(notes) {
+      const id = await sharedContact();
+      await phone.edit('contact', id, { notes });
+      await time.advance(1000);
+      await laptop.edit('contact', id, { notes: 'winner' });
+      await syncAll();
+    }
+    await conflict('dismissed');
+    const backup = await backend.snapshot();
+    await phone.remove('replacedVersion', phone.review()[0].id);
+    await conflict('kept');
+    await backend.restore(backup);
+    await syncAll();
+    laptop.restore();
+    await laptop.launch();
+    await laptop.sync();
+    assert.deepEqual(laptop.notesInReview(), ['kept']);
+  }),
+);
+
+const CLOCKS = {
+  'a right clock': { before: 0, after: 0 },
+  'a clock that ran ahead before the backup': { before: 9000 * HOUR, after: 0 },
+  'a clock that ran ahead after the backup': { before: 0, after: 9000 * HOUR },
+};
+for (const [clock, { before, after }] of Object.entries(CLOCKS)) {
+  it(
+    `loses neither edit of a phone restored from its own backup, with ${clock}`,
+    story(async ({ phone, laptop, time, syncAll }) => {
+      phone.clockError = before;
+      const id = await phone.add('contact', { name: 'Inês' });
+      phone.clockError = 0;
+      await phone.sync();
+      const backup = phone.backUp();
+      phone.clockError = after;
+      await phone.edit('contact', id, { notes: 'after the backup' });
+      phone.clockError = 0;
+      await phone.sync();
+      await time.advance(HOUR);
+      phone.restore(backup);
+      await phone.launch();
+      await phone.edit('contact', id, { notes: 'after the restore' });
+      await syncAll();
+      assert.deepEqual([laptop.get(id).notes, laptop.notesInReview()], ['after the restore', ['after the backup']]);
+    }),
+  );
+}

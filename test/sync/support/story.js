@@ -1,0 +1,116 @@
+// The setting of a story: one account on the fake server, a phone and a laptop, in virtual time.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { createApi } from '../../../mobile/src/services/api.js';
+import { createFakeBackend } from '../../support/fakeBackend.js';
+import { createPhone, SERVER } from './phone.js';
+import { createVirtualTime, settle } from './virtualTime.js';
+
+export const EMAIL = 'buyer@lamps.example';
+export const PASSWORD = 'a long password';
+export const FAIR = { name: 'Lighting Fair', startDate: '2027-04-15', endDate: '2027-04-19' };
+export const HOUR = 3_600_000;
+
+export const timeOut = () => Promise.reject(Object.assign(new Error('No answer.'), { code: 'ECONNABORTED' }));
+export const foreignPage = (status) => async (config) => ({ status, headers: {}, data: '<html>Hall Wi-Fi</html>', config });
+
+function storyMoves(device, time) {
+  const live = (entity) => device.rows().filter((row) => row.entity === entity && !row.deleted);
+  return {
+    async add(entity, fields) {
+      const id = randomUUID();
+      await device.edit(entity, id, fields);
+      return id;
+    },
+    async addContacts(count, fields) {
+      const edits = Array.from({ length: count }, (_, at) => ({
+        entity: 'contact',
+        id: randomUUID(),
+        fields: { name: `Person ${at}`, ...fields },
+      }));
+      await device.account.save(edits);
+      return edits.map(({ id }) => id);
+    },
+    edit: (entity, id, fields, original) => device.account.save([{ entity, id, fields, original }]),
+    remove: (entity, id) => device.account.save([{ entity, id, remove: true }]),
+    /** Syncs a moment later, and must succeed. */
+    async sync() {
+      await time.advance(10);
+      assert.equal((await device.engine.syncNow()).error, null);
+    },
+    /** Starts a sync and stops its first answer on the way. Gives a function that lets the sync finish. */
+    async syncUpToAnswer() {
+      let release;
+      device.link = async (config, send) => {
+        device.link = null;
+        const answer = await send(config);
+        await new Promise((resolve) => (release = resolve));
+        return answer;
+      };
+      const finished = device.engine.syncNow();
+      await settle();
+      return () => (release(), finished);
+    },
+    get: (id) => device.rows().find((row) => row.id === id && !row.deleted)?.payload,
+    count: (entity) => live(entity).length,
+    statuses: () => device.pending().map(({ entity, status }) => `${entity} ${status}`),
+    review: () => live('replacedVersion').map(({ id, payload }) => ({ id, ...payload })),
+    notesInReview: () =>
+      device
+        .review()
+        .map(({ payload }) => payload?.notes)
+        .sort(),
+  };
+}
+
+/** A device notes each of its `requests`. Its `link(config, send)`, when set, stands between it and the server. */
+export async function startStory(t, { plan = 'paid' } = {}) {
+  const time = createVirtualTime();
+  const backend = await createFakeBackend({ clock: time, defaultPlan: plan });
+  t.after(() => backend.close());
+  const { auth } = createApi({ server: SERVER, adapter: backend.adapter });
+  const session = await auth.signUp({ email: EMAIL, password: PASSWORD });
+
+  async function addDevice(options) {
+    const requests = [];
+    function adapter(config) {
+      requests.push({
+        at: time.now(),
+        url: config.url,
+        text: config.data ?? '',
+        ...config.params,
+        ...JSON.parse(config.data ?? '{}'),
+      });
+      return device.link ? device.link(config, backend.adapter) : backend.adapter(config);
+    }
+    const device = await createPhone({ time, adapter, session, newId: randomUUID, ...options });
+    return Object.assign(device, { requests }, storyMoves(device, time));
+  }
+
+  const [phone, laptop] = [await addDevice(), await addDevice()];
+  return {
+    time,
+    backend,
+    auth,
+    session,
+    phone,
+    laptop,
+    addDevice,
+    /** Syncs the devices in this order, twice over. */
+    async syncAll(...devices) {
+      const order = devices.length ? devices : [phone, laptop];
+      for (const device of [...order, ...order]) await device.sync();
+    },
+    /** A contact that both devices hold. */
+    async sharedContact(fields) {
+      const id = await phone.add('contact', { name: 'Inês', notes: 'first', ...fields });
+      await phone.sync();
+      await laptop.sync();
+      return id;
+    },
+    onServer: async (email = EMAIL) => backend.services.exportAccount(await backend.services.accounts.find(email)),
+  };
+}
+
+/** Gives a test its story. */
+export const story = (tell, options) => async (t) => tell(await startStory(t, options), t);
