@@ -1,12 +1,10 @@
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
+import { gunzipSync } from 'node:zlib';
 import { json, raw } from 'express';
 import { decodePush, PUSH_TYPE, TooLargeError } from '../../common/wire.js';
 import { Refusal } from '../refusal.js';
 
 // More than the largest single record can hold. Millions of empty arrays fit in a push, and would take hundreds of MB to parse.
 const MOST_BRACKETS = 200_000;
-const INFLATED_CHUNK_BYTES = 256 * 1024;
 
 function refuseBracketFlood(bytes) {
   let count = 0;
@@ -24,9 +22,9 @@ const refusalFor = (error) =>
 
 const refusing = (parse) => (request, response, next) => parse(request, response, (error) => next(error && refusalFor(error)));
 
-async function readCompactPush(gzipped, limit) {
+function readCompactPush(gzipped, limit) {
   try {
-    const bytes = await promisify(gunzip)(gzipped, { maxOutputLength: limit, chunkSize: INFLATED_CHUNK_BYTES });
+    const bytes = gunzipSync(gzipped, { maxOutputLength: limit });
     refuseBracketFlood(bytes);
     return decodePush(bytes);
   } catch (error) {
@@ -39,8 +37,8 @@ export function bodyReaders({ method, bodyBytes: limit, isCompact }) {
   if (method === 'get') return [];
   const readJson = refusing(json({ limit, verify: (_request, _response, bytes) => refuseBracketFlood(bytes) }));
   if (!isCompact) return [readJson];
-  const decode = async (request, _response, next) => {
-    if (Buffer.isBuffer(request.body)) request.body = await readCompactPush(request.body, limit);
+  const decode = (request, _response, next) => {
+    if (Buffer.isBuffer(request.body)) request.body = readCompactPush(request.body, limit);
     next();
   };
   return [refusing(raw({ type: PUSH_TYPE, limit, inflate: false })), decode, readJson];
