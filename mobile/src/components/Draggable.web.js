@@ -12,7 +12,7 @@ function swallow(event) {
   event.stopPropagation();
 }
 
-/** Follows one press. A mouse lifts as soon as it moves, and a finger once it has rested. Gives a function that interrupts it. */
+/** Follows one press. A mouse lifts as soon as it moves, and a finger once it has rested. Gives a function that calls off a lift still to come. */
 function followPress(down, { travel, onLift, onTravel, onRelease }) {
   const listeners = new AbortController();
   const listen = (type, listener) =>
@@ -60,7 +60,7 @@ function followPress(down, { travel, onLift, onTravel, onRelease }) {
     swallow(event);
     release(false);
   });
-  return () => end(false);
+  return () => phase === 'pressed' && end(false);
 }
 
 export function Draggable({ travel, onLift, onTravel, onRelease, children }) {
@@ -68,16 +68,16 @@ export function Draggable({ travel, onLift, onTravel, onRelease, children }) {
   useEffect(() => {
     const element = handle.current;
     const listeners = new AbortController();
-    let interrupt;
+    let callOff;
     const onPress = (down) => {
-      if (down.button === 0 && down.isPrimary) interrupt = followPress(down, { travel, onLift, onTravel, onRelease });
+      if (down.button === 0 && down.isPrimary) callOff = followPress(down, { travel, onLift, onTravel, onRelease });
     };
     element.addEventListener('pointerdown', onPress, { signal: listeners.signal });
     // A touch can be kept from scrolling only if it began on something that might do so.
     element.addEventListener('touchmove', () => {}, { passive: false, signal: listeners.signal });
     return () => {
       listeners.abort();
-      interrupt?.();
+      callOff?.();
     };
   }, [onLift, onRelease, onTravel, travel]);
   return (

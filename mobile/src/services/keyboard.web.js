@@ -23,8 +23,11 @@ export const onShortcut = (listener) =>
     event.stopPropagation();
   });
 
-/** Calls `listener` with the `id` of each element that takes the focus. */
-export const onFocusChange = (listener) => listen('focusin', ({ target }) => listener(target.id));
+/** Calls `listener` with the `id` of each button that takes the focus, and with none when attention goes elsewhere. */
+export function onFocusChange(listener) {
+  const stoppers = ['focusin', 'pointerdown'].map((type) => listen(type, ({ target }) => listener(target.closest('button')?.id)));
+  return () => stoppers.forEach((stop) => stop());
+}
 
 let lastInput = null;
 for (const type of ['keydown', 'pointerdown']) listen(type, () => (lastInput = type));

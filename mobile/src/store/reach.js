@@ -5,7 +5,12 @@ import { mailtoLink, telLink } from '../../../common/links.js';
 import { showError, showToast } from './feedback.js';
 
 async function open(link, failure) {
-  const isOpened = link && (await openURL(link).catch(() => false));
+  const isOpened =
+    link &&
+    (await openURL(link).then(
+      () => true,
+      () => false,
+    ));
   return isOpened ? null : showError(failure);
 }
 

@@ -46,12 +46,9 @@ export function NextActionDialog({ ids, onClose }) {
     submit(planNextAction(ids, Object.fromEntries(changed.map((name) => [name, fields[name]]))));
   }
 
-  return (
-    <Dialog
-      title={card?.contact.name ?? countOf(ids.length, 'contact')}
-      onDismiss={onClose}
-      actions={<Button label="Save" disabled={Boolean(errors)} onPress={() => save(typed)} />}
-    >
+  const isNew = Boolean(card) && !opened.nextAction && !opened.nextActionDue;
+  const what = (
+    <>
       <TextField
         label="Next action"
         value={typed.nextAction}
@@ -60,13 +57,23 @@ export function NextActionDialog({ ids, onClose }) {
         onChangeText={change('nextAction')}
         onSubmitEditing={() => save(typed)}
       />
-      {!opened.nextAction && (
+      {isNew && (
         <ChipStrip>
           {USUAL_ACTIONS.map((words) => (
             <Chip key={words} label={words} selected={words === typed.nextAction} onPress={() => change('nextAction')(words)} />
           ))}
         </ChipStrip>
       )}
+    </>
+  );
+  return (
+    <Dialog
+      title={card?.contact.name ?? countOf(ids.length, 'contact')}
+      onDismiss={onClose}
+      actions={<Button label="Save" disabled={Boolean(errors)} onPress={() => save(typed)} />}
+    >
+      {/* A browser focuses the first control, and snoozing should not raise the keyboard. */}
+      {isNew && what}
       <Text variant="strong">{opened.nextActionDue ? 'Snooze' : 'When'}</Text>
       <Row wraps>
         {SNOOZES.map(([label, days]) => (
@@ -81,6 +88,7 @@ export function NextActionDialog({ ids, onClose }) {
         ))}
       </Row>
       <DateField label="Due date" value={typed.nextActionDue} error={errors?.nextActionDue} onChange={change('nextActionDue')} />
+      {!isNew && what}
       {failure && <Notice tone="error" message={failure} />}
     </Dialog>
   );

@@ -12,9 +12,10 @@ import { CardFace, useCardWords } from './CardFace.js';
 
 const useStyles = makeStyles(({ card, colors, radius, size }) => ({
   card,
-  selected: { borderColor: colors.primary, boxShadow: `0 0 0 ${size.line}px ${colors.primary}` },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   lifted: { opacity: board.liftedOpacity },
-  face: { borderRadius: radius.card },
+  // The focus ring is drawn inside, where the column cannot clip it.
+  face: { borderRadius: radius.card, outlineOffset: -size.focusLine },
 }));
 
 export const cardElementId = (id) => `card-${id}`;
@@ -53,8 +54,8 @@ export const Card = memo(function Card({ card, today, heights, isSelected, isLif
       >
         <Touchable
           id={cardElementId(card.id)}
-          role={isSelecting ? 'checkbox' : 'button'}
-          aria-checked={isSelected}
+          aria-pressed={isSelected}
+          accessibilityState={{ selected: isSelected }}
           aria-label={words.spoken}
           accessibilityActions={spokenActions(card)}
           onAccessibilityAction={onSpokenAction}

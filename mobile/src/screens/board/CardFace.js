@@ -11,12 +11,12 @@ import { makeStyles, useTheme } from '../../theme/index.js';
 const MOST_TAGS = 2;
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  face: { paddingHorizontal: space.md, paddingTop: space.md },
+  face: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xxs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   // The corner button lies over the end of the first line.
   name: { marginRight: size.touch * 2 },
   shrinks: { flexShrink: 1 },
-  last: { marginTop: space.sm - space.xxs, overflow: 'hidden' },
+  last: { flex: 1, overflow: 'hidden' },
   lastContact: { flexShrink: 0, flexGrow: 1, maxWidth: '100%' },
   tag: {
     flexShrink: 1,

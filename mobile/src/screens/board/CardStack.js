@@ -69,6 +69,7 @@ export function CardStack({ ref, cards, layout: { rowHeight, rows, inset }, isNe
       onLayout={({ nativeEvent }) => (view.current.height = nativeEvent.layout.height || view.current.height)}
     >
       {cards.length === 0 && empty}
+      {/* A column that draws nothing has nothing to scroll, unless it has a place to keep. */}
       <View style={{ height: isNear || topRow ? cards.length * rowHeight : 0 }}>
         {drawn.map((card, index) => (
           <SlidingRow key={card.id} top={(first + index) * rowHeight} style={sides}>

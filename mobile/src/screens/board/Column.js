@@ -20,6 +20,14 @@ const EMPTY_HINTS = {
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   slot: { height: '100%', paddingLeft: board.gap },
   column: { flex: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    zIndex: 1,
+    pointerEvents: 'none',
+    borderRadius: radius.card,
+    borderWidth: size.focusLine,
+  },
   lane: { backgroundColor: colors.surface },
   heading: { paddingHorizontal: space.md },
   dot: { width: board.dot, height: board.dot, borderRadius: radius.pill },
@@ -100,6 +108,7 @@ export const Column = memo(function Column({
         style={[styles.column, !layout.isPaged && styles.lane, isTarget && { backgroundColor: colors.tones[words.tone].fill }]}
       >
         {!layout.isPaged && <Heading words={words} height={layout.headHeight} />}
+        {isTarget && <View style={[styles.outline, { borderColor: colors.tones[words.tone].text }]} />}
         <CardStack cards={cards} layout={layout} renderCard={renderCard} empty={empty} {...stack} />
       </View>
     </View>

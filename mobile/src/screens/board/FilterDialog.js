@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { fold, tagKey } from '../../../../common/text.js';
-import { Button } from '../../components/Button.js';
+
 import { Chip } from '../../components/Chip.js';
 import { Dialog } from '../../components/Dialog.js';
 import { Row } from '../../components/Row.js';
@@ -9,7 +9,7 @@ import { SearchBar } from '../../components/SearchBar.js';
 import { SelectField } from '../../components/SelectField';
 import { Text } from '../../components/Text.js';
 import { countOf } from '../../data/format.js';
-import { changeFilters, NO_FILTERS, selectFilteredColumns, selectFilters } from '../../store/board.js';
+import { changeFilters, selectFilteredColumns, selectFilters } from '../../store/board.js';
 import { NO_EXHIBITION, selectExhibitionList } from '../../store/records.js';
 import { selectTags } from '../../store/tags.js';
 import { DueFilterChips } from './DueFilterChips.js';
@@ -59,12 +59,7 @@ export function FilterDialog({ onClose }) {
     { value: NO_EXHIBITION, label: NO_SHOW },
   ];
   return (
-    <Dialog
-      title="Filters"
-      dismissLabel={`Show ${countOf(count, 'contact')}`}
-      onDismiss={onClose}
-      actions={<Button mode="text" label="Clear" onPress={() => change(NO_FILTERS)} />}
-    >
+    <Dialog title="Filters" dismissLabel={`Show ${countOf(count, 'contact')}`} onDismiss={onClose}>
       <SelectField
         label="Exhibition"
         value={filters.exhibitionId ?? EVERY_SHOW}

@@ -16,7 +16,7 @@ import { NO_SHOW } from './FilterDialog.js';
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   toolbar: { padding: board.gap, gap: space.xs },
-  tight: { gap: 0 },
+  tight: { gap: space.xxs },
   search: { flex: 1, marginRight: space.xs },
   wideSearch: { width: board.searchWidth },
   on: { backgroundColor: colors.primaryContainer, borderRadius: radius.control },

@@ -71,7 +71,7 @@ export function useCardKeys({ isOn, columns, view, pager, selected, actions }) {
 
   const focus = useLatest((wanted) => {
     const card = successor(columns, wanted);
-    if (!card) return undefined;
+    if (!card || !isOn) return undefined;
     cursor.current = { card, isActive: true };
     pager.show(stateOf(card));
     pager.stacks[stateOf(card)].current.reveal(placeOf(columns[stateOf(card)], card));

@@ -13,7 +13,7 @@ const STILL = 6;
  * until the drop has been saved: a pull moves nothing under the finger, and a failed save leaves the card where it was.
  */
 export function useDrag({ columns, layout, pager, selected, actions }) {
-  const [travel] = useState(useSharedValue({ x: 0, y: 0 }));
+  const travel = useSharedValue({ x: 0, y: 0 });
   const [drag, setDrag] = useState(null);
   const [aim, setAim] = useState({ target: null, edge: 0 });
   // The gesture's events can outrun a render.
