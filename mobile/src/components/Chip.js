@@ -19,6 +19,8 @@ export function Chip({ label, selected = false, accessibilityLabel = label, styl
     <PaperChip
       mode="outlined"
       selected={selected}
+      // Paper's own tick is an image without a label.
+      icon={selected ? 'check' : undefined}
       accessibilityLabel={accessibilityLabel}
       style={[styles.chip, selected && styles.selected, style]}
       textStyle={[styles.text, selected && styles.selectedText]}
