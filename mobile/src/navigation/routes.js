@@ -32,8 +32,6 @@ export const TABS = [
     component: ExhibitionsScreen,
     opensEarly: true,
   },
-  { name: 'ScanCard', title: 'Scan Card', path: 'scan', icon: 'qrcode-scan', component: ScanCardScreen },
-  { name: 'MyCard', title: 'My Card', path: 'my-card', icon: 'card-account-details-outline', component: MyCardScreen },
   {
     name: 'FollowUps',
     title: 'Follow-ups',
@@ -43,6 +41,8 @@ export const TABS = [
     selectBadge: selectOverdueCount,
     badgeNoun: 'overdue',
   },
+  { name: 'ScanCard', title: 'Scan Card', path: 'scan', icon: 'qrcode-scan', component: ScanCardScreen },
+  { name: 'MyCard', title: 'My Card', path: 'my-card', icon: 'card-account-details-outline', component: MyCardScreen },
   {
     name: 'Settings',
     title: 'Settings',
