@@ -115,3 +115,21 @@ test('check 10: with the camera denied there is an explanation and a settings bu
   await device.tap('Allow camera');
   await device.page.locator('video').waitFor();
 });
+
+test('a camera that is still starting when the user leaves is switched off', async (t) => {
+  const scanner = await scannerLookingAt(t, await openWorld(t), 'https://lamps.example');
+  await scanner.page.evaluate(() => {
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (wanted) => {
+      const stream = await open(wanted);
+      await new Promise((finishStart) => Object.assign(window, { finishStart, track: stream.getTracks()[0] }));
+      return stream;
+    };
+  });
+  await scanner.openTab('Scan Card');
+  await scanner.page.waitForFunction(() => window.finishStart);
+  await scanner.openTab('My Card');
+  await scanner.see('What others get');
+  await scanner.page.evaluate(() => window.finishStart());
+  await scanner.page.waitForFunction(() => window.track.readyState === 'ended');
+});

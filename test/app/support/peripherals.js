@@ -1,6 +1,6 @@
 // The camera, the cache folder and the share sheet, as their Expo modules present them.
 import { createPermissionHook } from 'expo-modules-core';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 /** `answer` is what the user will say to the permission prompt. `view` holds the props of the camera that is on. */
 export const camera = {};
@@ -32,6 +32,8 @@ function CameraView(props) {
     camera.view = props;
     return () => void (camera.view = null);
   });
+  const announceStart = useEffectEvent(() => props.onCameraReady());
+  useEffect(() => void announceStart(), []);
   return null;
 }
 

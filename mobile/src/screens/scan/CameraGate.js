@@ -6,18 +6,18 @@ import { Notice } from '../../components/Notice.js';
 import { openCameraSettings } from '../../services/camera';
 import { onForeground } from '../../services/connectivity.js';
 
-/** Shows its children once the camera is allowed. It asks once by itself, and then explains. */
-export function CameraGate({ children }) {
+/** Shows its children once the camera is allowed. It asks once by itself, when it `mayAsk`, and then explains. */
+export function CameraGate({ mayAsk, children }) {
   const [permission, ask, check] = useCameraPermissions();
   const [directions, setDirections] = useState(null);
   const hasAsked = useRef(false);
   const isGranted = permission?.granted;
 
   useEffect(() => {
-    if (permission?.status !== 'undetermined' || hasAsked.current) return;
+    if (!mayAsk || permission?.status !== 'undetermined' || hasAsked.current) return;
     hasAsked.current = true;
     ask();
-  }, [ask, permission]);
+  }, [ask, mayAsk, permission]);
 
   // The user may be coming back from the settings.
   useEffect(() => (isGranted ? undefined : onForeground(check)), [check, isGranted]);

@@ -1,4 +1,4 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { exhibitionOn } from '../../../../common/scannedCard.js';
@@ -25,7 +25,6 @@ const Checking = () => <EmptyState icon="card-search-outline" title="Card read" 
 
 export function ScanCardScreen({ navigation }) {
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
   const [exhibitionId, chooseExhibition] = useExhibitionChoice();
   const [step, setStep] = useState('scanning');
   const [unsaved, setUnsaved] = useState(null);
@@ -62,7 +61,6 @@ export function ScanCardScreen({ navigation }) {
     navigation.navigate('MeetingEdit', { contactId: id, ...(exhibitionId && { exhibitionId }) });
   }
 
-  if (!isFocused) return null;
   if (step === 'checking') return <Checking />;
   if (step === 'preview') {
     return (

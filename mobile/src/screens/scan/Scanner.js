@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { decodeCard } from '../../../../common/scannedCard.js';
 import { Button } from '../../components/Button.js';
@@ -27,6 +27,12 @@ export function Scanner({ exhibitionId, onCard, children }) {
   const [isForeign, setForeign] = useState(false);
   const [isReadingTag, setReadingTag] = useState(false);
 
+  const isFocused = useIsFocused();
+  if (!isFocused && (isForeign || isReadingTag)) {
+    setForeign(false);
+    setReadingTag(false);
+  }
+
   function consider(texts) {
     const card = texts.map(decodeCard).find(Boolean);
     if (card) onCard(card);
@@ -47,9 +53,9 @@ export function Scanner({ exhibitionId, onCard, children }) {
     <Page contentStyle={styles.page}>
       {children}
       {isForeign && <Notice tone="error" message="Not a contact card" />}
-      <CameraGate>
+      <CameraGate mayAsk={isFocused}>
         {/* Some phones switch NFC off while the camera is on. */}
-        <Viewfinder isActive={!isReadingTag} onCode={(text) => consider([text])} />
+        <Viewfinder isActive={isFocused && !isReadingTag} onCode={(text) => consider([text])} />
         <Text tone="subtle" style={styles.hint}>
           Point the camera at the QR code on someone’s My Card screen.
         </Text>

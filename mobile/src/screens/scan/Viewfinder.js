@@ -41,10 +41,21 @@ export function Viewfinder({ isActive, onCode }) {
     );
   }, [phase]);
 
+  // In a browser, a camera that is unmounted while it starts stays on for good. So it is kept until it has started.
+  const [camera, setCamera] = useState('off');
+  const isWanted = isActive && phase === 'ready';
+  if (isWanted && camera === 'off') setCamera('starting');
+  if (!isWanted && camera === 'on') setCamera('off');
+
+  function fail() {
+    setPhase('failed');
+    setCamera('off');
+  }
+
   // In a browser the scanning loop keeps the first callback that it was given.
   const listener = useRef(onCode);
   useLayoutEffect(() => {
-    listener.current = onCode;
+    listener.current = isActive ? onCode : null;
   });
 
   if (phase === 'failed') {
@@ -56,13 +67,14 @@ export function Viewfinder({ isActive, onCode }) {
   }
   return (
     <View accessible role="img" aria-label="Camera with QR finder" style={styles.window}>
-      {isActive && phase === 'ready' && (
+      {camera !== 'off' && (
         <CameraView
           facing="back"
           style={StyleSheet.absoluteFill}
           barcodeScannerSettings={QR_ONLY}
-          onBarcodeScanned={({ data }) => listener.current(data)}
-          onMountError={() => setPhase('failed')}
+          onBarcodeScanned={({ data }) => listener.current?.(data)}
+          onCameraReady={() => setCamera('on')}
+          onMountError={fail}
         />
       )}
       <View style={styles.finder} />
