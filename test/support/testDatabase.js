@@ -11,14 +11,14 @@ const ADMIN_URL = process.env.TEST_DATABASE_URL;
 export const DATABASE_KINDS = ADMIN_URL ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
 
 /** Runs one statement on the test cluster, outside any test's database. */
-export async function administer(statement) {
-  const client = new pg.Client(ADMIN_URL);
+export async function administer(statement, adminUrl = ADMIN_URL) {
+  const client = new pg.Client(adminUrl);
   await client.connect();
   return client.query(statement).finally(() => client.end());
 }
 
 /** Gives the `env` for `startServer`, `open()` to use it as another process would, and `drop()`. */
-export async function createTestDatabase(kind) {
+export async function createTestDatabase(kind, adminUrl = ADMIN_URL) {
   if (kind === 'SQLite') {
     const dataDir = await mkdtemp(join(tmpdir(), 'trade-show-data-'));
     return {
@@ -28,12 +28,12 @@ export async function createTestDatabase(kind) {
     };
   }
   const name = `test_${randomBytes(8).toString('hex')}`;
-  await administer(`create database ${name}`);
-  const databaseUrl = Object.assign(new URL(ADMIN_URL), { pathname: `/${name}` }).href;
+  await administer(`create database ${name}`, adminUrl);
+  const databaseUrl = Object.assign(new URL(adminUrl), { pathname: `/${name}` }).href;
   return {
     name,
     env: { DATABASE_URL: databaseUrl },
     open: () => openDatabase({ databaseUrl }),
-    drop: () => administer(`drop database ${name} with (force)`),
+    drop: () => administer(`drop database ${name} with (force)`, adminUrl),
   };
 }
