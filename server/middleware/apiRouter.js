@@ -4,7 +4,8 @@ import { rateLimit } from 'express-rate-limit';
 import { Refusal } from '../refusal.js';
 import { ROUTES } from '../routes/index.js';
 import { sendAnswer } from './answers.js';
-import { bodyReaders } from './body.js';
+import { bodyReaders, decodeBody } from './body.js';
+import { createTurns } from './turns.js';
 
 const limitPerAddress = (limit) =>
   rateLimit({
@@ -19,6 +20,7 @@ const limitPerAddress = (limit) =>
 
 export function apiRouter(services) {
   const router = Router();
+  const inTurn = createTurns();
   for (const route of ROUTES) {
     // The token comes before the body, so that a stranger cannot make the server read megabytes.
     const admit = async (request, response, next) => {
@@ -26,8 +28,11 @@ export function apiRouter(services) {
       if (!route.isPublic) response.locals.caller = await services.sessions.authenticate(request.headers.authorization);
       next();
     };
-    const answer = async ({ body, query, params }, response) =>
-      sendAnswer(response, await route.handle(services, { ...response.locals.caller, body, query, params }));
+    const answerNow = async (request, response) => {
+      const input = { ...response.locals.caller, body: decodeBody(request, route), query: request.query, params: request.params };
+      sendAnswer(response, await route.handle(services, input));
+    };
+    const answer = route.takesTurns ? (request, response) => inTurn(request, () => answerNow(request, response)) : answerNow;
     router[route.method](route.path, admit, route.perMinute ? limitPerAddress(route.perMinute) : [], bodyReaders(route), answer);
   }
   return router;

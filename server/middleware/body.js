@@ -1,16 +1,16 @@
 import { gunzipSync } from 'node:zlib';
-import { json, raw } from 'express';
+import { raw } from 'express';
 import { decodePush, PUSH_TYPE, TooLargeError } from '../../common/wire.js';
 import { Refusal } from '../refusal.js';
 
-// More than the largest single record can hold. Millions of empty arrays fit in a push, and would take hundreds of MB to parse.
-const MOST_BRACKETS = 200_000;
+// More than the largest single record can hold. Millions of tiny values fit in a push, and would take hundreds of MB to parse.
+const MOST_VALUES = 200_000;
 
-function refuseBracketFlood(bytes) {
+function refuseValueFlood(bytes) {
   let count = 0;
-  for (const bracket of Buffer.from('[{')) {
-    for (let at = bytes.indexOf(bracket); at !== -1; at = bytes.indexOf(bracket, at + 1)) {
-      if (++count > MOST_BRACKETS) throw new TooLargeError();
+  for (const mark of Buffer.from('[{,')) {
+    for (let at = bytes.indexOf(mark); at !== -1; at = bytes.indexOf(mark, at + 1)) {
+      if (++count > MOST_VALUES) throw new TooLargeError();
     }
   }
 }
@@ -22,24 +22,28 @@ const refusalFor = (error) =>
 
 const refusing = (parse) => (request, response, next) => parse(request, response, (error) => next(error && refusalFor(error)));
 
-function readCompactPush(gzipped, limit) {
+/** Left to itself, the parser would inflate every body as it arrives, however many are waiting. */
+function keepGzipped(request, _response, next) {
+  request.isGzippedJson = request.headers['content-encoding']?.toLowerCase() === 'gzip' && Boolean(request.is('json'));
+  if (request.isGzippedJson) delete request.headers['content-encoding'];
+  next();
+}
+
+/** The middleware that receives a route's body, as bytes. */
+export function bodyReaders({ method, bodyBytes: limit, isCompact }) {
+  if (method === 'get') return [];
+  return [keepGzipped, refusing(raw({ type: isCompact ? ['json', PUSH_TYPE] : 'json', limit, inflate: false }))];
+}
+
+/** What those bytes say. `bodyBytes` counts them after decompression too. */
+export function decodeBody(request, { bodyBytes }) {
+  if (!request.body?.length) return undefined;
+  const isCompact = request.is(PUSH_TYPE);
   try {
-    const bytes = gunzipSync(gzipped, { maxOutputLength: limit });
-    refuseBracketFlood(bytes);
-    return decodePush(bytes);
+    const bytes = isCompact || request.isGzippedJson ? gunzipSync(request.body, { maxOutputLength: bodyBytes }) : request.body;
+    refuseValueFlood(bytes);
+    return isCompact ? decodePush(bytes) : JSON.parse(new TextDecoder().decode(bytes));
   } catch (error) {
     throw refusalFor(error);
   }
-}
-
-/** The middleware that reads a route's body. `bodyBytes` counts bytes after decompression. */
-export function bodyReaders({ method, bodyBytes: limit, isCompact }) {
-  if (method === 'get') return [];
-  const readJson = refusing(json({ limit, verify: (_request, _response, bytes) => refuseBracketFlood(bytes) }));
-  if (!isCompact) return [readJson];
-  const decode = (request, _response, next) => {
-    if (Buffer.isBuffer(request.body)) request.body = readCompactPush(request.body, limit);
-    next();
-  };
-  return [refusing(raw({ type: PUSH_TYPE, limit, inflate: false })), decode, readJson];
 }

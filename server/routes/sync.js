@@ -14,6 +14,7 @@ export const syncRoutes = [
     method: 'post',
     path: '/sync/push',
     isCompact: true,
+    takesTurns: true,
     bodyBytes: LIMITS.requestBytes,
     async handle({ sync }, { account, body }) {
       const answer = await sync.push(account, body);

@@ -57,10 +57,11 @@ describe('HTTP', () => {
     assert.equal(JSON.parse(gunzipSync((await rawGet('/sync/pull')).body)).records.length, 30);
   });
 
-  it('refuses a gzip bomb, a flood of brackets and what it cannot decode', async () => {
+  it('refuses a gzip bomb, a flood of values and what it cannot decode', async () => {
     const push = (body, options) => owner.http.post('/sync/push', body, options);
     assertRefused(await push(Buffer.concat(Array(100).fill(gzipSync(Buffer.alloc(10_000_000, ' ')))), GZIPPED), 413, 'too_large');
     assertRefused(await push('['.repeat(4_000_000) + ']'.repeat(4_000_000)), 413, 'too_large');
+    assertRefused(await push(`{"changes":[],"values":[${'0,'.repeat(1_000_000)}0]}`), 413, 'too_large');
     assertRefused(await push('not gzip', GZIPPED), 400, 'invalid');
     assertRefused(await push('{"changes":[]}', { headers: { 'Content-Encoding': 'zip' } }), 400, 'invalid');
     assertRefused(await owner.http.get('/cards/%E0%A4%A'), 400, 'invalid');
