@@ -39,7 +39,8 @@ export function webApp(webDir) {
   const files = servePrecompressed(webDir, {
     enableBrotli: true,
     orderPreference: ['br'],
-    serveStatic: { setHeaders: setCaching, redirect: false },
+    // A package's files all carry one date, so a date and a size cannot tell two releases apart.
+    serveStatic: { setHeaders: setCaching, redirect: false, etag: false, lastModified: false },
   });
   return Router().use(
     (request, _response, next) => next(API_PATH.test(request.path) ? 'router' : undefined),

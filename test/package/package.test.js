@@ -34,7 +34,8 @@ async function doMainJob(world) {
   await phone.seeBadge('Synced');
 
   const laptop = await world.signedIn({ email }, LAPTOP);
-  await laptop.see('1 contact');
+  await laptop.openTab('Follow-ups');
+  await laptop.see('Ask for a quote');
 }
 
 for (const [source, install] of Object.entries({ 'npm pack': installFromTarball, 'a git address': installFromGit })) {
