@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createApi } from '../../mobile/src/services/api.js';
+import { notifier } from '../../mobile/src/services/notifier.js';
 import { keepDraft, save } from '../../mobile/src/store/edits.js';
 import { syncNow } from '../../mobile/src/store/sync.js';
-import { contact, people, show } from '../support/samples.js';
+import { contact, daysFromNow, meeting, people, show } from '../support/samples.js';
 import { PASSWORD } from '../support/seeding.js';
 import { interceptCalls, launchSignedIn, SERVER, user } from './support/app.js';
 import { phone } from './support/phone.js';
@@ -95,7 +96,10 @@ test('a password change keeps this phone signed in, even when a sync is refused 
 });
 
 test('check 12: typing DELETE signs the user out, and signing in again shows an empty app', async () => {
-  const app = await openSettings();
+  const person = contact(fair);
+  const app = await openSettings({ records: [fair, person, meeting(person, { nextActionDue: daysFromNow(2) })] });
+  const reminderIs = (method) => waitFor(() => expect(notifier.calls.at(-1)).toMatchObject({ method, id: person.id }));
+  await reminderIs('schedule');
   await app.store.dispatch(keepDraft('half-typed', { title: 'Secret' }));
   await user.tap('Delete account');
   await user.fill({ 'Type DELETE to confirm': 'DELET' });
@@ -105,6 +109,7 @@ test('check 12: typing DELETE signs the user out, and signing in again shows an 
   await user.see('Your account and its data have been deleted.');
   expect(await rowsOnPhone()).toEqual([]);
   expect(phone.keychain.size).toBe(0);
+  await reminderIs('cancel');
   expect(await AsyncStorage.getAllKeys()).toEqual(['preferences']);
 
   await user.signIn(app.account.email);
