@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readPrice } from '../../common/numbers.js';
 import { fromTyped, toTyped } from '../../common/typedInput.js';
 

@@ -42,9 +42,6 @@ export function SettingsScreen({ navigation }) {
       </Section>
       <Section title="Privacy">
         <Text>Your data is not sold or used for advertising. The app sends it only to your server.</Text>
-        <Text tone="subtle">
-          On Android, codes are read on the phone by Google’s ML Kit, which sends Google usage figures but no pictures or cards.
-        </Text>
         <DeleteAccount />
       </Section>
     </Page>
