@@ -23,11 +23,11 @@ const stateOf = (app, { id }) => app.store.getState().records.contact.get(id).fo
 test('check 7: a contact due yesterday in In Talks is flagged overdue, and Won clears the flag', async () => {
   const talking = edited(ana, { followUpState: 'InTalks' });
   await launchBoard([fair, talking, due(talking, -1)]);
-  await user.openTab('In Talks, 1 contact, 1 overdue');
+  await user.openTab('In Talks 1, 1 overdue');
   await user.see('Overdue 1 day');
   await screen.findByLabelText('Follow-ups, 1 overdue');
 
-  await user.tap('Move or reach Ana');
+  await user.tap(/^Move or reach Ana/);
   await user.tap('Move to Won');
   await seeColumn('Won', ['Ana']);
   await user.seeNo(/Overdue/);
@@ -93,7 +93,7 @@ test('a failed save puts the card back and says why, and a dialog keeps what was
   expect(stateOf(app, ana)).toBe('New');
 
   await user.tap('Dismiss');
-  await user.tap('Snooze or edit next action: Ben');
+  await user.tap(/^Snooze or edit: Ben/);
   await user.fill({ 'Next action': 'Send the contract' });
   await user.tap('Save');
   await user.see(/out of storage/);

@@ -47,7 +47,7 @@ test('it shows meetings and linked products, and a meeting can be added', async 
   await user.tap('Add meeting');
   await user.fill({ 'Where met': 'Their factory' });
   await user.tap('Save');
-  await screen.findByLabelText(/^Their factory, /);
+  await screen.findByLabelText(/, Their factory/);
   expect(app.records('meeting').map(({ contactId }) => contactId)).toEqual([ana.id, ana.id]);
 });
 

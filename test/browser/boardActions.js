@@ -72,7 +72,7 @@ export async function openBoard(test, records, options) {
     namesIn,
     finger: await fingerOn(page),
     card: (name) => page.getByRole('button', { name: new RegExp(`^${name}, `) }),
-    chip: (label) => page.getByRole('tab', { name: new RegExp(`^${label}, `) }),
+    chip: (label) => page.getByRole('tab', { name: new RegExp(`^${label} \\d`) }),
     seeColumn: (label, names) => eventually(() => namesIn(label), names),
     seeFocusOn: (name) => eventually(() => page.evaluate(() => document.activeElement.ariaLabel?.split(',')[0]), name),
     async press(...keys) {

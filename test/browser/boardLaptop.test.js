@@ -49,7 +49,7 @@ test('offline, a card dropped low in a column moves once; Escape and Undo take m
   await board.tap('Undo');
   await board.seeColumn('New', FOUR);
 
-  await board.tap('Move or reach Cem');
+  await board.tap(/^Move or reach Cem/);
   await board.tap('Move to In Talks');
   await board.seeColumn('In Talks', ['Cem']);
   await board.setOffline(false);
@@ -144,14 +144,14 @@ test('a due date set in Shanghai stands when saved again in Los Angeles, where m
   const shanghai = await openBoard(t, [fair, ana, meeting(ana)], { ...LAPTOP, timezoneId: 'Asia/Shanghai' });
   const storedAction = async () =>
     (await shanghai.account.stored('meeting')).map(({ nextAction, nextActionDue }) => [nextAction, nextActionDue]);
-  await shanghai.tap('Set next action: Ana');
+  await shanghai.tap(/Set next action: Ana/);
   await shanghai.fill({ 'Next action': 'Call', 'Due date': day });
   await shanghai.tap('Save');
   await eventually(storedAction, [['Call', day]]);
 
   const west = await shanghai.world.signedIn(shanghai.account, { ...LAPTOP, timezoneId: 'America/Los_Angeles' });
   await west.openTab('Follow-ups');
-  await west.tap('Snooze or edit next action: Ana');
+  await west.tap(/^Snooze or edit: Ana/);
   await west.fill({ 'Next action': 'Call again' });
   await west.tap('Save');
   await eventually(storedAction, [['Call again', day]]);

@@ -28,7 +28,7 @@ test('a swipe over cards scrolls and drags nothing', async (t) => {
   await eventually(async () => (await board.namesIn('New')).includes('Person 1'), false);
   await board.finger.swipe({ x: 300, y: 400 }, { x: 40, y: 400 });
   await eventually(() => board.chip('New').getAttribute('aria-selected'), 'false');
-  assert.equal(await board.chip('New').getAttribute('aria-label'), 'New, 40 contacts, 1 overdue');
+  assert.equal(await board.chip('New').getAttribute('aria-label'), 'New 40, 1 overdue');
   assert.equal(await board.text(/selected|moved to/).count(), 0);
 });
 
@@ -62,6 +62,17 @@ test('a long press selects, and the selection moves from the bar', async (t) => 
   await board.tap('Move to Contacted');
   await board.seeColumn('Contacted', ['Ana', 'Ben']);
   await board.seeColumn('New', ['Cem']);
+});
+
+test('searching a scrolled column returns to its top, and the search box keeps the keys', async (t) => {
+  const board = await openBoard(t, [fair, ...inOrder(CROWD)], PHONE);
+  await board.card('Person 1').hover();
+  await board.page.mouse.wheel(0, 3000);
+  await board.card('Person 21').waitFor();
+  await board.field('Search contacts').press('p');
+  await board.card('Person 1').waitFor();
+  await board.page.keyboard.type('erson 37', { delay: 30 });
+  await board.seeColumn('New', ['Person 37']);
 });
 
 test('going back from a contact keeps the column and the place in it', async (t) => {
@@ -103,10 +114,10 @@ for (const [name, options] of Object.entries({
       await board.press('Escape');
     }
     await board.tap('Select cards');
-    await first(/, Overdue/).click();
+    await board.page.locator('[id^="card-"]').first().click();
     await board.assertAccessible();
     await board.tap('Stop selecting');
-    await first(/, Overdue/).click();
+    await board.page.locator('[id^="card-"]').first().click();
     await board.see('Get in touch');
     await board.assertAccessible();
   });

@@ -29,7 +29,7 @@ const DESCRIBERS = {
     badge: {
       icon: 'star',
       label: `${product.interest}/${STARS}`,
-      spoken: `Interest ${product.interest} of ${STARS}`,
+      spoken: `${product.interest}/${STARS} interest`,
       tone: 'primary',
     },
   }),

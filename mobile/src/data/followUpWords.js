@@ -5,6 +5,7 @@ import { countOf, formatDay } from './format.js';
 
 const MOST_DAYS_COUNTED = 30;
 
+export const NO_SHOW = 'Without a show';
 export const DUE_FILTER_LABELS = { overdue: 'Overdue', today: 'Due today', none: 'No next action' };
 
 export function describeDue(due, today) {

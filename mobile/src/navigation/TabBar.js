@@ -17,8 +17,9 @@ const useStyles = makeStyles(({ colors, column, radius, size, space }) => ({
   activeIcon: { backgroundColor: colors.primaryContainer },
   badge: {
     position: 'absolute',
-    top: -space.xs,
-    left: '58%',
+    top: space.xxs,
+    left: '50%',
+    marginLeft: space.xs,
     paddingHorizontal: space.xs,
     minWidth: size.smallIcon,
     borderRadius: radius.pill,
@@ -31,28 +32,29 @@ function Tab({ tab, isActive, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const count = useSelector((state) => tab.selectBadge?.(state) ?? 0);
+  const shown = count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count;
   const color = isActive ? colors.primary : colors.subtleText;
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
-      aria-label={count ? `${tab.title}, ${count} ${tab.badgeNoun}` : tab.title}
+      aria-label={count ? `${tab.title}, ${shown} ${tab.badgeNoun}` : tab.title}
       style={styles.tab}
       onPress={onPress}
     >
       <View style={[styles.icon, isActive && styles.activeIcon]}>
         <Icon name={tab.icon} color={color} />
-        {count > 0 && (
-          <View style={styles.badge}>
-            <Text variant="tab" allowFontScaling={false} style={styles.badgeText}>
-              {count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count}
-            </Text>
-          </View>
-        )}
       </View>
       <Text variant="tab" numberOfLines={1} maxFontSizeMultiplier={LARGEST_LABEL_SCALE} style={{ color }}>
         {tab.title}
       </Text>
+      {count > 0 && (
+        <View style={styles.badge}>
+          <Text variant="tab" allowFontScaling={false} style={styles.badgeText}>
+            {shown}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -16,7 +16,7 @@ export const card = (name) => screen.findByLabelText(new RegExp(`^${name}, `));
 const namesIn = (column) =>
   within(screen.getByLabelText(column))
     .queryAllByLabelText(/^Move or reach /)
-    .map((button) => button.props.accessibilityLabel.replace('Move or reach ', ''));
+    .map((button) => button.props.accessibilityLabel.match(/^Move or reach (.+), now/)[1]);
 
 /** Waits until the cards drawn in a column are these, from the top. */
 export const seeColumn = (column, names) => waitFor(() => expect(namesIn(column)).toEqual(names));

@@ -45,7 +45,7 @@ export function MenuButton({ contact, onPress }) {
   const { colors, size } = useTheme();
   const { label, tone } = STATES[contact.followUpState];
   return (
-    <Touchable aria-label={`Move or reach ${contact.name}`} style={styles.corner} onPress={onPress}>
+    <Touchable aria-label={`Move or reach ${contact.name}, now ${label}`} style={styles.corner} onPress={onPress}>
       <View style={[styles.state, { backgroundColor: colors.tones[tone].fill }]}>
         <Text variant="tab" tone={tone} maxFontSizeMultiplier={board.tightTextScale}>
           {label}
@@ -85,7 +85,9 @@ export function CardFoot({ card, words: { name, urgency, action }, height, actio
   return (
     <View style={[styles.foot, urgency.tone === 'error' && styles.overdue, { height }]}>
       <Touchable
-        aria-label={`${action ? 'Snooze or edit' : 'Set'} next action: ${name}`}
+        aria-label={
+          action ? `Snooze or edit: ${name}, ${urgency.label}, ${action}` : `${urgency.label}. Set next action: ${name}`
+        }
         style={styles.plan}
         onPress={() => actions.plan(card.id)}
       >

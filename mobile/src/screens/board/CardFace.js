@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { useSyncMark } from '../../components/SyncMark.js';
 import { Text } from '../../components/Text.js';
-import { actionText, describeLastContact, describeUrgency } from '../../data/followUpWords.js';
+import { actionText, describeLastContact, describeUrgency, NO_SHOW } from '../../data/followUpWords.js';
 import { formatStand } from '../../data/format.js';
 import { STATES } from '../../data/labels.js';
 import { useRecord } from '../../store/records.js';
@@ -17,7 +17,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   name: { marginRight: size.touch * 2 },
   shrinks: { flexShrink: 1 },
   last: { flex: 1, overflow: 'hidden' },
-  lastContact: { flexShrink: 0, flexGrow: 1, maxWidth: '100%' },
+  standing: { flexShrink: 0, flexGrow: 1, maxWidth: '100%' },
   tag: {
     flexShrink: 1,
     minWidth: 0,
@@ -34,56 +34,42 @@ export function useCardWords({ id, contact, action }, today) {
   const exhibition = useRecord('exhibition', contact.exhibitionId);
   const exhibitor = useRecord('exhibitor', contact.exhibitorId);
   const [ownMark, actionMark] = [useSyncMark('contact', id), useSyncMark('meeting', action?.id)];
+  const mark = ownMark ?? actionMark;
+  // Waiting to sync is everyday, and gets only its icon. Any other mark is spelled out.
+  const warning = mark?.tone === 'neutral' ? undefined : mark;
   const words = {
     name: contact.name,
     company: contact.company ?? exhibitor?.company ?? contact.role,
-    show: exhibition?.name,
+    show: exhibition?.name ?? NO_SHOW,
     stand: exhibitor?.booth ? [exhibitor.hall, exhibitor.booth].filter(Boolean).join(' ') : formatStand(exhibitor),
-    tags: contact.tags,
-    lastContact: describeLastContact(contact, today),
+    tags: contact.tags.slice(0, MOST_TAGS),
+    moreTags: Math.max(0, contact.tags.length - MOST_TAGS),
+    standing: warning ?? { label: describeLastContact(contact, today), tone: 'subtle' },
     urgency: describeUrgency(contact, action, today),
     action: action && actionText(action),
-    mark: ownMark ?? actionMark,
+    mark,
   };
+  // It begins with the visible words in their order, which is what voice control listens for.
   const spoken = [
     words.name,
     words.company,
+    words.show,
+    words.stand,
+    words.standing.label,
+    ...words.tags,
+    words.moreTags && `${words.moreTags} more`,
     STATES[contact.followUpState].label,
     words.urgency.label,
     words.action,
-    words.show,
-    formatStand(exhibitor),
-    ...words.tags,
-    words.lastContact,
-    words.mark?.label,
+    !warning && mark?.label,
   ];
   return { ...words, spoken: spoken.filter(Boolean).join(', ') };
 }
 
-function Tags({ tags }) {
-  const styles = useStyles();
-  return (
-    <>
-      {tags.slice(0, MOST_TAGS).map((tag, index) => (
-        <Text key={index} variant="caption" tone="neutral" numberOfLines={1} style={styles.tag}>
-          {tag}
-        </Text>
-      ))}
-      {tags.length > MOST_TAGS && (
-        <Text variant="caption" tone="subtle" style={styles.count}>
-          +{tags.length - MOST_TAGS}
-        </Text>
-      )}
-    </>
-  );
-}
-
 /** The upper part of a card: who this is. */
-export function CardFace({ words: { name, company, show, stand, tags, lastContact, mark }, height }) {
+export function CardFace({ words: { name, company, show, stand, standing, tags, moreTags, mark }, height }) {
   const styles = useStyles();
   const { colors, size } = useTheme();
-  // Waiting to sync is everyday, and gets only its icon. Any other mark is spelled out.
-  const warning = mark?.tone === 'neutral' ? undefined : mark;
   return (
     <View style={[styles.face, { height }]}>
       <Text variant="title" numberOfLines={1} style={styles.name}>
@@ -92,7 +78,7 @@ export function CardFace({ words: { name, company, show, stand, tags, lastContac
       <Text numberOfLines={1}>{company || ' '}</Text>
       <View style={styles.line}>
         <Text variant="caption" tone="subtle" numberOfLines={1} style={styles.shrinks}>
-          {show ?? 'No show'}
+          {show}
         </Text>
         {stand ? (
           <Text variant="caption" tone="subtle" numberOfLines={1} style={styles.count}>
@@ -102,15 +88,19 @@ export function CardFace({ words: { name, company, show, stand, tags, lastContac
       </View>
       <View style={[styles.line, styles.last]}>
         {mark && <Icon name={mark.icon} size={size.smallIcon} color={colors.tones[mark.tone].text} />}
-        <Text
-          variant={warning ? 'badge' : 'caption'}
-          tone={warning?.tone ?? 'subtle'}
-          numberOfLines={1}
-          style={styles.lastContact}
-        >
-          {warning?.label ?? lastContact}
+        <Text variant="caption" tone={standing.tone} numberOfLines={1} style={styles.standing}>
+          {standing.label}
         </Text>
-        <Tags tags={tags} />
+        {tags.map((tag, index) => (
+          <Text key={index} variant="caption" tone="neutral" numberOfLines={1} style={styles.tag}>
+            {tag}
+          </Text>
+        ))}
+        {moreTags > 0 && (
+          <Text variant="caption" tone="subtle" style={styles.count}>
+            +{moreTags}
+          </Text>
+        )}
       </View>
     </View>
   );

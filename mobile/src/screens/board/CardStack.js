@@ -1,5 +1,5 @@
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { Keyboard, RefreshControl, ScrollView, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SlidingRow } from '../../components/SlidingRow';
 import { syncNow } from '../../store/sync.js';
@@ -62,7 +62,8 @@ export function CardStack({ ref, cards, layout: { rowHeight, rows, inset }, isNe
       ref={scroller}
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // In a browser, `keyboardDismissMode` would also leave the search box when a search scrolls the list.
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
       onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}

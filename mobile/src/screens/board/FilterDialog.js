@@ -8,13 +8,13 @@ import { Row } from '../../components/Row.js';
 import { SearchBar } from '../../components/SearchBar.js';
 import { SelectField } from '../../components/SelectField';
 import { Text } from '../../components/Text.js';
+import { NO_SHOW } from '../../data/followUpWords.js';
 import { countOf } from '../../data/format.js';
 import { changeFilters, selectFilteredColumns, selectFilters } from '../../store/board.js';
 import { NO_EXHIBITION, selectExhibitionList } from '../../store/records.js';
 import { selectTags } from '../../store/tags.js';
 import { DueFilterChips } from './DueFilterChips.js';
 
-export const NO_SHOW = 'Without a show';
 const EVERY_SHOW = 'all';
 const MOST_TAGS = 20;
 

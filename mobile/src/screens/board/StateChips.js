@@ -27,7 +27,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderColor: colors.background,
   },
   open: { borderStyle: 'dashed', borderColor: colors.outline },
-  counts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  counts: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, maxWidth: '100%' },
+  count: { flexShrink: 1 },
   overdue: {
     minWidth: size.smallIcon,
     paddingHorizontal: space.xs,
@@ -40,7 +41,6 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 }));
 
 const FITTED = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: board.tightTextScale };
-const LARGEST_OVERDUE = 99;
 
 /** All five states at once. A tap goes to that column, and while a card is dragged each takes the drop. */
 export function StateChips({ columns, today, layout, page, isDragging, target, onPress }) {
@@ -66,12 +66,12 @@ export function StateChips({ columns, today, layout, page, isDragging, target, o
               {label}
             </Text>
             <View style={styles.counts}>
-              <Text variant="strong" tone={isLit ? tone : undefined} {...FITTED}>
+              <Text variant="strong" tone={isLit ? tone : undefined} style={styles.count} {...FITTED}>
                 {count}
               </Text>
               {overdue > 0 && (
                 <Text variant="tab" style={styles.overdue} {...FITTED}>
-                  {overdue > LARGEST_OVERDUE ? `${LARGEST_OVERDUE}+` : overdue}
+                  {overdue}
                 </Text>
               )}
             </View>

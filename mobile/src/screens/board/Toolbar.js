@@ -5,14 +5,13 @@ import { Button, IconButton } from '../../components/Button.js';
 import { Chip, ChipStrip } from '../../components/Chip.js';
 import { Fill, Row } from '../../components/Row.js';
 import { SearchBar } from '../../components/SearchBar.js';
-import { DUE_FILTER_LABELS } from '../../data/followUpWords.js';
+import { DUE_FILTER_LABELS, NO_SHOW } from '../../data/followUpWords.js';
 import { HAS_SHORTCUTS } from '../../services/keyboard';
 import { changeFilters, countFilters, NO_FILTERS, selectFilters } from '../../store/board.js';
 import { useRecord } from '../../store/records.js';
 import { board } from '../../theme/board.js';
 import { makeStyles } from '../../theme/index.js';
 import { DueFilterChips } from './DueFilterChips.js';
-import { NO_SHOW } from './FilterDialog.js';
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   toolbar: { padding: board.gap, gap: space.xs },

@@ -1,10 +1,10 @@
 import { countOverdue } from '../../../../common/board.js';
-import { countOf } from '../../data/format.js';
+
 import { STATES } from '../../data/labels.js';
 
 /** What a column's heading and its chip both say. */
 export function describeColumn(state, cards, today) {
   const overdue = countOverdue(cards, today);
-  const spoken = `${STATES[state].label}, ${countOf(cards.length, 'contact')}${overdue ? `, ${overdue} overdue` : ''}`;
+  const spoken = `${STATES[state].label} ${cards.length}${overdue ? `, ${overdue} overdue` : ''}`;
   return { ...STATES[state], count: cards.length, overdue, spoken };
 }

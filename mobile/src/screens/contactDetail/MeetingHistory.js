@@ -48,7 +48,7 @@ function Entry({ meeting, onPress }) {
   const tick = meeting.nextActionDoneAt ? { name: 'check-circle', color: colors.tones.success.text } : { name: 'circle-outline' };
   return (
     <Touchable
-      aria-label={[title, when, meeting.discussion, action, mark?.label].filter(Boolean).join(', ')}
+      aria-label={[when, title, meeting.discussion, action, mark?.label].filter(Boolean).join(', ')}
       style={styles.entry}
       onPress={onPress}
     >
