@@ -9,15 +9,34 @@ const searchedFields = (entity) =>
   Object.keys(ENTITIES[entity].fields).filter((name) => SEARCHED_KINDS.includes(ENTITIES[entity].fields[name].kind));
 const SEARCHED_FIELDS = Object.fromEntries(Object.keys(ENTITIES).map((entity) => [entity, searchedFields(entity)]));
 
+const MOST_RUNS_KEPT = 5000;
+const foldedRuns = new Map();
+
+function foldRun(run) {
+  if (!foldedRuns.has(run)) {
+    if (foldedRuns.size === MOST_RUNS_KEPT) foldedRuns.clear();
+    foldedRuns.set(run, fold(run));
+  }
+  return foldedRuns.get(run);
+}
+
+/** The same as `fold`, and quicker over many records: only what is not ASCII takes the slow road, and much of that repeats. */
+const foldByRuns = (text) => text.toLowerCase().replace(/[^\0-\x7f]+/g, foldRun);
+
 // An edit makes a new record object, so each version is folded once.
 const folded = new WeakMap();
 
-/** All that a record says, folded for `createMatcher`. Phones are there as bare digits too. */
+/** All that a record says, folded for `createMatcher`. Each value ends a line, and phones are there as bare digits too. */
 export function searchText(entity, record) {
   let text = folded.get(record);
   if (text === undefined) {
-    const values = SEARCHED_FIELDS[entity].flatMap((name) => record[name] ?? []);
-    text = [...values.map(fold), ...(record.phones ?? []).map(digitsOf)].join('\n');
+    text = '';
+    for (const name of SEARCHED_FIELDS[entity]) {
+      const value = record[name];
+      if (value?.length) text += `${typeof value === 'string' ? value : value.join('\n')}\n`;
+    }
+    text = foldByRuns(text);
+    for (const phone of record.phones ?? []) text += `${foldByRuns(phone).replace(/\D/g, '')}\n`;
     folded.set(record, text);
   }
   return text;

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { findSameContact, findSameStand } from '../../common/duplicates.js';
 import { createMatcher, searchText } from '../../common/search.js';
+import { fold } from '../../common/text.js';
 
 const finds = (query, contact) => createMatcher(query)(searchText('contact', contact));
 
@@ -61,4 +63,12 @@ test('a stand is the same however it was typed', () => {
     { hall: '11', booth: 'A1' },
   ])
     assert.equal(findSameStand(other, known), undefined);
+});
+
+test('a record is folded exactly as a query is', () => {
+  const names = fc.string({ minLength: 1, unit: fc.constantFrom(...'aE ΣΟİß\u0301ｶﾞ灯·Ⅸ№😀\u200b') });
+  fc.assert(
+    fc.property(names, (name) => assert.equal(searchText('product', { name }), `${fold(name)}\n`)),
+    { seed: 2027 },
+  );
 });

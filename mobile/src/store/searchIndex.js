@@ -37,17 +37,17 @@ const selectContactText = derive(
   (records, meetings, links) => {
     if (contactTexts.size) forgetChanged(records);
     indexed = records;
-    const joinTexts = (contact) =>
-      [
-        textOf('contact', contact),
-        exhibitorText(records.exhibitor.get(contact?.exhibitorId)),
-        ...(meetings.get(contact?.id) ?? NONE).map((meeting) => textOf('meeting', meeting)),
-        ...(links.get(contact?.id) ?? NONE).map((link) => textOf('product', records.product.get(link.productId))),
-      ].join('\n');
+    function joinTexts(id) {
+      const contact = records.contact.get(id);
+      const texts = [textOf('contact', contact), exhibitorText(records.exhibitor.get(contact?.exhibitorId))];
+      for (const meeting of meetings.get(id) ?? NONE) texts.push(textOf('meeting', meeting));
+      for (const { productId } of links.get(id) ?? NONE) texts.push(textOf('product', records.product.get(productId)));
+      return texts.join('');
+    }
     return ({ id }) => {
       let text = contactTexts.get(id);
       if (text !== undefined) return text;
-      text = joinTexts(records.contact.get(id));
+      text = joinTexts(id);
       // A render that began before the last commit must not leave its older text behind.
       if (records === indexed) contactTexts.set(id, text);
       return text;
