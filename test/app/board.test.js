@@ -100,6 +100,15 @@ test('a failed save puts the card back and says why, and a dialog keeps what was
   expect(screen.getByDisplayValue('Send the contract')).toBeTruthy();
 });
 
+test('an empty board leads to the first contact, who starts in New', async () => {
+  await launchBoard([]);
+  await user.tap('Add your first contact');
+  await user.fill({ Name: 'Ana' });
+  await user.tap('Save');
+  await user.openTab('Follow-ups');
+  await seeColumn('New', ['Ana']);
+});
+
 test('a screen reader moves a card by its actions', async () => {
   await launchBoard(TRIO);
   const button = await card('Ben');

@@ -138,6 +138,17 @@ test('filters combine, survive a reload and clear in one tap', async (t) => {
   await board.seeColumn('New', FOUR);
 });
 
+test('finishing the last overdue card by key ends on "All caught up", from where the keys undo it', async (t) => {
+  const board = await openBoard(t, [fair, ...inOrder(FOUR)], LAPTOP);
+  await board.tap('Overdue (1)');
+  await board.seeColumn('New', ['Ana']);
+  await board.press('ArrowDown', 'd', 'ArrowDown');
+  await board.see('All caught up');
+  await board.see('Marked done');
+  await board.press('Control+z');
+  await board.seeColumn('New', ['Ana']);
+});
+
 test('a due date set in Shanghai stands when saved again in Los Angeles, where midnight flags it', async (t) => {
   const ana = contact(fair, { name: 'Ana' });
   const day = daysFromNow(10);

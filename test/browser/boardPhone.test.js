@@ -25,7 +25,8 @@ test('a swipe over cards scrolls and drags nothing', async (t) => {
   const board = await openBoard(t, [fair, ...inOrder(CROWD)], PHONE);
   const from = await centreOf(board.card('Person 3'));
   await board.finger.swipe(from, { x: from.x, y: from.y - 350 });
-  await eventually(async () => (await board.namesIn('New')).includes('Person 1'), false);
+  const isScrolled = (column) => [...column.querySelectorAll('div')].some(({ scrollTop }) => scrollTop > 0);
+  await eventually(() => board.column('New').evaluate(isScrolled), true);
   await board.finger.swipe({ x: 300, y: 400 }, { x: 40, y: 400 });
   await eventually(() => board.chip('New').getAttribute('aria-selected'), 'false');
   assert.equal(await board.chip('New').getAttribute('aria-label'), 'New 40, 1 overdue');

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { syncNow } from '../store/sync.js';
 import { makeStyles } from '../theme/index.js';
@@ -42,7 +42,7 @@ export function CardList({ items, renderItem, header, footer, empty, startsOverO
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={FROM_THE_TOP}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         refreshing={isRefreshing}
         onRefresh={refresh}
         {...rest}

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-
-const HOLD_MS = 300;
+import { board } from '../theme/board.js';
 
 /**
  * Lifts after a long press, so that a swipe still scrolls. `travel` is a shared value that follows the finger as `{ x, y }`.
@@ -18,7 +17,7 @@ export function Draggable({ testID, travel, onLift, onTravel, onRelease, childre
       Gesture.Pan()
         .withTestId(testID)
         .maxPointers(1)
-        .activateAfterLongPress(HOLD_MS)
+        .activateAfterLongPress(board.holdMs)
         .onStart(({ x, y, absoluteX, absoluteY }) => {
           'worklet';
           start.set({ x: absoluteX, y: absoluteY });

@@ -1,9 +1,7 @@
 // In a browser, gesture-handler must choose between dragging and scrolling before the touch begins. This waits and sees.
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-const HOLD_MS = 300;
-const SLOP = 6;
+import { board } from '../theme/board.js';
 
 const styles = StyleSheet.create({ handle: { userSelect: 'none', WebkitTouchCallout: 'none' } });
 
@@ -20,7 +18,8 @@ function followPress(down, { travel, onLift, onTravel, onRelease }) {
   const listenToPointer = (type, listener) => listen(type, (event) => event.pointerId === down.pointerId && listener(event));
   const { left, top } = down.currentTarget.getBoundingClientRect();
   const isMouse = down.pointerType === 'mouse';
-  const timer = isMouse ? null : setTimeout(lift, HOLD_MS);
+  // A frame delivers the moves that a busy page has yet to hear of, so that a late swipe is not taken for a rest.
+  const timer = isMouse ? null : setTimeout(() => requestAnimationFrame(() => phase === 'pressed' && lift()), board.holdMs);
   let phase = 'pressed';
 
   function lift() {
@@ -45,7 +44,7 @@ function followPress(down, { travel, onLift, onTravel, onRelease }) {
 
   listenToPointer('pointermove', ({ clientX, clientY }) => {
     const moved = { x: clientX - down.clientX, y: clientY - down.clientY };
-    if (phase === 'pressed' && Math.hypot(moved.x, moved.y) > SLOP) {
+    if (phase === 'pressed' && Math.hypot(moved.x, moved.y) > board.slop) {
       if (isMouse) lift();
       else end(false);
     }

@@ -1,9 +1,16 @@
 import { Text as NativeText } from 'react-native';
-import { useTheme } from '../theme/index.js';
+import { makeStyles } from '../theme/index.js';
+
+// From style sheets, since a browser works out an inline style again at every draw.
+const useVariants = makeStyles(({ type }) => ({ ...type }));
+const useTones = makeStyles(({ colors }) => ({
+  plain: { color: colors.text },
+  subtle: { color: colors.subtleText },
+  ...Object.fromEntries(Object.entries(colors.tones).map(([name, { text }]) => [name, { color: text }])),
+}));
 
 /** `variant` names a type style in the theme. `tone` is `subtle`, or one of the theme's tones. */
 export function Text({ variant = 'body', tone, style, ...rest }) {
-  const { colors, type } = useTheme();
-  const color = tone === 'subtle' ? colors.subtleText : (colors.tones[tone]?.text ?? colors.text);
-  return <NativeText style={[type[variant], { color }, style]} {...rest} />;
+  const tones = useTones();
+  return <NativeText style={[useVariants()[variant], tones[tone] ?? tones.plain, style]} {...rest} />;
 }

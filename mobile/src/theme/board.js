@@ -4,10 +4,13 @@ import { size, space, type } from './measures.js';
 export const board = {
   gap: space.sm,
   narrowestColumn: 232,
-  widestColumn: 340,
+  narrowestPage: 280,
   peek: 32,
   /** How near the side a dragged card turns the page. */
   edge: 36,
+  /** A press that strays no further than this has not moved. */
+  slop: 10,
+  holdMs: 300,
   dot: 10,
   cardIcon: 20,
   searchWidth: 300,

@@ -3,7 +3,7 @@ import { Icon } from '../../components/Icon.js';
 import { useSyncMark } from '../../components/SyncMark.js';
 import { Text } from '../../components/Text.js';
 import { actionText, describeLastContact, describeUrgency, NO_SHOW } from '../../data/followUpWords.js';
-import { formatStand } from '../../data/format.js';
+import { formatStand, joinParts } from '../../data/format.js';
 import { STATES } from '../../data/labels.js';
 import { useRecord } from '../../store/records.js';
 import { makeStyles, useTheme } from '../../theme/index.js';
@@ -12,11 +12,9 @@ const MOST_TAGS = 2;
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   face: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xxs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   // The corner button lies over the end of the first line.
   name: { marginRight: size.touch * 2 },
-  shrinks: { flexShrink: 1 },
-  last: { flex: 1, overflow: 'hidden' },
+  last: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, overflow: 'hidden' },
   standing: { flexShrink: 0, flexGrow: 1, maxWidth: '100%' },
   tag: {
     flexShrink: 1,
@@ -29,6 +27,9 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   count: { flexShrink: 0 },
 }));
 
+const shortStand = (exhibitor) =>
+  exhibitor?.hall && exhibitor.booth ? `${exhibitor.hall} ${exhibitor.booth}` : formatStand(exhibitor);
+
 /** All that a card says. `spoken` is the same for a screen reader. */
 export function useCardWords({ id, contact, action }, today) {
   const exhibition = useRecord('exhibition', contact.exhibitionId);
@@ -40,8 +41,8 @@ export function useCardWords({ id, contact, action }, today) {
   const words = {
     name: contact.name,
     company: contact.company ?? exhibitor?.company ?? contact.role,
-    show: exhibition?.name ?? NO_SHOW,
-    stand: exhibitor?.booth ? [exhibitor.hall, exhibitor.booth].filter(Boolean).join(' ') : formatStand(exhibitor),
+    // The booth comes first, so that a long show name does not cut it off.
+    place: joinParts(shortStand(exhibitor), exhibition?.name ?? NO_SHOW),
     tags: contact.tags.slice(0, MOST_TAGS),
     moreTags: Math.max(0, contact.tags.length - MOST_TAGS),
     standing: warning ?? { label: describeLastContact(contact, today), tone: 'subtle' },
@@ -53,8 +54,7 @@ export function useCardWords({ id, contact, action }, today) {
   const spoken = [
     words.name,
     words.company,
-    words.show,
-    words.stand,
+    words.place,
     words.standing.label,
     ...words.tags,
     words.moreTags && `${words.moreTags} more`,
@@ -67,7 +67,7 @@ export function useCardWords({ id, contact, action }, today) {
 }
 
 /** The upper part of a card: who this is. */
-export function CardFace({ words: { name, company, show, stand, standing, tags, moreTags, mark }, height }) {
+export function CardFace({ words: { name, company, place, standing, tags, moreTags, mark }, height }) {
   const styles = useStyles();
   const { colors, size } = useTheme();
   return (
@@ -75,18 +75,11 @@ export function CardFace({ words: { name, company, show, stand, standing, tags, 
       <Text variant="title" numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      <Text numberOfLines={1}>{company || ' '}</Text>
-      <View style={styles.line}>
-        <Text variant="caption" tone="subtle" numberOfLines={1} style={styles.shrinks}>
-          {show}
-        </Text>
-        {stand ? (
-          <Text variant="caption" tone="subtle" numberOfLines={1} style={styles.count}>
-            · {stand}
-          </Text>
-        ) : null}
-      </View>
-      <View style={[styles.line, styles.last]}>
+      {company ? <Text numberOfLines={1}>{company}</Text> : null}
+      <Text variant="caption" tone="subtle" numberOfLines={1}>
+        {place}
+      </Text>
+      <View style={styles.last}>
         {mark && <Icon name={mark.icon} size={size.smallIcon} color={colors.tones[mark.tone].text} />}
         <Text variant="caption" tone={standing.tone} numberOfLines={1} style={styles.standing}>
           {standing.label}

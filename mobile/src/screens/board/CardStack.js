@@ -27,7 +27,7 @@ export function CardStack({ ref, cards, layout: { rowHeight, rows, inset }, isNe
 
   function noteScroll(down) {
     view.current.down = down;
-    const row = Math.max(0, Math.floor(down / rowHeight));
+    const row = Math.max(0, Math.ceil(down / rowHeight));
     if (row !== scrolled.row || startsOverOn !== scrolled.startsOverOn) setScrolled({ row, startsOverOn });
   }
 

@@ -4,10 +4,10 @@ import { Text } from '../../components/Text.js';
 import { Badge } from '../../components/Badge.js';
 
 const KEYS = [
-  ['Go from card to card', '↑ ↓ ← →'],
+  ['Go from card to card', 'Arrows'],
   ['Open the contact', 'Enter'],
   ['Move to New, Contacted, In Talks, Won or Dormant', '1 to 5'],
-  ['Carry the card a column over', 'Shift ← →'],
+  ['Carry the card a column over', 'Shift Left or Right'],
   ['Log contact', 'L'],
   ['Done', 'D'],
   ['Next step, after either', 'N'],

@@ -4,16 +4,19 @@ import { board, cardHeights } from '../../theme/board.js';
 import { size } from '../../theme/measures.js';
 
 const COUNT = FOLLOW_UP_STATES.length;
+// The header, the tab bar, the search row and the state chips or column headings.
+const LEAST_CHROME = size.header + size.tabBar + 2 * size.touch;
 const clamp = (value, most) => Math.max(0, Math.min(most, value));
 
 /** All five columns side by side if they fit, or else pages of them under the state chips. `pitch` is a column and its gap. */
 export function layOut({ width, height, fontScale }) {
   const fifth = (width - board.gap) / COUNT;
   const isPaged = fifth - board.gap < board.narrowestColumn * fontScale;
-  const pitch = isPaged ? Math.min(width - board.peek, board.widestColumn * fontScale) : fifth;
+  const inView = isPaged ? Math.max(1, Math.floor((width - board.peek) / (board.narrowestPage * fontScale))) : COUNT;
+  const pitch = isPaged ? (width - board.peek) / inView : fifth;
   const card = cardHeights(fontScale);
   const rowHeight = card.whole + board.gap;
-  const inView = isPaged ? Math.max(1, Math.floor(width / pitch)) : COUNT;
+
   return {
     width,
     isPaged,
@@ -21,7 +24,8 @@ export function layOut({ width, height, fontScale }) {
     inView,
     card,
     rowHeight,
-    rows: Math.ceil(height / rowHeight),
+    /** The most cards in view in a column that is not scrolled. */
+    rows: Math.max(1, Math.ceil((height - LEAST_CHROME) / rowHeight)),
     /** The state chips, or a column's heading. */
     headHeight: Math.ceil(size.touch * Math.max(1, Math.min(fontScale, board.tightTextScale))) + (isPaged ? board.gap : 0),
     /** Between a column's side and its cards. */

@@ -71,17 +71,19 @@ export function useCardKeys({ isOn, columns, view, pager, selected, actions }) {
 
   const focus = useLatest((wanted) => {
     const card = successor(columns, wanted);
-    if (!card || !isOn) return undefined;
+    // The board is gone once its last matching card is.
+    const stack = card && isOn && pager.stacks[stateOf(card)].current;
+    if (!stack) return undefined;
     cursor.current = { card, isActive: true };
     pager.show(stateOf(card));
-    pager.stacks[stateOf(card)].current.reveal(placeOf(columns[stateOf(card)], card));
+    stack.reveal(placeOf(columns[stateOf(card)], card));
     return focusOn(cardElementId(card.id));
   });
 
   const run = useLatest(async (name) => {
     const { card: last, isActive } = cursor.current;
     const card = successor(columns, last);
-    if (!card) return;
+    if (!card || !isOn || !pager.stacks[stateOf(card)].current) return;
     const context = {
       columns,
       card,

@@ -6,7 +6,6 @@ import { board } from '../../theme/board.js';
 import { cardCorner, edgeAt, stateAt } from './geometry.js';
 
 const PAGE_TURN_MS = 600;
-const STILL = 6;
 
 /**
  * Dragging a card, or all the selected ones. `drag.columns` is the board as it was at the lift, which stays on show
@@ -34,10 +33,10 @@ export function useDrag({ columns, layout, pager, selected, actions }) {
     setDrag({ card, ids, corner, columns });
   });
 
-  /** The state that letting go would give, or null if it would change nothing. */
-  function targetOf({ card, ids, point }) {
+  /** The state that letting go would give, or null back in the card's own column. */
+  function targetOf({ card, point }) {
     const state = point && stateAt(layout, point, pager.across());
-    return state === card.contact.followUpState && ids.size === 1 ? null : state;
+    return state === card.contact.followUpState ? null : state;
   }
 
   const takeAim = useLatest(() => {
@@ -48,7 +47,7 @@ export function useDrag({ columns, layout, pager, selected, actions }) {
 
   const follow = useLatest(({ x, y }) => {
     const hold = held.current;
-    if (!hold || hold.isReleased || (!hold.point && Math.hypot(x, y) <= STILL)) return;
+    if (!hold || hold.isReleased || (!hold.point && Math.hypot(x, y) <= board.slop)) return;
     hold.point = { x: hold.from.x + x, y: hold.from.y + y };
     takeAim();
   });
