@@ -1,6 +1,6 @@
 // The board, groups, search texts and reminders follow only what changed. They must equal what a fresh pass gives.
 import assert from 'node:assert/strict';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { byState, compareCards, toCard } from '../../common/board.js';
 import { FOLLOW_UP_STATES } from '../../common/entities.js';
 import { reminderOf } from '../../common/followUps.js';

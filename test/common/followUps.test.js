@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays, localDay, localNoon } from '../../common/days.js';
 import { FOLLOW_UP_STATES } from '../../common/entities.js';
 import { isOverdue, lastMetAt, logContactEdit, nextActionOf, planEdit, reminderOf, tagEdit } from '../../common/followUps.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findSameContact, findSameStand } from '../../common/duplicates.js';
 import { createMatcher, searchText } from '../../common/search.js';
 import { fold } from '../../common/text.js';
