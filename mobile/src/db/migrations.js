@@ -42,9 +42,9 @@ const STEPS = [
    );
    CREATE INDEX pending_in_order ON pending_changes (account, status);
 
-   CREATE TABLE drafts (account INTEGER NOT NULL, key TEXT NOT NULL, content TEXT NOT NULL, PRIMARY KEY (account, key));`,
+   CREATE TABLE drafts (account INTEGER NOT NULL, key TEXT NOT NULL, content TEXT NOT NULL, PRIMARY KEY (account, key));
 
-  `CREATE TABLE lineage (
+   CREATE TABLE lineage (
      account INTEGER NOT NULL,
      entity TEXT NOT NULL,
      id TEXT NOT NULL,
