@@ -1,7 +1,7 @@
 // Installs the package outside the checkout, in the two ways that an operator can.
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { cp, mkdir, writeFile } from 'node:fs/promises';
+import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
@@ -26,13 +26,16 @@ async function offerSqliteBinary(folder) {
   return { npm_config_better_sqlite3_local_prebuilds: folder };
 }
 
-/** Each gives the installed `command`, and the folder that the package is `installedIn`. */
+/** Gives the installed `command`, and the folder that the package is `installedIn`. */
+async function installGlobally(folder, ...source) {
+  const prefix = join(folder, 'global');
+  await run(folder, ['npm', 'install', '--global', '--prefix', prefix, ...QUICKLY, ...source], await offerSqliteBinary(folder));
+  return { command: join(prefix, 'bin', NAME), installedIn: join(prefix, 'lib', 'node_modules', NAME) };
+}
+
 export async function installFromTarball(folder) {
   await run(ROOT, ['npm', 'pack', '--pack-destination', folder]);
-  const prefix = join(folder, 'global');
-  const tarball = join(folder, `${NAME}-${VERSION}.tgz`);
-  await run(folder, ['npm', 'install', '--global', '--prefix', prefix, ...QUICKLY, tarball], await offerSqliteBinary(folder));
-  return { command: join(prefix, 'bin', NAME), installedIn: join(prefix, 'lib', 'node_modules', NAME) };
+  return installGlobally(folder, join(folder, `${NAME}-${VERSION}.tgz`));
 }
 
 export async function installFromGit(folder) {
@@ -44,10 +47,5 @@ export async function installFromGit(folder) {
   await run(repository, ['git', 'init']);
   await run(repository, ['git', 'add', '.']);
   await run(repository, ['git', '-c', 'user.name=Test', '-c', 'user.email=test@example.com', 'commit', '-qm', 'Release']);
-
-  const project = join(folder, 'project');
-  await mkdir(project);
-  await writeFile(join(project, 'package.json'), '{}');
-  await run(project, ['npm', 'install', ...QUICKLY, `git+${pathToFileURL(repository)}`], await offerSqliteBinary(folder));
-  return { command: join(project, 'node_modules', '.bin', NAME), installedIn: join(project, 'node_modules', NAME) };
+  return installGlobally(folder, '--install-links', `git+${pathToFileURL(repository)}`);
 }
