@@ -33,8 +33,12 @@ export function NextActionDialog({ ids, onClose }) {
   const card = useSelector((state) => (ids.length === 1 ? selectCard(state, ids[0]) : undefined));
   const [opened] = useState({ nextAction: card?.action?.nextAction ?? '', nextActionDue: card?.due ?? '' });
   const [typed, setTyped] = useState(opened);
+  const [isAsking, setAsking] = useState(false);
   const { failure, submit } = useDialogSave(onClose);
-  const change = (name) => (value) => setTyped({ ...typed, [name]: value });
+  const change = (name) => (value) => {
+    setAsking(false);
+    setTyped({ ...typed, [name]: value });
+  };
   const read = (values) => fromTyped('meeting', { ...values, contactId: ids[0] });
   const { errors } = read(typed);
 
@@ -69,7 +73,8 @@ export function NextActionDialog({ ids, onClose }) {
   return (
     <Dialog
       title={card?.contact.name ?? countOf(ids.length, 'contact')}
-      onDismiss={onClose}
+      dismissLabel={isAsking ? 'Discard' : 'Cancel'}
+      onDismiss={isAsking || typed.nextAction === opened.nextAction ? onClose : () => setAsking(true)}
       actions={<Button label="Save" disabled={Boolean(errors)} onPress={() => save(typed)} />}
     >
       {/* A browser focuses the first control, and snoozing should not raise the keyboard. */}
@@ -89,6 +94,7 @@ export function NextActionDialog({ ids, onClose }) {
       </Row>
       <DateField label="Due date" value={typed.nextActionDue} error={errors?.nextActionDue} onChange={change('nextActionDue')} />
       {!isNew && what}
+      {isAsking && <Notice tone="warning" message="Save what you typed, or discard it?" />}
       {failure && <Notice tone="error" message={failure} />}
     </Dialog>
   );

@@ -98,8 +98,20 @@ export function CardFoot({ card, words: { name, urgency, action }, height, actio
           {action ?? 'Set next action'}
         </Text>
       </Touchable>
-      {action && <QuickButton icon="check-circle-outline" label="Done" name={name} onPress={() => actions.finish(card.action)} />}
-      <QuickButton icon="message-check-outline" label="Log contact" name={name} onPress={() => actions.log(card.id)} />
+      {action && (
+        <QuickButton
+          icon="check-circle-outline"
+          label="Done"
+          name={name}
+          onPress={() => actions.once(() => actions.finish(card.action))}
+        />
+      )}
+      <QuickButton
+        icon="message-check-outline"
+        label="Log contact"
+        name={name}
+        onPress={() => actions.once(() => actions.log(card.id))}
+      />
     </View>
   );
 }

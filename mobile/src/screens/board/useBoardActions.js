@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { useFollowUp } from '../../components/followUp/useFollowUp.js';
 import { useLatest } from '../../components/useLatest.js';
 import { moveContacts } from '../../store/followUps.js';
+
+const DOUBLE_TAP_MS = 400;
 
 /** All that can be done to cards, by touch, mouse or key. The result keeps its identity. `openDialog` takes `{ kind, ids }`. */
 export function useBoardActions(selection, openDialog) {
@@ -25,9 +27,19 @@ export function useBoardActions(selection, openDialog) {
     return isSaved;
   });
 
+  // The next card slides under the finger, where the second tap of a double tap would fall on it.
+  const tappedAt = useRef(0);
+  const once = useLatest((act) => {
+    const now = Date.now();
+    if (Math.abs(now - tappedAt.current) < DOUBLE_TAP_MS) return;
+    tappedAt.current = now;
+    act();
+  });
+
   return useMemo(
     () => ({
       press,
+      once,
       move,
       log,
       finish,
@@ -38,6 +50,6 @@ export function useBoardActions(selection, openDialog) {
       tag: (ids) => openDialog({ kind: 'tag', ids }),
       openMenu: (id) => openDialog({ kind: 'menu', ids: [id] }),
     }),
-    [finish, log, move, openDialog, plan, press, selectColumn, toggle],
+    [finish, log, move, once, openDialog, plan, press, selectColumn, toggle],
   );
 }

@@ -109,10 +109,12 @@ export function useCardKeys({ isOn, columns, view, pager, selected, actions }) {
   });
 
   const onFocus = useLatest((elementId) => {
-    const isIt = ({ id }) => cardElementId(id) === elementId;
-    const known = cursor.current.card;
-    const card = elementId && (known && isIt(known) ? known : Object.values(columns).flat().find(isIt));
-    cursor.current = { card: card || known, isActive: Boolean(card) };
+    const card =
+      elementId &&
+      Object.values(columns)
+        .flat()
+        .find(({ id }) => cardElementId(id) === elementId);
+    cursor.current = { card: card || cursor.current.card, isActive: Boolean(card) };
   });
 
   useEffect(() => {
