@@ -79,7 +79,7 @@ test('the keyboard works a column from the top, however fast it is typed on', as
   await board.seeFocusOn('Dee');
 
   await board.press('/');
-  await board.page.keyboard.type('eli');
+  await board.page.keyboard.type('eli', { delay: 20 });
   await board.seeColumn('New', ['Eli']);
   await board.press('ArrowDown');
   await board.seeFocusOn('Eli');

@@ -1,6 +1,7 @@
 export const HAS_SHORTCUTS = true;
 
 const MOST_FRAMES = 30;
+const FIELDS = 'input, textarea, select';
 
 function listen(type, listener) {
   document.addEventListener(type, listener, true);
@@ -17,7 +18,7 @@ function nameOf({ key, ctrlKey, metaKey, shiftKey }) {
 export const onShortcut = (listener) =>
   listen('keydown', (event) => {
     if (event.altKey || event.isComposing || !event.key) return;
-    const isTyping = event.target.matches('input, textarea, select');
+    const isTyping = event.target.matches(FIELDS);
     if (!listener(nameOf(event), { isTyping, isRepeat: event.repeat })) return;
     event.preventDefault();
     event.stopPropagation();
@@ -37,10 +38,12 @@ export const wasKeyLast = () => lastInput === 'keydown';
 
 export const nextFrame = () => new Promise(requestAnimationFrame);
 
-/** Focuses the element with this `id`, once it has been drawn. */
+/** Focuses the element with this `id`, once it has been drawn, unless the user has meanwhile gone to a text box. */
 export async function focusOn(id) {
+  const before = document.activeElement;
   for (let frame = 0; frame < MOST_FRAMES; frame++) {
     await nextFrame();
+    if (document.activeElement !== before && document.activeElement?.matches(FIELDS)) return;
     const element = document.getElementById(id);
     if (element) return element.focus({ preventScroll: true });
   }

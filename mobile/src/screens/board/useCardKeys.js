@@ -96,7 +96,7 @@ export function useCardKeys({ isOn, columns, view, pager, selected, actions }) {
     if (card.id !== last?.id) return focus(card);
     const outcome = await COMMANDS[name](context);
     await nextFrame();
-    if (outcome) await focus(outcome.movedCard ?? card);
+    if (outcome && cursor.current.isActive) await focus(outcome.movedCard ?? card);
   });
 
   const onKey = useLatest((name, { isTyping, isRepeat }) => {
