@@ -121,3 +121,25 @@ for (const [clock, { before, after }] of Object.entries(CLOCKS)) {
     }),
   );
 }
+
+it(
+  'keeps a losing edit on its device until its Review entry has arrived',
+  story(async ({ phone, laptop, time, backend, sharedContact, syncAll }) => {
+    const id = await sharedContact();
+    const backup = await backend.snapshot();
+    await phone.edit('contact', id, { notes: 'earlier' });
+    await time.advance(HOUR);
+    await laptop.edit('contact', id, { notes: 'later' });
+    await laptop.sync();
+
+    // The answer's page is too small to reach the Review entry, and the server is restored before the next one.
+    phone.link = async (config, send) => {
+      phone.link = null;
+      const answer = await send({ ...config, data: JSON.stringify({ ...JSON.parse(config.data), maxBytes: 1 }) });
+      await backend.restore(backup);
+      return answer;
+    };
+    await syncAll();
+    assert.deepEqual([laptop.get(id).notes, laptop.notesInReview()], ['later', ['earlier']]);
+  }),
+);

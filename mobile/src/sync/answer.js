@@ -10,10 +10,11 @@ async function renumber(sql, account, batch, results) {
   await enqueue(sql, account, outdated);
 }
 
-async function settle(sql, account, batch, results) {
+async function settle(sql, account, batch, { results = [], hasMore }) {
   await renumber(sql, account, batch, results);
   const withStatus = (...statuses) => batch.filter((_change, index) => statuses.includes(results[index].status));
-  await acknowledge(sql, account, withStatus('applied', 'superseded'));
+  // An edit that lost stays queued until the pull has brought its Review entry, so that this device always holds a copy.
+  await acknowledge(sql, account, hasMore ? withStatus('applied') : withStatus('applied', 'superseded'));
   await setStatus(sql, account, withStatus('over_limit'), 'over_limit');
   for (const [index, { status, message }] of results.entries()) {
     if (status === 'rejected') await setStatus(sql, account, [batch[index]], 'rejected', message);
@@ -24,7 +25,7 @@ async function settle(sql, account, batch, results) {
 export const storeAnswer = (account, batch, answer, receivedAt) =>
   account.connection.write(async (sql) => {
     const { results = [], records, card, plan, cursor, serverTime } = answer;
-    await settle(sql, account, batch, results);
+    await settle(sql, account, batch, answer);
     await adoptRecords(sql, account, records, { inOrder: true });
     await adoptRecords(
       sql,
