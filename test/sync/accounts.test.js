@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { SERVER } from './support/phone.js';
 import { EMAIL, foreignPage, HOUR, PASSWORD, story } from './support/story.js';
 
 for (const status of [200, 302, 401, 511]) {
@@ -84,5 +85,13 @@ it(
       filled.map(([name]) => name),
       ['device', 'sqlite_sequence'],
     );
+  }),
+);
+
+it(
+  'takes a new card token from a later sign-in, and keeps the plan that it last pulled',
+  story(async ({ phone, session }) => {
+    const user = { ...session.user, cardToken: 'n'.repeat(22), plan: 'free' };
+    assert.deepEqual((await phone.database.openAccount(SERVER, user)).user, { ...user, plan: 'paid' });
   }),
 );

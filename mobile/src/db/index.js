@@ -24,11 +24,12 @@ export async function openLocalDatabase(sqlite, { clock, newId }) {
   return {
     deviceId,
 
-    /** Opens the user's data, which is empty the first time. The stored user is kept, as its plan may be newer. */
+    /** Opens the user's data, which is empty the first time. The stored plan is kept, as it may be newer than the session's. */
     openAccount: (server, user) =>
       connection.read(async (sql) => {
         await sql.run(
-          'INSERT OR IGNORE INTO accounts (server, user_id, user) VALUES (?, ?, ?)',
+          `INSERT INTO accounts (server, user_id, user) VALUES (?, ?, ?)
+           ON CONFLICT DO UPDATE SET user = json_set(excluded.user, '$.plan', user ->> 'plan')`,
           server,
           user.id,
           JSON.stringify(user),

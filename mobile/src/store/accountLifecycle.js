@@ -17,7 +17,7 @@ import { syncStatusChanged } from './sync.js';
 export const ACCOUNT_DELETED = 'Your account and its data have been deleted.';
 const SESSION_ENDED = 'Your session has ended. Sign in again: everything on this device has been kept.';
 const ACCOUNT_MISSING =
-  'This account no longer exists on the server. Its data is still on this device until you remove it below.';
+  'This account no longer exists on the server. Its data is still on this device. If it was not deleted on purpose, give its account id, below, to whoever runs the server.';
 
 /** Wipes a closed account's records, queue, drafts and settings from this device. */
 export const removeLocalAccount = (account) => async (_dispatch, _getState, runtime) => {

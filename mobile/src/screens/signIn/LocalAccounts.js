@@ -6,7 +6,7 @@ import { Section } from '../../components/Page.js';
 import { Fill, Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { countOf } from '../../data/format.js';
+import { countOf, joinParts } from '../../data/format.js';
 import { removeLocalAccount } from '../../store/accountLifecycle.js';
 import { listLocalAccounts } from '../../store/auth.js';
 import { showError } from '../../store/feedback.js';
@@ -40,7 +40,7 @@ export function LocalAccounts({ onChoose }) {
             <Touchable onPress={() => onChoose(account)}>
               <Text variant="strong">{account.user.email}</Text>
               <Text variant="caption" tone="subtle">
-                {account.server}
+                {joinParts(account.server, `account id ${account.user.id}`)}
               </Text>
               <Text variant="caption" tone={account.unsent ? 'warning' : 'subtle'}>
                 {countOf(account.unsent, 'unsent change')}
