@@ -4,6 +4,7 @@ import { IconButton } from '../components/Button.js';
 import { SyncBadge } from '../components/SyncBadge.js';
 import { Text } from '../components/Text.js';
 import { makeStyles, useTheme } from '../theme/index.js';
+import { useOffstageStyle } from './stage';
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
   header: { backgroundColor: colors.header },
@@ -18,7 +19,7 @@ export function Header({ navigation, options, back }) {
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View role="banner" style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View role="banner" style={[styles.header, useOffstageStyle(), { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.bar}>
         {back && <IconButton icon="arrow-left" label="Back" color={colors.onHeader} onPress={() => navigation.goBack()} />}
         <Text

@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { CrashGuard } from '../components/CrashGuard.js';
 import { Skeleton } from '../components/Skeleton.js';
 import { recallScreens, rememberScreens } from '../services/location';
 import { selectIsLoaded } from '../store/records.js';
@@ -11,22 +12,19 @@ import { makeStyles, useTheme } from '../theme/index.js';
 import { Header } from './Header.js';
 import { createLinking, tabName } from './linking.js';
 import { STACK_SCREENS, TABS } from './routes.js';
+import { STAGE_OPTIONS, useOffstageStyle } from './stage';
 import { TabBar } from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
-const useStyles = makeStyles(() => ({
-  body: { flex: 1 },
-  // In a browser the other tabs stay in the page, where the keyboard would reach them.
-  offstage: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
-}));
+const useStyles = makeStyles(() => ({ body: { flex: 1 } }));
 
 function ScreenBody({ opensEarly, children }) {
   const isReady = useSelector((state) => opensEarly || selectIsLoaded(state));
   return (
-    <View role="main" style={useStyles().body}>
-      {isReady ? children : <Skeleton />}
+    <View role="main" style={[useStyles().body, useOffstageStyle()]}>
+      {isReady ? <CrashGuard>{children}</CrashGuard> : <Skeleton />}
     </View>
   );
 }
@@ -41,17 +39,14 @@ const stackScreen = ({ name, title, component, opensEarly }) => (
   />
 );
 
-const STACK_OPTIONS = { header: (props) => <Header {...props} /> };
+const STACK_OPTIONS = { ...STAGE_OPTIONS, header: (props) => <Header {...props} /> };
 const TAB_OPTIONS = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: (options) => `${options?.title ?? TABS[0].title} · Trade Show Contacts` };
 
 const tabScreens = TABS.map((tab) => {
-  const stack = <Stack.Navigator screenOptions={STACK_OPTIONS}>{[tab, ...STACK_SCREENS].map(stackScreen)}</Stack.Navigator>;
-  function TabStack() {
-    const styles = useStyles();
-    const isFocused = useIsFocused();
-    return <View style={[styles.body, !isFocused && styles.offstage]}>{stack}</View>;
-  }
+  const TabStack = () => (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>{[tab, ...STACK_SCREENS].map(stackScreen)}</Stack.Navigator>
+  );
   return <Tabs.Screen key={tab.name} name={tabName(tab)} component={TabStack} />;
 });
 

@@ -45,7 +45,7 @@ function Tab({ tab, isActive, onPress }) {
       <View style={[styles.icon, isActive && styles.activeIcon]}>
         <Icon name={tab.icon} color={color} />
       </View>
-      <Text variant="tab" numberOfLines={1} maxFontSizeMultiplier={LARGEST_LABEL_SCALE} style={{ color }}>
+      <Text variant="tab" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={LARGEST_LABEL_SCALE} style={{ color }}>
         {tab.title}
       </Text>
       {count > 0 && (
