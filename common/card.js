@@ -21,7 +21,7 @@ export const approvedFields = (values, visibleKeys) =>
 export const encodeCard = (cardToken, fields) => `${CARD_PREFIX}|${cardToken}|${Base64.encodeURI(JSON.stringify(fields))}`;
 
 /** The encoded size in bytes, which is the same for every token. */
-export const cardSize = (fields) => encodeCard('-'.repeat(22), fields).length;
+const cardSize = (fields) => encodeCard('-'.repeat(22), fields).length;
 
 /** Checks the owner's `{ values, visibleKeys }`. Gives `{ payload }` or `{ errors }`, as `validate` does for a record. */
 export function validateOwnCard({ values = {}, visibleKeys = [] }) {

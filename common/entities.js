@@ -154,7 +154,7 @@ export const parentKeys = (entity, payload) =>
 const LINK_NAMESPACE = '6f1d0c52-8a3b-4e7f-9c21-5b7e4d90a3c8';
 
 /** Derived from the pair, so that two devices linking the same pair make one link. */
-export const linkId = (contactId, productId) => nameBasedUuid(`${contactId}/${productId}`, LINK_NAMESPACE);
+const linkId = (contactId, productId) => nameBasedUuid(`${contactId}/${productId}`, LINK_NAMESPACE);
 
 export const linkEdit = (contactId, productId) => ({
   entity: 'contactProduct',

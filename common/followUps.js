@@ -6,6 +6,9 @@ const AFTER_EVERY_DAY = '~';
 export const hasAction = (meeting) => Boolean(meeting.nextAction || meeting.nextActionDue);
 const isOpen = (meeting) => hasAction(meeting) && !meeting.nextActionDoneAt;
 
+/** An action may have a date and no words. */
+export const actionText = (action) => action.nextAction ?? 'Follow up';
+
 /** Earliest first, and no date last. */
 export const compareDue = (a, b) => compareText(a ?? AFTER_EVERY_DAY, b ?? AFTER_EVERY_DAY);
 
@@ -39,7 +42,7 @@ export function lastMetAt(contact, meetings) {
 export function reminderOf(contact, meetings) {
   const action = nextActionOf(meetings);
   if (!action?.nextActionDue || contact.followUpState === 'Won') return null;
-  return { dueDate: action.nextActionDue, text: `${contact.name}: ${action.nextAction ?? 'Follow up'}` };
+  return { dueDate: action.nextActionDue, text: `${contact.name}: ${actionText(action)}` };
 }
 
 export const moveEdit = (id, followUpState) => ({ entity: 'contact', id, fields: { followUpState } });

@@ -3,6 +3,7 @@ export const LIMITS = {
   lineLength: 500,
   notesLength: 20_000,
   listItems: 50,
+  shortestPassword: 8,
   changesPerPush: 1000,
   requestBytes: 8 * 1024 * 1024,
   unknownFieldsLength: 50_000,

@@ -45,8 +45,11 @@ export function readPrice(typed, currency) {
   return asWhole || asDecimal ? { value: asWhole || asDecimal } : { error: 'Enter one price of 0 or more, like 2.35.' };
 }
 
-/** Reads a whole number with or without group separators. Anything else is left for validation to refuse. */
-export function readQuantity(typed) {
-  const digits = ungroup(tidy(typed));
-  return digits ? Number(digits) : typed;
+/** Reads a whole number, with or without group separators or its own `unit`. Anything else is left for validation to refuse. */
+export function readQuantity(typed, unit) {
+  const [, number, word] = tidy(typed).match(/^(.*\d) ?(\p{L}{1,20})$/u) ?? [null, tidy(typed)];
+  if (word && word.toLowerCase() !== unit.trim().toLowerCase())
+    return { error: `Leave out “${word}”: type the whole number here and its unit beside it.` };
+  const digits = ungroup(number);
+  return { value: digits ? Number(digits) : typed };
 }

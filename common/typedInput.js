@@ -14,11 +14,14 @@ const splitEmails = (text) =>
     .flatMap((part) => (part.match(/<([^<>]*)>\s*$/)?.[1] ?? part).replace(/ ?@ ?/, '@').split(/(?<=@\S{1,254})\s+/))
     .map((address) => address.trim().replace(/^mailto:/i, ''));
 
+// A slash parts two whole numbers, but not an area code from the rest.
+const BETWEEN_PHONES = /[,;、\n]|\/(?<=(?:\d\D{0,3}){7}\/)(?=(?:\D{0,3}\d){7})/;
+
 const SPLITTERS = {
   email: splitEmails,
   phone: (text) =>
     plainCharacters(text)
-      .split(/[,;、\n]/)
+      .split(BETWEEN_PHONES)
       .map((phone) => phone.trim().replace(/^tel:/i, '')),
   tag: (text) => text.split(/[,，、\n]/),
 };
@@ -34,7 +37,7 @@ function readField(field, typed, allTyped) {
   if (typeof typed !== 'string') return { value: typed };
   if (!typed.trim()) return { value: null };
   if (field.kind === 'decimal') return readPrice(typed, allTyped.currency);
-  if (field.kind === 'quantity') return { value: readQuantity(typed) };
+  if (field.kind === 'quantity') return readQuantity(typed, allTyped.moqUnit);
   return { value: field.kind === 'notes' ? typed.replace(/\r\n?/g, '\n').trim() : oneLine(typed) };
 }
 

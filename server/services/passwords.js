@@ -3,13 +3,15 @@ import { compare, hash } from 'bcrypt';
 import { z } from 'zod';
 import { LIMITS } from '../../common/limits.js';
 
-const SHORTEST = 8;
 const DEFAULT_COST = 11;
 
 export const passwordSchema = z
   .string('Enter a password.')
   .max(LIMITS.lineLength, `Use at most ${LIMITS.lineLength} characters.`);
-export const newPasswordSchema = passwordSchema.min(SHORTEST, `Use at least ${SHORTEST} characters.`);
+export const newPasswordSchema = passwordSchema.min(
+  LIMITS.shortestPassword,
+  `Use at least ${LIMITS.shortestPassword} characters.`,
+);
 
 // bcrypt reads only 72 bytes, so it gets a digest of the whole password. Keyboards differ in how they compose accents.
 const digest = (password) => createHmac('sha256', 'trade-show-contacts').update(password.normalize('NFKC')).digest('base64');

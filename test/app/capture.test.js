@@ -162,6 +162,7 @@ test('a known email offers a meeting with that person, and carries the notes ove
   const app = await launchSignedIn({ records: [fair, known] });
   await startContact();
   await user.fill({ Name: 'Ines', Email: 'INES@lamps.example', Discussion: 'New range', Notes: 'Moved to export' });
+  await user.fill({ Role: 'Owner', Phone: '+86 20 5550 0142' });
   await user.see('Inês Silva already has this email.');
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
   await user.tap('Add a meeting');
@@ -170,7 +171,11 @@ test('a known email offers a meeting with that person, and carries the notes ove
   await user.see('Meeting saved');
   expect(app.records('contact')).toHaveLength(1);
   expect(app.records('meeting')).toMatchObject([
-    { contactId: known.id, exhibitionId: fair.id, discussion: 'New range\n\nMoved to export' },
+    {
+      contactId: known.id,
+      exhibitionId: fair.id,
+      discussion: 'New range\n\nMoved to export\n\nRole: Owner\nPhones: +86 20 5550 0142',
+    },
   ]);
   expect(app.store.getState().drafts.size).toBe(0);
 });

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { linkEdit } from '../../common/entities.js';
+import { formatDay } from '../../mobile/src/data/format.js';
 import { contact, daysFromNow, exhibitor, meeting, product, show } from '../support/samples.js';
 import { launchApp, launchSignedIn, user } from './support/app.js';
 
@@ -26,6 +27,8 @@ test('check 4: an end date before the start disables Save, with an inline error'
   await user.tap('Add');
   await user.fill({ Name: 'Ambiente' });
   await user.pickDate('Start date', daysFromNow(5));
+  expect(screen.getAllByText(formatDay(daysFromNow(5)))).toHaveLength(2);
+  await user.pickDate('End date', daysFromNow(4));
   await user.see('The end date must be on or after the start date.');
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 

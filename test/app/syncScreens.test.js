@@ -125,7 +125,7 @@ test('a record whose show was deleted elsewhere can be moved to another', async 
   await app.foreground();
   await user.tap('Sync status: Synced, 1 to review');
   await user.tap('Review');
-  await user.see('This exhibitor’s show was deleted on another device.');
+  await user.see('This exhibitor’s show has been deleted.');
   await user.tap('Move to another show');
   await user.openCard('Ambiente');
   await waitFor(() => expect(app.records('exhibitor')).toMatchObject([{ exhibitionId: other.id }]));

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { telLink } from '../../common/links.js';
 import { readPrice } from '../../common/numbers.js';
 import { fromTyped, toTyped } from '../../common/typedInput.js';
 
@@ -61,8 +62,10 @@ test('every stored price reads back as itself', () => {
 test('an MOQ is a whole number, with or without separators', () => {
   for (const moq of ['1,000', '1.000', '１０００', '1 000', ' 1000 ', '١٠٠٠'])
     assert.equal(product({ moq }).fields.moq, 1000, moq);
-  for (const moq of ['0', '-5', '1.5', '2,50', '1k', '9'.repeat(20)])
+  for (const moq of ['0', '-5', '1.5', '2,50', '9'.repeat(20)])
     assert.match(product({ moq }).errors.moq, /whole number of 1 or more/, moq);
+  assert.equal(product({ moq: '500 PCS', moqUnit: 'pcs' }).fields.moq, 500);
+  assert.match(product({ moq: '1k', moqUnit: 'pcs' }).errors.moq, /Leave out “k”/);
   assert.equal(product({ moq: ' ' }).fields.moq, null);
 });
 
@@ -112,4 +115,11 @@ test('whatever is typed gives fields or errors, and never throws', () => {
     }),
     { seed: 2, numRuns: 1000 },
   );
+});
+
+test('a slash parts two phone numbers, but not one', () => {
+  const phones = (typed) => contact({ phones: [typed] }).fields.phones;
+  assert.deepEqual(phones('139 0000 1111 / 020 5550 0142'), ['139 0000 1111', '020 5550 0142']);
+  for (const one of ['030/5550100', '+49 30/555/0100']) assert.deepEqual(phones(one), [one]);
+  assert.equal(telLink('139 0000 1111/020 5550 0142'), 'tel:13900001111');
 });

@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { syncNow } from '../store/sync.js';
+import { usePullToSync } from './usePullToSync.js';
 import { makeStyles } from '../theme/index.js';
 
 const useStyles = makeStyles(({ column, size, space }) => ({
@@ -17,16 +16,9 @@ const FROM_THE_TOP = { disabled: true };
 /** A list that draws only what is near the screen. Pulling it down syncs, and it returns to the top when `startsOverOn` changes. */
 export function CardList({ items, renderItem, header, footer, empty, startsOverOn, ...rest }) {
   const styles = useStyles();
-  const dispatch = useDispatch();
-  const [isRefreshing, setRefreshing] = useState(false);
+  const pullToSync = usePullToSync();
   const list = useRef(null);
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [startsOverOn]);
-
-  async function refresh() {
-    setRefreshing(true);
-    await dispatch(syncNow());
-    setRefreshing(false);
-  }
 
   const renderRow = useCallback(({ item }) => <View style={styles.row}>{renderItem(item)}</View>, [renderItem, styles]);
   return (
@@ -43,8 +35,7 @@ export function CardList({ items, renderItem, header, footer, empty, startsOverO
         maintainVisibleContentPosition={FROM_THE_TOP}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        {...pullToSync}
         {...rest}
       />
     </View>

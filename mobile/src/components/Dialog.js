@@ -5,6 +5,8 @@ import { Button } from './Button.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 
+const ORIENTATIONS = ['portrait', 'landscape'];
+
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   frame: { flex: 1, justifyContent: 'center', alignItems: 'center', margin: space.lg, pointerEvents: 'box-none' },
@@ -30,7 +32,14 @@ export function Dialog({ title, onDismiss, dismissLabel = 'Cancel', actions, hol
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View aria-hidden style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
         <View style={[styles.frame, { paddingTop: top, paddingBottom: bottom }]}>

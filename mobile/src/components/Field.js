@@ -22,7 +22,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   badBox: { borderWidth: size.focusLine, borderColor: colors.tones.error.text },
   boxLabel: {
     position: 'absolute',
-    top: -space.sm,
+    top: 0,
+    transform: [{ translateY: '-50%' }],
     left: space.md,
     paddingHorizontal: space.xs,
     backgroundColor: colors.card,

@@ -1,4 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
+import { Platform } from 'react-native';
 import { makeStyles, useTheme } from '../theme/index.js';
 import { BoxedField } from './Field.js';
 
@@ -9,6 +10,7 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
     marginHorizontal: space.xs,
     paddingHorizontal: space.sm,
     borderWidth: 0,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
     borderRadius: radius.control,
     color: colors.text,
     backgroundColor: colors.card,

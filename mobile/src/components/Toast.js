@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { undoLast } from '../store/edits.js';
@@ -45,7 +45,8 @@ export function Toast() {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    if (toast.isError) return undefined;
+    // The keyboard would hide it.
+    if (toast.isError) return void Keyboard.dismiss();
     const timer = setTimeout(() => dispatch(dismissToast()), toast.undo ? UNDO_MS : PASSING_MS);
     return () => clearTimeout(timer);
   }, [dispatch, toast]);

@@ -4,9 +4,10 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
-  tabs: { flexDirection: 'row', borderBottomWidth: size.line, borderBottomColor: colors.border },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: size.line, borderBottomColor: colors.border },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    paddingHorizontal: space.sm,
     minHeight: size.touch,
     flexDirection: 'row',
     flexWrap: 'wrap',

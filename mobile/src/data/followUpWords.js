@@ -25,9 +25,6 @@ export function describeUrgency(contact, action, today) {
   return { label: describeDue(due, today), tone: due === today ? 'warning' : 'neutral', icon: 'calendar-clock' };
 }
 
-/** An action may have a date and no words. */
-export const actionText = (action) => action.nextAction ?? 'Follow up';
-
 export function describeLastContact({ lastContactedAt }, today) {
   if (!lastContactedAt) return 'Not contacted yet';
   const day = localDay(new Date(lastContactedAt));

@@ -2,7 +2,7 @@
 import { recordKey } from '../../../common/entities.js';
 
 /** A record as the app sees it: its fields, `id` and `updatedAt`. Null once deleted. */
-export const toRecord = ({ id, payload, deleted, updatedAt }) => (deleted ? null : { ...payload, id, updatedAt });
+const toRecord = ({ id, payload, deleted, updatedAt }) => (deleted ? null : { ...payload, id, updatedAt });
 
 export const keyList = (rows) => JSON.stringify(rows.map(({ entity, id }) => [entity, id]));
 

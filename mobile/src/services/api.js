@@ -3,6 +3,7 @@ import { COMPACT_SYNC } from './compactSync.js';
 
 const CALL_TIMEOUT_MS = 15_000;
 const SYNC_TIMEOUT_MS = 30_000;
+const NEARLY = 0.95;
 
 /** `code` is the server's own, or `unreachable`, `timeout` or `foreign_answer`. The message is fit to show. */
 export class ApiError extends Error {
@@ -32,8 +33,12 @@ function refusal({ status, data }) {
   );
 }
 
-const noAnswer = ({ code }) =>
-  code === 'ETIMEDOUT' || code === 'ECONNABORTED'
+// Android reports a call that ran out of time as a network error, so the clock has to tell.
+const ranOutOfTime = ({ code, config }) =>
+  code === 'ETIMEDOUT' || code === 'ECONNABORTED' || Date.now() - config?.startedAt >= config?.timeout * NEARLY;
+
+const noAnswer = (error) =>
+  ranOutOfTime(error)
     ? new ApiError('timeout', 'The server took too long to answer. Check your connection and try again.')
     : new ApiError('unreachable', 'The server could not be reached. Check your connection and try again.');
 
@@ -58,6 +63,7 @@ export function createApi({ server, token: firstToken, adapter, onUnauthorized =
 
   http.interceptors.request.use((request) => {
     if (token) request.headers.Authorization = `Bearer ${token}`;
+    request.startedAt = Date.now();
     return request;
   });
   http.interceptors.response.use(null, (error) => Promise.reject(noAnswer(error)));

@@ -9,7 +9,13 @@ export function onForeground(listener) {
 
 /** Tells `listener` whether there is a network, now and at each change. A server on the hall's own network needs no internet. */
 export function onConnectivity(listener) {
-  const report = ({ isConnected }) => listener(isConnected !== false);
+  let last;
+  // Android also reports each change of signal strength, which is no reason to cut a backoff short.
+  function report({ type, isConnected, isInternetReachable }) {
+    const network = [type, isConnected, isInternetReachable].join();
+    if (network !== last) listener(isConnected !== false);
+    last = network;
+  }
   const subscription = addNetworkStateListener(report);
   getNetworkStateAsync().then(report, () => listener(true));
   return () => subscription.remove();

@@ -1,7 +1,7 @@
 import { SaveError } from '../db/edits.js';
 import { showError, showToast } from './feedback.js';
 
-export function describeSaveFailure(error) {
+function describeSaveFailure(error) {
   if (error instanceof SaveError) return error.message;
   return /full|quota|space/i.test(error.message)
     ? 'Not saved: this device is out of storage. Free some space and try again.'
@@ -34,8 +34,11 @@ export const undoLast = () => (dispatch, getState) => {
 /** Resolves with the `{ entity, id }` that would be deleted along with this record. */
 export const findDependents = (entity, id) => (_dispatch, _getState, runtime) => runtime.account.dependentsOf(entity, id);
 
-/** Null content removes the draft. A draft that cannot be stored is still on screen, and Save will say why. */
+/** Null content removes the draft. Resolves with whether it was stored: if not, it is still on screen, and Save will say why. */
 export const keepDraft =
   (key, content) =>
   (_dispatch, _getState, { account }) =>
-    (content ? account?.drafts.write(key, content) : account?.drafts.remove(key))?.catch(() => {});
+    (content ? account?.drafts.write(key, content) : account?.drafts.remove(key))?.then(
+      () => true,
+      () => false,
+    );

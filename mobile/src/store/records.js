@@ -1,7 +1,7 @@
 // Reading records and the relations between them. A reference to a record that is gone reads as undefined.
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
-import { allowance } from '../../../common/plans.js';
+import { allowance, hasRoom } from '../../../common/plans.js';
 import { changedIds } from './changes.js';
 
 /** Remembers only its last result. The default keeps one for every Map that is still reachable. */
@@ -14,7 +14,7 @@ export const selectIsLoaded = (state) => state.loaded === 'all';
 
 export const useRecord = (entity, id) => useSelector((state) => state.records[entity].get(id));
 
-export function addTo(groups, key, value) {
+function addTo(groups, key, value) {
   const group = groups.get(key);
   if (group) group.push(value);
   else groups.set(key, [value]);
@@ -109,5 +109,5 @@ export const selectExhibitionList = derive([selectAll('exhibition')], (exhibitio
 /** `{ used, allowed, isFull }` of an entity under the user's plan. Pass `shallowEqual` to `useSelector`. */
 export function selectUsage(state, entity) {
   const [used, allowed] = [state.records[entity].size, allowance(state.session.user.plan, entity)];
-  return { used, allowed, isFull: used >= allowed };
+  return { used, allowed, isFull: !hasRoom(state.session.user.plan, entity, used) };
 }

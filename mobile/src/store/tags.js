@@ -1,4 +1,4 @@
-import { tagKey, uniqueTags } from '../../../common/text.js';
+import { fold, tagKey, uniqueTags } from '../../../common/text.js';
 import { derive, selectAll } from './records.js';
 
 /** The tags in use as `{ key, tag, count }`, most used first, each in its oldest spelling. */
@@ -19,3 +19,9 @@ export const spellAsKnown = (tags, known) =>
     const wanted = tagKey(tag);
     return known.find(({ key }) => key === wanted)?.tag ?? tag;
   });
+
+/** Those of the `known` tags that hold what has been typed so far. */
+export function tagsMatching(typed, known) {
+  const wanted = fold(typed.trim());
+  return known.filter(({ key }) => fold(key).includes(wanted));
+}

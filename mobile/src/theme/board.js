@@ -26,6 +26,6 @@ export const board = {
 export function cardHeights(fontScale) {
   const lines = (...styles) => Math.ceil(styles.reduce((sum, { lineHeight }) => sum + lineHeight, 0) * Math.max(1, fontScale));
   const body = space.md + lines(type.title, type.body, type.caption, type.caption) + 2 * space.xs + space.sm;
-  const foot = Math.max(size.touch, lines(type.badge, type.body) + space.sm);
+  const foot = Math.max(size.touch + size.line, lines(type.badge, type.body) + space.sm);
   return { body, foot, whole: body + foot + 2 * size.line };
 }

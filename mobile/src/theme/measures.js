@@ -21,7 +21,6 @@ export const size = {
   qrMargin: 32,
   dialog: 480,
   content: 760,
-  wideScreen: 900,
 };
 
 export const opacity = { disabled: 0.5, pressed: 0.7 };

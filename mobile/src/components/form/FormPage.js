@@ -1,38 +1,52 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { KeyboardAvoidingView, View } from 'react-native';
+import { ENTITIES } from '../../../../common/entities.js';
 import { makeStyles } from '../../theme/index.js';
 import { Button } from '../Button.js';
+import { ConfirmDialog } from '../Dialog.js';
 import { MissingRecord } from '../EmptyState.js';
 import { Notice } from '../Notice.js';
 import { Page } from '../Page.js';
 import { Row } from '../Row.js';
 import { SyncNotice } from '../SyncNotice.js';
+import { Text } from '../Text.js';
 import { DeleteFromForm } from './DeleteRecord.js';
+
+// The second half of a double tap lands on the next form's buttons.
+const DOUBLE_TAP_MS = 500;
 
 const useStyles = makeStyles(({ colors, column, size, space }) => ({
   screen: { flex: 1 },
   bar: { borderTopWidth: size.line, borderTopColor: colors.border, backgroundColor: colors.background },
   buttons: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  problem: { ...column, paddingHorizontal: space.lg, paddingTop: space.sm },
   button: { flexGrow: 1 },
   label: { marginHorizontal: space.sm },
   pair: { alignItems: 'flex-start' },
   half: { flexGrow: 1, flexBasis: size.halfField, minWidth: 0 },
 }));
 
-function SaveBar({ actions, isBlocked, onPress }) {
+function SaveBar({ actions, isBlocked, hasInput, onPress }) {
   const styles = useStyles();
-  const hasErrors = Object.keys(useFormState().errors).length > 0;
+  // The field itself may be scrolled out of sight.
+  const badFields = Object.entries(useFormState().errors).flatMap(([entity, errors]) =>
+    Object.keys(errors).map((name) => ENTITIES[entity].fields[name].label),
+  );
   return (
     <View style={styles.bar}>
+      {badFields.length > 0 && (
+        <Text variant="caption" tone="error" style={styles.problem}>{`To save, check: ${badFields.join(', ')}`}</Text>
+      )}
       <Row wraps style={styles.buttons}>
         {actions.map((action, index) => (
           <Button
             key={action.label}
             label={action.label}
             mode={index === actions.length - 1 ? 'contained' : 'contained-tonal'}
-            disabled={hasErrors || isBlocked}
+            disabled={action.canSkip ? badFields.length > 0 && !isBlocked && hasInput() : badFields.length > 0 || isBlocked}
             style={styles.button}
             labelStyle={styles.label}
             onPress={() => onPress(action)}
@@ -43,15 +57,34 @@ function SaveBar({ actions, isBlocked, onPress }) {
   );
 }
 
+function DraftNotice({ onDiscard }) {
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <Notice icon="file-restore-outline" message="What you typed earlier is back. It has not been saved yet.">
+      <Button mode="text" label="Discard draft" onPress={() => setAsking(true)} />
+      {isAsking && (
+        <ConfirmDialog
+          title="Discard this draft?"
+          message="All that is unsaved in this form is erased."
+          confirmLabel="Discard"
+          onConfirm={onDiscard}
+          onDismiss={() => setAsking(false)}
+        />
+      )}
+    </Notice>
+  );
+}
+
 /**
  * A form from `useRecordForm`, with Save above the keyboard.
- * `nextSteps` are more buttons that save, as `{ label, screen, params(edits) }`. `afterSave` is such a step for Save itself,
- * which otherwise goes back. `onSaved` hears of every save.
+ * `nextSteps` are more buttons that save, as `{ label, screen, params(edits), canSkip }`. With `canSkip`, an empty or blocked
+ * form goes on unsaved. `afterSave` is such a step for Save itself, which otherwise goes back. `onSaved` hears of every save.
  */
 export function FormPage({ form, toEdits = Object.values, onSaved, afterSave, nextSteps = [], isBlocked = false, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const headerHeight = useHeaderHeight();
+  const [openedAt] = useState(Date.now);
   if (form.isMissing) return <MissingRecord noun={form.entity} />;
 
   const saveAndGo = ({ screen, params }) =>
@@ -61,20 +94,27 @@ export function FormPage({ form, toEdits = Object.values, onSaved, afterSave, ne
       else navigation.goBack();
     });
 
+  function take(step) {
+    if (!step.canSkip || (form.hasInput() && !isBlocked)) saveAndGo(step);
+    else if (Date.now() - openedAt > DOUBLE_TAP_MS) navigation.replace(step.screen, step.params(form.readEdits()));
+  }
+
   return (
     <FormProvider {...form.fields}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.screen}>
         <Page>
-          {form.isRestored && (
-            <Notice icon="file-restore-outline" message="What you typed earlier is back. It has not been saved yet.">
-              <Button mode="text" label="Discard draft" onPress={form.discardDraft} />
-            </Notice>
-          )}
+          {form.isRestored && <DraftNotice onDiscard={form.discardDraft} />}
+          {form.wasDeleted && <Notice tone="warning" message={`This ${form.entity} has been deleted. Saving brings it back.`} />}
           {!form.isNew && <SyncNotice entity={form.entity} id={form.id} />}
           {children}
-          {!form.isNew && <DeleteFromForm form={form} />}
+          {!form.isNew && !form.wasDeleted && <DeleteFromForm form={form} />}
         </Page>
-        <SaveBar actions={[{ label: 'Save', ...afterSave }, ...nextSteps]} isBlocked={isBlocked} onPress={saveAndGo} />
+        <SaveBar
+          actions={[{ label: 'Save', ...afterSave }, ...nextSteps]}
+          isBlocked={isBlocked}
+          hasInput={form.hasInput}
+          onPress={take}
+        />
       </KeyboardAvoidingView>
     </FormProvider>
   );

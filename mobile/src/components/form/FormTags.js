@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { fold, tagKey } from '../../../../common/text.js';
+import { tagKey } from '../../../../common/text.js';
 import { readList } from '../../../../common/typedInput.js';
-import { selectTags, spellAsKnown } from '../../store/tags.js';
+import { selectTags, spellAsKnown, tagsMatching } from '../../store/tags.js';
 import { Chip, ChipStrip } from '../Chip.js';
 import { TextField } from '../Field.js';
 import { Row } from '../Row.js';
@@ -26,8 +26,10 @@ export function FormTags({ name }) {
   }
   const add = (text) => change(spellAsKnown(readList('tag', [...tags, text]), known), '');
 
-  const [taken, wanted] = [tags.map(tagKey), fold(typing.trim())];
-  const suggestions = known.filter(({ key }) => !taken.includes(key) && fold(key).includes(wanted)).slice(0, MOST_SUGGESTIONS);
+  const taken = tags.map(tagKey);
+  const suggestions = tagsMatching(typing, known)
+    .filter(({ key }) => !taken.includes(key))
+    .slice(0, MOST_SUGGESTIONS);
   return (
     <>
       {tags.length > 0 && (

@@ -8,15 +8,16 @@ export const mapValues = (object, change) =>
 const only = (object, keep) => Object.fromEntries(Object.entries(object).filter(([key]) => keep(key)));
 
 /** Fixes what the form starts from. `original` keeps the values that the user saw when they typed over them, in a draft too. */
-export function openPart(entity, { id, defaults, extras }, records, draft) {
+export function openPart(entity, { id, defaults = {}, extras }, records, draft) {
   const drafted = draft?.parts[entity];
-  const recordId = drafted?.original?.id ?? id;
+  // What was typed for a new record is never laid over a stored one.
+  const recordId = drafted ? drafted.original?.id : id;
   const record = records[entity].get(recordId) ?? drafted?.original;
   const initial = { ...toTyped(entity, record ?? defaults), ...extras };
   const original = record && { ...record, ...(drafted?.original && only(drafted.original, (name) => name in drafted.typed)) };
   return {
     id: record ? recordId : newId(),
-    isMissing: Boolean(id) && !record,
+    isMissing: Boolean(recordId) && !record,
     original,
     initial,
     typed: { ...initial, ...drafted?.typed },

@@ -10,6 +10,7 @@ import { useField } from './useField.js';
 
 /** For codes and addresses, which a keyboard must not correct. */
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+export const PROPER_NAME = { autoCapitalize: 'words', autoCorrect: false };
 
 export function FormText({ name, checks, next, ...rest }) {
   const { kind, value, onChange, attach, look, onEnter } = useField(name, { checks, next });
@@ -40,9 +41,13 @@ export function Suggestions({ name, values, toLabel = (value) => value }) {
   );
 }
 
-export function FormDate({ name, checks }) {
+export function FormDate({ name, checks, beforeChange }) {
   const { value, onChange, look } = useField(name, { checks });
-  return <DateField value={value} onChange={onChange} {...look} />;
+  function change(day) {
+    beforeChange?.(day);
+    onChange(day);
+  }
+  return <DateField value={value} onChange={change} {...look} />;
 }
 
 const NOTHING = { value: '', label: 'None' };

@@ -1,23 +1,28 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { ENTITIES } from '../../../../common/entities.js';
 import { keepDraft, save } from '../../store/edits.js';
+import { showToast } from '../../store/feedback.js';
 import { changedValues, isTouched, mapValues, openPart, resolveForm, toEdit } from './formParts.js';
 import { draftKeyOf, useDraft } from './useDraft.js';
 
 // Long enough not to scold an email address that is still being typed.
 const ERROR_DELAY_MS = 600;
 
+const touchedEntities = (parts, values) => Object.keys(parts).filter((entity) => isTouched(parts[entity], values[entity]));
+
 function draftOf(route, parts, values) {
-  if (!Object.keys(parts).some((entity) => isTouched(parts[entity], values[entity]))) return null;
+  const touched = touchedEntities(parts, values);
+  if (!touched.length) return null;
   const [entity] = Object.keys(parts);
+  const kept = Object.fromEntries([entity, ...touched].map((name) => [name, parts[name]]));
   return {
     route: { name: route.name, params: route.params },
     entity,
     title: values[entity][ENTITIES[entity].titleField],
-    parts: mapValues(parts, (part, name) => ({
+    parts: mapValues(kept, (part, name) => ({
       original: part.original,
       typed: part.original ? changedValues(part, values[name]) : values[name],
     })),
@@ -58,6 +63,14 @@ export function useRecordForm(describeParts) {
     [draft, fields, parts, route],
   );
 
+  const hasInput = useCallback(() => touchedEntities(parts, fields.getValues()).length > 0, [fields, parts]);
+  useEffect(
+    () => () => {
+      if (!isClosing.current && hasInput()) dispatch(showToast('Not saved yet. What you typed is kept as a draft.'));
+    },
+    [dispatch, hasInput],
+  );
+
   /** Saves the edits once, however often it is tapped, and resolves with whether this call did. */
   async function commit(edits, message) {
     if (isClosing.current) return false;
@@ -68,20 +81,25 @@ export function useRecordForm(describeParts) {
   }
 
   const [entity, subject] = Object.entries(parts)[0];
+  const isStored = useSelector((state) => !subject.original || state.records[entity].has(subject.id));
+  const readEdits = () => mapValues(parts, (part, name) => toEdit(name, part, fields.getValues(name)));
   return {
     fields,
     entity,
     id: subject.id,
     isNew: !subject.original,
     isMissing: subject.isMissing,
+    wasDeleted: !isStored,
     isRestored,
+    hasInput,
+    readEdits,
     commit,
     isTouched: (name) => isTouched(parts[name], fields.getValues(name)),
 
     /** `toEdits` gets each part's edit by entity, and gives those to save. `onSaved` runs after the commit. */
     submit: (toEdits, onSaved) =>
-      fields.handleSubmit(async (values) => {
-        const edits = mapValues(parts, (part, name) => toEdit(name, part, values[name]));
+      fields.handleSubmit(async () => {
+        const edits = readEdits();
         if (await commit(toEdits(edits), `${ENTITIES[entity].label} saved`)) onSaved(edits);
       })(),
 

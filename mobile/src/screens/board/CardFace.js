@@ -1,8 +1,9 @@
 import { View } from 'react-native';
+import { actionText } from '../../../../common/followUps.js';
 import { Icon } from '../../components/Icon.js';
 import { useSyncMark } from '../../components/SyncMark.js';
 import { Text } from '../../components/Text.js';
-import { actionText, describeLastContact, describeUrgency, NO_SHOW } from '../../data/followUpWords.js';
+import { describeLastContact, describeUrgency, NO_SHOW } from '../../data/followUpWords.js';
 import { formatStand, joinParts } from '../../data/format.js';
 import { STATES } from '../../data/labels.js';
 import { useRecord } from '../../store/records.js';

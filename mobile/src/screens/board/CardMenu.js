@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { FOLLOW_UP_STATES } from '../../../../common/entities.js';
@@ -11,6 +12,7 @@ import { countOf } from '../../data/format.js';
 import { STATES } from '../../data/labels.js';
 import { selectCard } from '../../store/board.js';
 import { makeStyles, useTheme } from '../../theme/index.js';
+import { TagDialog } from './TagDialog.js';
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
   state: {
@@ -62,6 +64,7 @@ export const MoveDialog = ({ ids, actions, onClose }) => (
 /** It stays open behind a call or an email, so that "Log contact" is at hand on return. */
 export function CardMenu({ ids, actions, onClose }) {
   const card = useSelector((state) => selectCard(state, ids[0]));
+  const [isTagging, setTagging] = useState(false);
   if (!card) {
     return <Dialog title="This contact has been deleted" dismissLabel="Close" onDismiss={onClose} />;
   }
@@ -72,13 +75,15 @@ export function CardMenu({ ids, actions, onClose }) {
       <View>
         <ReachRows contact={card.contact} onToast={onClose} />
         <ActionRow icon="message-check-outline" label="Log contact" onPress={closing(onClose, () => actions.log(card.id))} />
-        <ActionRow icon="tag-outline" label="Add tags" onPress={() => actions.tag(ids)} />
+        <ActionRow icon="tag-outline" label="Add tags" onPress={() => setTagging(true)} />
         <ActionRow
           icon="checkbox-multiple-marked-outline"
           label="Select"
           onPress={closing(onClose, () => actions.toggle(card))}
         />
       </View>
+      {/* Nested, since iOS cannot swap one dialog for another in a single step. */}
+      {isTagging && <TagDialog ids={ids} onClose={onClose} />}
     </Dialog>
   );
 }

@@ -1,8 +1,7 @@
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, RefreshControl, ScrollView, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { SlidingRow } from '../../components/SlidingRow';
-import { syncNow } from '../../store/sync.js';
+import { usePullToSync } from '../../components/usePullToSync.js';
 import { makeStyles } from '../../theme/index.js';
 
 const ROWS_AHEAD = 3;
@@ -18,11 +17,10 @@ const useStyles = makeStyles(({ size, space }) => ({
  */
 export function CardStack({ ref, cards, layout: { rowHeight, rows, inset }, isNear, startsOverOn, renderCard, empty }) {
   const styles = useStyles();
-  const dispatch = useDispatch();
+  const pullToSync = usePullToSync();
   const scroller = useRef(null);
   const view = useRef({ down: 0, height: rows * rowHeight });
   const [scrolled, setScrolled] = useState({ row: 0, startsOverOn });
-  const [isRefreshing, setRefreshing] = useState(false);
   const topRow = scrolled.startsOverOn === startsOverOn ? scrolled.row : 0;
 
   function noteScroll(down) {
@@ -46,12 +44,6 @@ export function CardStack({ ref, cards, layout: { rowHeight, rows, inset }, isNe
     },
   }));
 
-  async function refresh() {
-    setRefreshing(true);
-    await dispatch(syncNow());
-    setRefreshing(false);
-  }
-
   // The margin is drawn once scrolling begins, so that it does not slow the board's opening.
   const margin = topRow && ROWS_AHEAD;
   const first = Math.max(0, Math.min(topRow, cards.length - rows) - margin);
@@ -65,7 +57,7 @@ export function CardStack({ ref, cards, layout: { rowHeight, rows, inset }, isNe
       // In a browser, `keyboardDismissMode` would also leave the search box when a search scrolls the list.
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+      refreshControl={<RefreshControl {...pullToSync} />}
       onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => (view.current.height = nativeEvent.layout.height || view.current.height)}
     >

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { fold, tagKey } from '../../../../common/text.js';
+import { tagKey } from '../../../../common/text.js';
 
 import { Chip } from '../../components/Chip.js';
 import { Dialog } from '../../components/Dialog.js';
@@ -12,7 +12,7 @@ import { NO_SHOW } from '../../data/followUpWords.js';
 import { countOf } from '../../data/format.js';
 import { changeFilters, selectFilteredColumns, selectFilters } from '../../store/board.js';
 import { NO_EXHIBITION, selectExhibitionList } from '../../store/records.js';
-import { selectTags } from '../../store/tags.js';
+import { selectTags, tagsMatching } from '../../store/tags.js';
 import { DueFilterChips } from './DueFilterChips.js';
 
 const EVERY_SHOW = 'all';
@@ -22,10 +22,8 @@ function TagChoices({ chosen, onChange }) {
   const known = useSelector(selectTags);
   const [query, setQuery] = useState('');
   if (!known.length) return null;
-  const [keys, wanted] = [chosen.map(tagKey), fold(query.trim())];
-  const offered = known
-    .filter(({ key }) => fold(key).includes(wanted))
-    .filter(({ key }, index) => index < MOST_TAGS || keys.includes(key));
+  const keys = chosen.map(tagKey);
+  const offered = tagsMatching(query, known).filter(({ key }, index) => index < MOST_TAGS || keys.includes(key));
   return (
     <>
       <Text variant="strong">Tags</Text>

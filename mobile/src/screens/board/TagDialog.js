@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { fold } from '../../../../common/text.js';
 import { readList } from '../../../../common/typedInput.js';
 import { Button } from '../../components/Button.js';
 import { Chip } from '../../components/Chip.js';
@@ -11,7 +10,7 @@ import { VERBATIM } from '../../components/form/inputs.js';
 import { Row } from '../../components/Row.js';
 import { countOf } from '../../data/format.js';
 import { tagContacts } from '../../store/followUps.js';
-import { selectTags, spellAsKnown } from '../../store/tags.js';
+import { selectTags, spellAsKnown, tagsMatching } from '../../store/tags.js';
 
 const MOST_SUGGESTIONS = 12;
 
@@ -22,7 +21,6 @@ export function TagDialog({ ids, onClose }) {
   const { failure, submit } = useDialogSave(onClose);
   const tags = spellAsKnown(readList('tag', [typed]), known);
   const add = (added) => added.length > 0 && submit(tagContacts(ids, added));
-  const wanted = fold(typed.trim());
   return (
     <Dialog
       title={`Tag ${countOf(ids.length, 'contact')}`}
@@ -38,8 +36,7 @@ export function TagDialog({ ids, onClose }) {
         {...VERBATIM}
       />
       <Row wraps>
-        {known
-          .filter(({ key }) => fold(key).includes(wanted))
+        {tagsMatching(typed, known)
           .slice(0, MOST_SUGGESTIONS)
           .map(({ key, tag }) => (
             <Chip key={key} icon="plus" label={tag} accessibilityLabel={`Add tag ${tag}`} onPress={() => add([tag])} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { actionText } from '../../../../common/followUps.js';
 import { Badge, StateBadge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
 import { NextActionDialog } from '../../components/followUp/NextActionDialog.js';
@@ -9,7 +10,7 @@ import { Section } from '../../components/Page.js';
 import { Fill, Row } from '../../components/Row.js';
 import { SelectField } from '../../components/SelectField';
 import { Text } from '../../components/Text.js';
-import { actionText, describeLastContact, describeUrgency } from '../../data/followUpWords.js';
+import { describeLastContact, describeUrgency } from '../../data/followUpWords.js';
 import { joinParts } from '../../data/format.js';
 import { STATE_OPTIONS } from '../../data/labels.js';
 import { selectToday } from '../../store/calendar.js';

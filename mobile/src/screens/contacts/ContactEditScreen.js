@@ -5,7 +5,7 @@ import { FormList } from '../../components/form/FormList.js';
 import { FormPage } from '../../components/form/FormPage.js';
 import { FormExhibition, FormExhibitor } from '../../components/form/FormRelations.js';
 import { FormTags } from '../../components/form/FormTags.js';
-import { FormSelect, FormText, VERBATIM } from '../../components/form/inputs.js';
+import { FormSelect, FormText, PROPER_NAME, VERBATIM } from '../../components/form/inputs.js';
 import { draftKeyOf } from '../../components/form/useDraft.js';
 import { useRecordForm } from '../../components/form/useRecordForm.js';
 import { Section } from '../../components/Page.js';
@@ -13,11 +13,9 @@ import { PlanUsage, useUsage } from '../../components/PlanUsage.js';
 import { RELATIONSHIP_OPTIONS } from '../../data/labels.js';
 import { keepDraft } from '../../store/edits.js';
 import { selectTags, spellAsKnown } from '../../store/tags.js';
-import { contactParts, toContactEdits } from './contactForm.js';
+import { asMeetingWith, contactParts, toContactEdits } from './contactForm.js';
 import { MeetingFields } from './MeetingFields.js';
 import { SameContactNotice } from './SameContactNotice.js';
-
-const NAME = { autoCapitalize: 'words', autoCorrect: false };
 
 function WatchForTwin(props) {
   const [emails, phones, handle] = useWatch({ name: ['contact.emails', 'contact.phones', 'contact.handle'] });
@@ -35,19 +33,21 @@ export function ContactEditScreen({ navigation, route: { params = {} } }) {
   function toEdits({ contact, meeting }) {
     const tags = contact.fields.tags && spellAsKnown(contact.fields.tags, selectTags(store.getState()));
     const spelled = { ...contact, fields: { ...contact.fields, ...(tags && { tags }) } };
-    return toContactEdits(spelled, meeting, { isMeetingTouched: form.isTouched('meeting') });
+    return toContactEdits(spelled, meeting, {
+      withMeeting: form.isTouched('meeting') || Boolean(form.wasDeleted && meeting.original),
+    });
   }
 
   /** Moves what was noted here into a new meeting with the person who is already known. */
   async function addMeetingWith(twin) {
-    const { contact, meeting } = getValues();
+    const { contact } = getValues();
     const route = {
       name: 'MeetingEdit',
       params: { contactId: twin.id, exhibitionId: contact.exhibitionId, exhibitorId: contact.exhibitorId },
     };
-    const typed = { ...meeting, ...route.params, discussion: [meeting.discussion, contact.notes].filter(Boolean).join('\n\n') };
-    if (form.isTouched('meeting') || contact.notes)
-      await dispatch(keepDraft(draftKeyOf(route), { route, entity: 'meeting', title: twin.name, parts: { meeting: { typed } } }));
+    const key = draftKeyOf(route);
+    const typed = asMeetingWith(twin, getValues(), store.getState().drafts.get(key)?.parts.meeting.typed);
+    if (!(await dispatch(keepDraft(key, { route, entity: 'meeting', title: twin.name, parts: { meeting: { typed } } })))) return;
     form.discardDraft();
     navigation.replace(route.name, route.params);
   }
@@ -57,8 +57,13 @@ export function ContactEditScreen({ navigation, route: { params = {} } }) {
     exhibitorId: fields.exhibitorId,
   });
   const boothFlow = [
-    { label: 'Next booth', screen: 'ExhibitorEdit', params: (edits) => ({ exhibitionId: atBooth(edits).exhibitionId }) },
-    { label: 'Next: product', screen: 'ProductEdit', params: atBooth },
+    {
+      label: 'Next booth',
+      canSkip: true,
+      screen: 'ExhibitorEdit',
+      params: (edits) => ({ exhibitionId: atBooth(edits).exhibitionId }),
+    },
+    { label: 'Next: product', canSkip: true, screen: 'ProductEdit', params: atBooth },
   ];
 
   return (
@@ -70,8 +75,8 @@ export function ContactEditScreen({ navigation, route: { params = {} } }) {
     >
       {form.isNew && <PlanUsage entity="contact" />}
       <Section title="Person">
-        <FormText name="contact.name" next="contact.company" autoFocus={form.isNew && !isFull} {...NAME} />
-        <FormText name="contact.company" next="contact.role" {...NAME} />
+        <FormText name="contact.name" next="contact.company" autoFocus={form.isNew && !isFull} {...PROPER_NAME} />
+        <FormText name="contact.company" next="contact.role" {...PROPER_NAME} />
         <FormText name="contact.role" next="contact.emails" autoCapitalize="words" />
         <FormList name="contact.emails" next="contact.phones" />
         <FormList name="contact.phones" next="contact.handle" />

@@ -11,6 +11,13 @@ export function ExhibitionEditScreen({ route }) {
   const form = useRecordForm(({ today }) => ({
     exhibition: { id: route.params?.id, defaults: { startDate: today, endDate: today } },
   }));
+
+  function bringEndAlong(start) {
+    const { getFieldState, setValue } = form.fields;
+    if (form.isNew && start && !form.isRestored && !getFieldState('exhibition.endDate').isDirty)
+      setValue('exhibition.endDate', start);
+  }
+
   return (
     <FormPage form={form} onSaved={({ exhibition }) => dispatch(rememberChoices({ country: exhibition.fields.country }))}>
       <Section title="Show">
@@ -20,7 +27,7 @@ export function ExhibitionEditScreen({ route }) {
         <FormCode name="exhibition.country" list="country" options={COUNTRY_OPTIONS} />
       </Section>
       <Section title="Dates">
-        <FormDate name="exhibition.startDate" checks="exhibition.endDate" />
+        <FormDate name="exhibition.startDate" checks="exhibition.endDate" beforeChange={bringEndAlong} />
         <FormDate name="exhibition.endDate" />
       </Section>
     </FormPage>

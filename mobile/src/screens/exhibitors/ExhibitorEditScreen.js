@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { findSameStand } from '../../../../common/duplicates.js';
 import { Button } from '../../components/Button.js';
 import { FormPage, SideBySide } from '../../components/form/FormPage.js';
-import { FormCode, FormText, Suggestions, VERBATIM } from '../../components/form/inputs.js';
+import { FormCode, FormText, PROPER_NAME, Suggestions, VERBATIM } from '../../components/form/inputs.js';
 import { useRecordForm } from '../../components/form/useRecordForm.js';
 import { Notice } from '../../components/Notice.js';
 import { Section } from '../../components/Page.js';
@@ -46,13 +46,7 @@ export function ExhibitorEditScreen({ navigation, route }) {
   return (
     <FormPage form={form} onSaved={remember} {...(form.isNew && boothFlow)}>
       <Section title="Booth">
-        <FormText
-          name="exhibitor.company"
-          next="exhibitor.hall"
-          autoCapitalize="words"
-          autoCorrect={false}
-          autoFocus={form.isNew}
-        />
+        <FormText name="exhibitor.company" next="exhibitor.hall" {...PROPER_NAME} autoFocus={form.isNew} />
         <SideBySide>
           <FormText name="exhibitor.hall" next="exhibitor.booth" selectTextOnFocus {...CODE} />
           <FormText name="exhibitor.booth" next="exhibitor.website" {...CODE} />

@@ -5,17 +5,16 @@ import { validateOwnCard, valueEdit, visibilityEdit, withValue } from '../../../
 import { isEmail } from '../../../../common/scannedCard.js';
 import { CARD_LABELS } from '../../components/CardDetails.js';
 import { TextField } from '../../components/Field.js';
-import { VERBATIM } from '../../components/form/inputs.js';
+import { PROPER_NAME, VERBATIM } from '../../components/form/inputs.js';
 import { Fill, Row } from '../../components/Row.js';
 import { Toggle } from '../../components/Toggle.js';
 import { save } from '../../store/edits.js';
 import { makeStyles } from '../../theme/index.js';
 
-const WORDS = { autoCapitalize: 'words', autoCorrect: false };
 const KEYBOARDS = {
-  name: { ...WORDS, autoComplete: 'name' },
-  company: WORDS,
-  role: WORDS,
+  name: { ...PROPER_NAME, autoComplete: 'name' },
+  company: PROPER_NAME,
+  role: PROPER_NAME,
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   phone: { inputMode: 'tel', autoComplete: 'tel' },
   handle: VERBATIM,

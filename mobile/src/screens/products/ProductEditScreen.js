@@ -42,8 +42,8 @@ export function ProductEditScreen({ route: { params = {} } }) {
   const toEdits = ({ product }) => [product, ...getValues('product.people').map((contactId) => linkEdit(contactId, product.id))];
   const remember = ({ product: { fields } }) => dispatch(rememberChoices({ currency: fields.currency, unit: fields.moqUnit }));
   const boothFlow = [
-    { label: 'Next: product', screen: 'ProductEdit', params: () => params },
-    { label: 'Next booth', screen: 'ExhibitorEdit', params: () => ({ exhibitionId: params.exhibitionId }) },
+    { label: 'Next: product', canSkip: true, screen: 'ProductEdit', params: () => params },
+    { label: 'Next booth', canSkip: true, screen: 'ExhibitorEdit', params: () => ({ exhibitionId: params.exhibitionId }) },
   ];
 
   return (
@@ -57,7 +57,7 @@ export function ProductEditScreen({ route: { params = {} } }) {
         <PriceReading />
         <SideBySide>
           <FormText name="product.moq" next="product.moqUnit" inputMode="numeric" />
-          <FormText name="product.moqUnit" selectTextOnFocus {...VERBATIM} />
+          <FormText name="product.moqUnit" checks="product.moq" selectTextOnFocus {...VERBATIM} />
         </SideBySide>
         <Suggestions name="product.moqUnit" values={[...new Set([...recentUnits, ...USUAL_UNITS])]} />
         <InterestLevel />

@@ -43,6 +43,7 @@ export function InterestLevel() {
             label={String(level)}
             accessibilityLabel={`${look.label} ${level}`}
             selected={level === value}
+            icon={undefined}
             showSelectedCheck={false}
             style={styles.level}
             onPress={() => onChange(level)}

@@ -3,10 +3,12 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { emailSchema } from '../../../../common/fieldKinds.js';
+import { LIMITS } from '../../../../common/limits.js';
 import { plainCharacters } from '../../../../common/text.js';
 import { Button } from '../../components/Button.js';
 import { ConfirmDialog } from '../../components/Dialog.js';
 import { TextField } from '../../components/Field.js';
+import { VERBATIM } from '../../components/form/inputs.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
 import { PasswordField } from '../../components/PasswordField.js';
@@ -26,6 +28,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   title: { color: colors.primary, textAlign: 'center' },
   centred: { textAlign: 'center' },
 }));
+
+const LONG_ENOUGH = `a password of ${LIMITS.shortestPassword} characters or more`;
 
 function readForm({ email: typedEmail, password, server: typedServer }) {
   const email = plainCharacters(typedEmail).trim();
@@ -59,8 +63,10 @@ export function SignInScreen() {
     try {
       await dispatch(signIn({ ...credentials, isNew }));
     } catch ({ code, message }) {
-      if (code === 'no_account') setUnknownEmail(credentials.email);
-      else setErrors({ [code === 'wrong_password' || code === 'invalid' ? 'password' : 'form']: message });
+      if (code !== 'no_account') setErrors({ [code === 'wrong_password' ? 'password' : 'form']: message });
+      else if (typed.password.length < LIMITS.shortestPassword)
+        setErrors({ password: `This email has no account yet. To start one, choose ${LONG_ENOUGH}.` });
+      else setUnknownEmail(credentials.email);
       setBusy(false);
     }
   }
@@ -73,7 +79,6 @@ export function SignInScreen() {
       setErrors({});
     },
   });
-  const verbatim = { autoCapitalize: 'none', autoCorrect: false };
 
   return (
     <SafeAreaView role="main" style={styles.screen}>
@@ -92,7 +97,7 @@ export function SignInScreen() {
               label="Email"
               inputMode="email"
               autoComplete="email"
-              {...verbatim}
+              {...VERBATIM}
               {...bind('email')}
               onSubmitEditing={() => passwordBox.current.focus()}
             />
@@ -106,14 +111,14 @@ export function SignInScreen() {
             <TextField
               label="Server address"
               inputMode="url"
-              {...verbatim}
+              {...VERBATIM}
               {...bind('server')}
               onSubmitEditing={() => submit()}
             />
             {errors.form && <Notice tone="error" message={errors.form} />}
             <Button label="Sign in" loading={isBusy} disabled={isBusy} onPress={() => submit()} />
             <Text variant="caption" tone="subtle" style={styles.centred}>
-              New here? Enter your email and choose a password of 8 characters or more.
+              New here? Enter your email and choose {LONG_ENOUGH}.
             </Text>
           </View>
           <LocalAccounts onChoose={(account) => setTyped({ email: account.user.email, password: '', server: account.server })} />

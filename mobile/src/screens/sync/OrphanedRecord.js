@@ -28,7 +28,7 @@ export function OrphanedRecord({ entity, record, parent }) {
   return (
     <Section>
       <StoredRecordCard isPlain entity={entity} record={record} />
-      <Text tone="subtle">{`This ${entity}’s ${noun} was deleted on another device.`}</Text>
+      <Text tone="subtle">{`This ${entity}’s ${noun} has been deleted.`}</Text>
       <Row wraps>
         <Button
           label={`Move to another ${noun}`}
