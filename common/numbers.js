@@ -31,7 +31,7 @@ export function readPrice(typed, currency) {
   const unit = (text.match(/^[\p{L}\p{Sc}]+(?= ?[\d.,])/u) ??
     (/^[\d.,]/.test(text) ? text.match(/[\p{L}\p{Sc}]{1,20}$/u) : null))?.[0];
   if (unit && !(currency && [currency, symbolOf(currency)].includes(unit.toUpperCase()))) {
-    return { error: `Leave out “${unit.slice(0, 20)}”: type the number here and choose its currency.` };
+    return { error: `Write it in digits, like 2.35, without “${unit.slice(0, 20)}”, and choose its currency.` };
   }
   const number = unit ? text.replace(unit, '').trim() : text;
 
@@ -49,7 +49,7 @@ export function readPrice(typed, currency) {
 export function readQuantity(typed, unit) {
   const [, number, word] = tidy(typed).match(/^(.*\d) ?(\p{L}{1,20})$/u) ?? [null, tidy(typed)];
   if (word && word.toLowerCase() !== unit.trim().toLowerCase())
-    return { error: `Leave out “${word}”: type the whole number here and its unit beside it.` };
+    return { error: `Write it in digits, like 5000, without “${word}”. The unit goes beside it.` };
   const digits = ungroup(number);
   return { value: digits ? Number(digits) : typed };
 }

@@ -47,8 +47,8 @@ test('a price that reads two ways gives both', () => {
 test('a price that cannot be read is refused with its cause', () => {
   for (const price of ['-1', '2-3', '1,2,3', '1.2.3', '12,34.5', '1 23', '.', 'cheap', '1e3', '9'.repeat(16)])
     assert.ok(product({ price }).errors.price, price);
-  assert.match(product({ price: '€2.35' }).errors.price, /Leave out “€”/);
-  assert.match(product({ price: '2k' }).errors.price, /Leave out “k”/);
+  assert.match(product({ price: '€2.35' }).errors.price, /without “€”/);
+  assert.match(product({ price: '2k' }).errors.price, /without “k”/);
   assert.deepEqual(product({ price: '0', currency: '' }).errors, { currency: 'Choose a currency for the price.' });
 });
 
@@ -65,7 +65,7 @@ test('an MOQ is a whole number, with or without separators', () => {
   for (const moq of ['0', '-5', '1.5', '2,50', '9'.repeat(20)])
     assert.match(product({ moq }).errors.moq, /whole number of 1 or more/, moq);
   assert.equal(product({ moq: '500 PCS', moqUnit: 'pcs' }).fields.moq, 500);
-  assert.match(product({ moq: '1k', moqUnit: 'pcs' }).errors.moq, /Leave out “k”/);
+  assert.match(product({ moq: '1k', moqUnit: 'pcs' }).errors.moq, /without “k”/);
   assert.equal(product({ moq: ' ' }).fields.moq, null);
 });
 
