@@ -7,12 +7,17 @@ import { derive, NONE, selectAll, selectLinksByContact, selectMeetingsByContact 
 
 const textOf = (entity, record) => (record ? searchText(entity, record) : '');
 
-function remembered(joinTexts) {
-  const texts = new WeakMap();
-  return (record) => texts.get(record) ?? texts.set(record, joinTexts(record).join('\n')).get(record);
-}
-
 const exhibitorText = (exhibitor) => textOf('exhibitor', exhibitor);
+
+const productTexts = new WeakMap();
+
+function productText(product, supplier) {
+  const known = productTexts.get(product);
+  if (known && known.supplier === supplier) return known.text;
+  const text = `${textOf('product', product)}\n${exhibitorText(supplier)}`;
+  productTexts.set(product, { supplier, text });
+  return text;
+}
 
 const contactTexts = new Map();
 let indexed = NO_RECORDS;
@@ -58,8 +63,9 @@ const selectContactText = derive(
 /** By entity, a selector of a function from a record to its text. */
 export const selectTextOf = {
   exhibitor: () => exhibitorText,
-  product: derive([selectAll('exhibitor')], (exhibitors) =>
-    remembered((product) => [textOf('product', product), exhibitorText(exhibitors.get(product.supplierExhibitorId))]),
+  product: derive(
+    [selectAll('exhibitor')],
+    (exhibitors) => (product) => productText(product, exhibitors.get(product.supplierExhibitorId)),
   ),
   contact: selectContactText,
 };
