@@ -29,7 +29,7 @@ const useStyles = makeStyles(({ colors, column, size, space }) => ({
   half: { flexGrow: 1, flexBasis: size.halfField, minWidth: 0 },
 }));
 
-function SaveBar({ actions, isBlocked, hasInput, onPress }) {
+function SaveBar({ actions, isBlocked, skipsSave, onPress }) {
   const styles = useStyles();
   // The field itself may be scrolled out of sight.
   const badFields = Object.entries(useFormState().errors).flatMap(([entity, errors]) =>
@@ -46,7 +46,7 @@ function SaveBar({ actions, isBlocked, hasInput, onPress }) {
             key={action.label}
             label={action.label}
             mode={index === actions.length - 1 ? 'contained' : 'contained-tonal'}
-            disabled={action.canSkip ? badFields.length > 0 && !isBlocked && hasInput() : badFields.length > 0 || isBlocked}
+            disabled={(badFields.length > 0 || isBlocked) && !skipsSave(action)}
             style={styles.button}
             labelStyle={styles.label}
             onPress={() => onPress(action)}
@@ -94,8 +94,10 @@ export function FormPage({ form, toEdits = Object.values, onSaved, afterSave, ne
       else navigation.goBack();
     });
 
+  const skipsSave = (step) => step.canSkip && (isBlocked || !form.hasInput());
+
   function take(step) {
-    if (!step.canSkip || (form.hasInput() && !isBlocked)) saveAndGo(step);
+    if (!skipsSave(step)) saveAndGo(step);
     else if (Date.now() - openedAt > DOUBLE_TAP_MS) navigation.replace(step.screen, step.params(form.readEdits()));
   }
 
@@ -112,7 +114,7 @@ export function FormPage({ form, toEdits = Object.values, onSaved, afterSave, ne
         <SaveBar
           actions={[{ label: 'Save', ...afterSave }, ...nextSteps]}
           isBlocked={isBlocked}
-          hasInput={form.hasInput}
+          skipsSave={skipsSave}
           onPress={take}
         />
       </KeyboardAvoidingView>
