@@ -1,4 +1,5 @@
 // Spotting a person or a booth that has been captured before.
+import { oncePerRecord } from './perRecord.js';
 import { digitsOf, fold, naturalKey } from './text.js';
 
 // The end of a number is the same with or without its country code and leading zero.
@@ -14,29 +15,23 @@ const marksOf = ({ emails = [], phones = [], handle }) => [
   ...[fold(handle ?? '').replace(/^\s*@|\s/g, '')].filter(Boolean).map((name) => `handle ${name}`),
 ];
 
-const knownMarks = new WeakMap();
+const storedMarksOf = oncePerRecord(marksOf);
 
 /** The first other contact with one of these emails, phones or handle, as `{ record, shared }`, where `shared` names which. */
 export function findSameContact(fields, contacts) {
   const wanted = marksOf(fields);
   if (!wanted.length) return null;
   for (const record of contacts) {
-    if (!knownMarks.has(record)) knownMarks.set(record, marksOf(record));
-    const mark = record.id !== fields.id && knownMarks.get(record).find((one) => wanted.includes(one));
+    const mark = record.id !== fields.id && storedMarksOf(record).find((one) => wanted.includes(one));
     if (mark) return { record, shared: mark.split(' ')[0] };
   }
   return null;
 }
 
-const standKeys = new WeakMap();
 const bare = (word, text) => naturalKey(text?.trim().replace(word, ''));
 
 /** Sorts exhibitors in the order of a walk through the halls, and is equal for the same stand however it was typed. */
-export function standKey(exhibitor) {
-  if (!standKeys.has(exhibitor))
-    standKeys.set(exhibitor, `${bare(/^hall/i, exhibitor.hall)}\n${bare(/^booth/i, exhibitor.booth)}`);
-  return standKeys.get(exhibitor);
-}
+export const standKey = oncePerRecord(({ hall, booth }) => `${bare(/^hall/i, hall)}\n${bare(/^booth/i, booth)}`);
 
 /** Another of a show's exhibitors with this hall and booth. */
 export const findSameStand = (fields, exhibitors) =>

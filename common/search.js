@@ -51,3 +51,22 @@ export function createMatcher(query) {
   const digits = PHONE_LIKE.test(wanted) ? digitsOf(wanted).replace(/^0+(?=\d{5})/, '') : '';
   return (text) => words.every((word) => text.includes(word)) || (digits.length >= FEWEST_DIGITS && text.includes(digits));
 }
+
+const GATHERED_AT_ONCE = 50;
+
+/**
+ * Searches one list many times. Its texts are gathered once, since looking them up costs more than matching them.
+ * `gatherSome` does a little of that ahead of time, and tells whether more is left.
+ */
+export function createFinder(items, textOf) {
+  const texts = [];
+  function gatherSome() {
+    for (const item of items.slice(texts.length, texts.length + GATHERED_AT_ONCE)) texts.push(textOf(item));
+    return texts.length < items.length;
+  }
+  function find(matches) {
+    while (gatherSome());
+    return items.filter((_item, index) => matches(texts[index]));
+  }
+  return { gatherSome, find };
+}

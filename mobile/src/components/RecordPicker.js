@@ -1,9 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ENTITIES } from '../../../common/entities.js';
-import { createMatcher, searchText } from '../../../common/search.js';
 import { useSelector } from 'react-redux';
 import { describeRecord } from '../data/describe.js';
 import { ENTITY_ICONS } from '../data/labels.js';
+import { useMatching } from '../store/searchIndex.js';
 import { makeStyles } from '../theme/index.js';
 import { CardList } from './CardList.js';
 import { Dialog } from './Dialog.js';
@@ -18,10 +18,7 @@ export function RecordPicker({ entity, candidates, onPick, ...dialog }) {
   const styles = useStyles();
   const records = useSelector((state) => state.records);
   const [query, setQuery] = useState('');
-  const items = useMemo(() => {
-    const matches = createMatcher(query);
-    return matches ? candidates.filter((record) => matches(searchText(entity, record))) : candidates;
-  }, [candidates, entity, query]);
+  const items = useMatching(entity, candidates, query);
 
   const noun = ENTITIES[entity].label.toLowerCase();
   return (

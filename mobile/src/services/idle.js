@@ -1,8 +1,7 @@
 const PAUSE_MS = 16;
 const MARGIN_MS = 4;
 
-/** Runs `work` when nothing is being drawn, handing it a test of whether it may go on. Gives a function that cancels it. */
-export function whenIdle(work) {
+function whenIdle(work) {
   // Safari has no idle callbacks.
   if (!globalThis.requestIdleCallback) {
     const timer = setTimeout(work, PAUSE_MS, () => false);
@@ -10,4 +9,15 @@ export function whenIdle(work) {
   }
   const request = requestIdleCallback((deadline) => work(() => deadline.timeRemaining() > MARGIN_MS));
   return () => cancelIdleCallback(request);
+}
+
+/** Repeats a short `step` while nothing is being drawn, until it gives false. Gives a function that stops it. */
+export function repeatWhenIdle(step) {
+  let cancel = whenIdle(function work(hasTime) {
+    let hasMore;
+    do hasMore = step();
+    while (hasMore && hasTime());
+    if (hasMore) cancel = whenIdle(work);
+  });
+  return () => cancel();
 }

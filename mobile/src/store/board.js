@@ -70,7 +70,7 @@ export const changeFilters = (changes) => (dispatch, getState) =>
   dispatch(setAccountPreferences({ boardFilters: { ...selectFilters(getState()), ...changes } }));
 
 /** The cards that pass `test`, which may be null. */
-export const narrow = (columns, test) => (test ? byState((state) => columns[state].filter(test)) : columns);
+const narrow = (columns, test) => (test ? byState((state) => columns[state].filter(test)) : columns);
 
 function selectShowMembers(state) {
   const { exhibitionId } = selectFilters(state);

@@ -1,23 +1,16 @@
 // The folded text that finds each record: its own, and that of the records that people remember it by.
-import { searchText } from '../../../common/search.js';
-import { whenIdle } from '../services/idle.js';
+import { useEffect, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { createFinder, createMatcher, searchText } from '../../../common/search.js';
+import { repeatWhenIdle } from '../services/idle.js';
 import { addChangedValues, changedContactIds, changedIds } from './changes.js';
 import { NO_RECORDS } from './mirror.js';
 import { derive, NONE, selectAll, selectLinksByContact, selectMeetingsByContact } from './records.js';
 
 const textOf = (entity, record) => (record ? searchText(entity, record) : '');
 
+const exhibitionText = (exhibition) => textOf('exhibition', exhibition);
 const exhibitorText = (exhibitor) => textOf('exhibitor', exhibitor);
-
-const productTexts = new WeakMap();
-
-function productText(product, supplier) {
-  const known = productTexts.get(product);
-  if (known && known.supplier === supplier) return known.text;
-  const text = `${textOf('product', product)}\n${exhibitorText(supplier)}`;
-  productTexts.set(product, { supplier, text });
-  return text;
-}
 
 const contactTexts = new Map();
 let indexed = NO_RECORDS;
@@ -62,39 +55,47 @@ const selectContactText = derive(
 
 /** By entity, a selector of a function from a record to its text. */
 export const selectTextOf = {
+  exhibition: () => exhibitionText,
   exhibitor: () => exhibitorText,
   product: derive(
     [selectAll('exhibitor')],
-    (exhibitors) => (product) => productText(product, exhibitors.get(product.supplierExhibitorId)),
+    (exhibitors) => (product) =>
+      [textOf('product', product), exhibitorText(exhibitors.get(product.supplierExhibitorId))].join(''),
   ),
   contact: selectContactText,
 };
 
-const WARMED_AT_ONCE = 50;
+/**
+ * The `items` that hold every word of `query`, or `items` itself while it is empty. Each item is a record of `entity`, or a
+ * contact's card.
+ */
+export function useMatching(entity, items, query) {
+  const textOf = useSelector(selectTextOf[entity]);
+  const finder = useMemo(() => createFinder(items, textOf), [items, textOf]);
+  useEffect(() => repeatWhenIdle(finder.gatherSome), [finder]);
+  return useMemo(() => {
+    const matches = createMatcher(query);
+    return matches ? finder.find(matches) : items;
+  }, [finder, items, query]);
+}
 
-/** Folds every contact's text while the app is idle, so that the first search need not. Gives a function that stops it. */
+// A few new texts can wait for the search itself; a page of a pull cannot.
+const FEW_RECORDS = 50;
+
+/** Folds every contact's text while the app is idle, before any list asks for it. Gives a function that stops it. */
 export const warmSearch = () => (_dispatch, getState, runtime) => {
-  let cancel = null;
-  let waiting = null;
-
-  function warmSome(hasTime) {
-    const textOf = selectContactText(getState());
-    waiting ??= [...getState().records.contact.values()];
-    do waiting.splice(-WARMED_AT_ONCE).forEach(textOf);
-    while (waiting.length && hasTime());
-    cancel = waiting.length ? whenIdle(warmSome) : null;
-  }
-
+  const textOf = (contact) => selectContactText(getState())(contact);
+  let stop = null;
   function start() {
-    waiting = null;
-    cancel ??= whenIdle(warmSome);
+    stop?.();
+    let finder;
+    stop = repeatWhenIdle(() => (finder ??= createFinder([...getState().records.contact.values()], textOf)).gatherSome());
   }
 
   start();
-  // A few new texts can wait for the search itself; a page of a pull cannot.
-  const unsubscribe = runtime.account.subscribe(({ records }) => records?.length > WARMED_AT_ONCE && start());
+  const unsubscribe = runtime.account.subscribe(({ records }) => records?.length > FEW_RECORDS && start());
   return () => {
     unsubscribe();
-    cancel?.();
+    stop();
   };
 };

@@ -1,16 +1,22 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { createMatcher } from '../../../../common/search.js';
-import { countFilters, narrow, selectFilteredColumns, selectFilters } from '../../store/board.js';
-import { selectTextOf } from '../../store/searchIndex.js';
+import { byState } from '../../../../common/board.js';
+import { countFilters, selectFilteredColumns, selectFilters } from '../../store/board.js';
+import { useMatching } from '../../store/searchIndex.js';
+
+function toColumns(cards) {
+  const columns = byState(() => []);
+  for (const card of cards) columns[card.contact.followUpState].push(card);
+  return columns;
+}
 
 /** The columns that the filters and the search leave, and `view`, which names the two and is empty when there are none. */
 export function useShownColumns(typed) {
   const query = useDeferredValue(typed).trim();
   const filters = useSelector(selectFilters);
   const filtered = useSelector(selectFilteredColumns);
-  const matches = useMemo(() => createMatcher(query), [query]);
-  const textOf = useSelector((state) => matches && selectTextOf.contact(state));
-  const columns = useMemo(() => narrow(filtered, matches && ((card) => matches(textOf(card)))), [filtered, matches, textOf]);
-  return { columns, view: matches || countFilters(filters) ? JSON.stringify([query, filters]) : '' };
+  const cards = useMemo(() => [].concat(...Object.values(filtered)), [filtered]);
+  const found = useMatching('contact', cards, query);
+  const columns = useMemo(() => (found === cards ? filtered : toColumns(found)), [cards, filtered, found]);
+  return { columns, view: found !== cards || countFilters(filters) ? JSON.stringify([query, filters]) : '' };
 }

@@ -1,9 +1,7 @@
-import { useState } from 'react';
-import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { MissingRecord } from '../../components/EmptyState.js';
 import { FloatingButton } from '../../components/FloatingButton.js';
-import { SearchBar } from '../../components/SearchBar.js';
+import { SearchPane } from '../../components/SearchPane.js';
 import { SyncNotice } from '../../components/SyncNotice.js';
 import { Text } from '../../components/Text.js';
 import { TopTabs } from '../../components/TopTabs.js';
@@ -17,7 +15,6 @@ import {
   selectProductsByExhibition,
   useRecord,
 } from '../../store/records.js';
-import { makeStyles } from '../../theme/index.js';
 import { ContactList, ExhibitorList, ProductList } from './ShowLists.js';
 
 const LISTS = {
@@ -32,16 +29,10 @@ const selectCounts = (state, id) => ({
   product: selectProductsByExhibition(state).get(id)?.length ?? 0,
 });
 
-const useStyles = makeStyles(({ column, space }) => ({
-  top: { ...column, paddingHorizontal: space.lg, paddingTop: space.md, gap: space.sm },
-}));
-
 export function ExhibitionDetailScreen({ navigation, route }) {
-  const styles = useStyles();
   const { id, tab } = route.params;
   const exhibition = useRecord('exhibition', id);
   const counts = useSelector((state) => selectCounts(state, id), shallowEqual);
-  const [query, setQuery] = useState('');
   useRecordHeader('exhibition', exhibition);
   if (!exhibition) return <MissingRecord noun="exhibition" />;
 
@@ -50,15 +41,18 @@ export function ExhibitionDetailScreen({ navigation, route }) {
   const tabs = Object.entries(LISTS).map(([key, { label }]) => ({ key, label, count: counts[key] }));
   return (
     <>
-      <View style={styles.top}>
-        <Text variant="caption" tone="subtle" numberOfLines={2}>
-          {joinParts(exhibition.venue, ...describeRecord('exhibition', exhibition).lines)}
-        </Text>
-        <SyncNotice entity="exhibition" id={id} />
-        <SearchBar value={query} onChange={setQuery} />
-        <TopTabs tabs={tabs} selected={entity} onSelect={(key) => navigation.setParams({ tab: key })} />
-      </View>
-      <List id={id} query={query} />
+      <SearchPane
+        above={
+          <>
+            <Text variant="caption" tone="subtle" numberOfLines={2}>
+              {joinParts(exhibition.venue, ...describeRecord('exhibition', exhibition).lines)}
+            </Text>
+            <SyncNotice entity="exhibition" id={id} />
+          </>
+        }
+        below={<TopTabs tabs={tabs} selected={entity} onSelect={(key) => navigation.setParams({ tab: key })} />}
+        renderList={(query) => <List id={id} query={query} />}
+      />
       <FloatingButton
         label={`Add ${entity}`}
         onPress={() => navigation.navigate(RECORD_SCREENS[entity].edit, { exhibitionId: id })}

@@ -1,5 +1,5 @@
 // The three lists of a show. Each takes the show's `id` and the search `query`.
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Chip, ChipStrip } from '../../components/Chip.js';
 import { SearchableList } from '../../components/SearchableList.js';
@@ -41,23 +41,26 @@ export function ContactList({ id, query }) {
 
 const PRODUCT_ORDERS = { 'By interest': byInterest, 'By price': byPrice };
 
+const OrderChips = memo(function OrderChips({ order, onChange }) {
+  return (
+    <ChipStrip>
+      {Object.keys(PRODUCT_ORDERS).map((label) => (
+        <Chip key={label} label={label} selected={label === order} onPress={() => onChange(label)} />
+      ))}
+    </ChipStrip>
+  );
+});
+
 export function ProductList({ id, query }) {
   const products = useGroup(selectProductsByExhibition, id);
   const [order, setOrder] = useState('By interest');
   const sorted = useMemo(() => PRODUCT_ORDERS[order](products), [order, products]);
-  const orders = products.length > 1 && (
-    <ChipStrip>
-      {Object.keys(PRODUCT_ORDERS).map((label) => (
-        <Chip key={label} label={label} selected={label === order} onPress={() => setOrder(label)} />
-      ))}
-    </ChipStrip>
-  );
   return (
     <SearchableList
       entity="product"
       records={sorted}
       query={query}
-      header={orders}
+      header={products.length > 1 && <OrderChips order={order} onChange={setOrder} />}
       emptyHint="Note what caught your eye, with its price and MOQ."
     />
   );

@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createFair } from '../../server/demo/fair.js';
+import { daysFromNow } from '../support/samples.js';
+import { seededRandom } from '../support/seeding.js';
+import { openWorld } from './harness.js';
+
+const ROWS = 'button[aria-label*=", Booth "]';
+
+async function openLargeShow(t) {
+  const world = await openWorld(t);
+  const account = await world.createAccount();
+  const records = createFair({ contacts: 600, today: daysFromNow(0), random: seededRandom(5) });
+  await account.seed(records);
+  const phone = await world.signedIn(account);
+  await phone.openCard('Guangzhou');
+  return { phone, records };
+}
+
+test('a search typed faster than a slow phone draws it ends on the right rows', async (t) => {
+  const { phone, records } = await openLargeShow(t);
+  const { name, emails } = records.findLast(({ entity }) => entity === 'contact').fields;
+  await phone.openTab('Contacts');
+  const session = await phone.context.newCDPSession(phone.page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+
+  // The first key widens one match to hundreds, and the second arrives at each stage of drawing them.
+  for (let gapMs = 10; gapMs <= 150; gapMs += 10) {
+    await phone.fill({ Search: emails[0] });
+    await phone.see(name);
+    await phone.page.waitForFunction(() => document.querySelectorAll('button[aria-label*=" · "]').length < 3);
+    await phone.page.keyboard.press('Control+a');
+    await Promise.all([phone.page.keyboard.press('s'), sleep(gapMs).then(() => phone.page.keyboard.press('a'))]);
+    assert.equal(await phone.field('Search').inputValue(), 'sa');
+  }
+});
+
+test('a list draws one screen of rows, and Tab or a scroll brings the rest', async (t) => {
+  const { phone } = await openLargeShow(t);
+  const rows = phone.page.locator(ROWS);
+  await rows.first().focus();
+  const atFirst = await rows.count();
+  assert.ok(atFirst <= 7, `${atFirst} rows are drawn`);
+
+  const visited = new Set();
+  for (let step = 0; step < atFirst + 3; step++) {
+    visited.add(await phone.page.evaluate(() => document.activeElement.ariaLabel));
+    await phone.page.keyboard.press('Tab');
+    await sleep(200);
+  }
+  assert.equal([...visited].filter((label) => label.includes(', Booth ')).length, atFirst + 3);
+
+  await phone.page.mouse.move(180, 450);
+  await phone.page.mouse.wheel(0, 1_000_000);
+  await phone.see(/Hall 16\.3/);
+  await phone.fill({ Search: 'a' });
+  await phone.see(/Hall 1\.1/);
+});
