@@ -1,6 +1,7 @@
 // Spotting a person or a booth that has been captured before.
 import { oncePerRecord } from './perRecord.js';
-import { digitsOf, fold, naturalKey } from './text.js';
+import { dialled } from './phones.js';
+import { digitsOf, fold, naturalKey, PHONE_LIKE } from './text.js';
 
 // The end of a number is the same with or without its country code and leading zero.
 const PHONE_ENDING = 8;
@@ -8,8 +9,9 @@ const SHORTEST_PHONE = 6;
 
 const marksOf = ({ emails = [], phones = [], handle }) => [
   ...emails.map((email) => `email ${fold(email)}`),
-  ...phones
-    .map(digitsOf)
+  // A WhatsApp handle is a phone number.
+  ...[...phones, ...(PHONE_LIKE.test(handle ?? '') ? [handle] : [])]
+    .map((phone) => digitsOf(dialled(phone)))
     .filter((digits) => digits.length >= SHORTEST_PHONE)
     .map((digits) => `phone ${digits.slice(-PHONE_ENDING)}`),
   ...[fold(handle ?? '').replace(/^\s*@|\s/g, '')].filter(Boolean).map((name) => `handle ${name}`),
@@ -28,10 +30,14 @@ export function findSameContact(fields, contacts) {
   return null;
 }
 
-const bare = (word, text) => naturalKey(text?.trim().replace(word, ''));
+const HALL_WORDS = /^(halle?|pavil+i?on|pabell[oó]n|padiglione)\.?|号?[馆館]$/gi;
+const BOOTH_WORDS = /^(booth|stand|stall)\.?|^展位|展位$/gi;
+
+// A keypad may give a comma where the sign has a point.
+const bare = (words, text) => naturalKey(text?.trim().replace(words, '')).replaceAll(',', '.');
 
 /** Sorts exhibitors in the order of a walk through the halls, and is equal for the same stand however it was typed. */
-export const standKey = oncePerRecord(({ hall, booth }) => `${bare(/^hall/i, hall)}\n${bare(/^booth/i, booth)}`);
+export const standKey = oncePerRecord(({ hall, booth }) => `${bare(HALL_WORDS, hall)}\n${bare(BOOTH_WORDS, booth)}`);
 
 /** Another of a show's exhibitors with this hall and booth. */
 export const findSameStand = (fields, exhibitors) =>

@@ -1,8 +1,13 @@
 // Prices and quantities as people type them. Digits are never passed through a float.
+import { namesCurrency, PRICED_IN_THOUSANDS } from './currencies.js';
 import { plainCharacters } from './text.js';
 
 // Thousands, or India's lakhs.
 const GROUPED = /^[1-9]\d{0,2}((?:_\d{2})*(?:_\d{3})+)$/;
+
+// A point after a word may be its own, as in `Rs. 50`. After a symbol it is the price's, as in `$.50`.
+const UNIT_BEFORE = /^([\p{L}\p{Sc}]+)(?:(?<=\p{L})\.(?= )|(?<=^Rs|^Rp)\.)?(?= ?[\d.,])/iu;
+const UNIT_AFTER = /([\p{L}\p{Sc}]{1,20})\.?$/u;
 
 const tidy = (typed) =>
   plainCharacters(typed)
@@ -17,10 +22,12 @@ function ungroup(text) {
   return GROUPED.test(text.replaceAll(separator, '_')) ? text.replaceAll(separator, '') : null;
 }
 
-const symbolOf = (currency) =>
-  plainCharacters(
-    new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' }).format(0),
-  ).replace(/[\d.,\s]/g, '');
+/** The `other` reading, typed in, must read as itself: so a point is a decimal one, unless a last zero can be left off. */
+function pickReading({ asWhole, asDecimal, mark, currency }) {
+  if (PRICED_IN_THOUSANDS.includes(currency) && asDecimal.endsWith('0'))
+    return { value: asWhole, other: asDecimal.replace(/\.?0+$/, '') };
+  return mark === '.' ? { value: asDecimal, other: asWhole } : { value: asWhole, other: asDecimal };
+}
 
 /**
  * Reads a price as decimal text. Gives `{ value }` or `{ error }`.
@@ -28,27 +35,35 @@ const symbolOf = (currency) =>
  */
 export function readPrice(typed, currency) {
   const text = tidy(typed);
-  const unit = (text.match(/^[\p{L}\p{Sc}]+(?= ?[\d.,])/u) ??
-    (/^[\d.,]/.test(text) ? text.match(/[\p{L}\p{Sc}]{1,20}$/u) : null))?.[0];
-  if (unit && !(currency && [currency, symbolOf(currency)].includes(unit.toUpperCase()))) {
+  const [written = '', unit] = text.match(/^[\d.,]/.test(text) ? UNIT_AFTER : UNIT_BEFORE) ?? [];
+  if (unit && !(currency && namesCurrency(unit, currency))) {
     return { error: `Write it in digits, like 2.35, without “${unit.slice(0, 20)}”, and choose its currency.` };
   }
-  const number = unit ? text.replace(unit, '').trim() : text;
+  // `12,-` says that there are no cents.
+  const number = text
+    .replace(written, '')
+    .trim()
+    .replace(/[.,]\p{Pd}{1,2}$/u, '');
 
   const asWhole = ungroup(number);
   const [, before, mark, fraction] = number.match(/^(.*)([.,])(\d*)$/) ?? [];
   const whole = mark && !before.includes(mark) && (before || fraction) && ungroup(before || '0');
   const asDecimal = whole && (fraction ? `${whole}.${fraction}` : whole);
 
-  // A stored price has a point, and must read back as itself.
-  if (asWhole && asDecimal) return mark === '.' ? { value: asDecimal, other: asWhole } : { value: asWhole, other: asDecimal };
+  if (asWhole && asDecimal) return pickReading({ asWhole, asDecimal, mark, currency });
   return asWhole || asDecimal ? { value: asWhole || asDecimal } : { error: 'Enter one price of 0 or more, like 2.35.' };
+}
+
+/** A stored price as text that reads back as the same amount. */
+export function writePrice(price, currency) {
+  const { value, other } = readPrice(price, currency);
+  return value === price ? price : other;
 }
 
 /** Reads a whole number, with or without group separators or its own `unit`. Anything else is left for validation to refuse. */
 export function readQuantity(typed, unit) {
-  const [, number, word] = tidy(typed).match(/^(.*\d) ?(\p{L}{1,20})$/u) ?? [null, tidy(typed)];
-  if (word && word.toLowerCase() !== unit.trim().toLowerCase())
+  const [, number, word] = tidy(typed).match(/^([^\p{L}]*\d) ?(\p{L}.{0,19}?)\.?$/u) ?? [null, tidy(typed)];
+  if (word && word.toLowerCase() !== tidy(unit).replace(/\.$/, '').toLowerCase())
     return { error: `Write it in digits, like 5000, without “${word}”. The unit goes beside it.` };
   const digits = ungroup(number);
   return { value: digits ? Number(digits) : typed };

@@ -1,9 +1,8 @@
 import { ENTITIES } from './entities.js';
-import { digitsOf, fold } from './text.js';
+import { digitsOf, fold, PHONE_LIKE } from './text.js';
 
 const SEARCHED_KINDS = ['line', 'notes', 'list'];
 const FEWEST_DIGITS = 4;
-const PHONE_LIKE = /^[\d\s+().-]+$/;
 
 const searchedFields = (entity) =>
   Object.keys(ENTITIES[entity].fields).filter((name) => SEARCHED_KINDS.includes(ENTITIES[entity].fields[name].kind));
@@ -26,7 +25,7 @@ const foldByRuns = (text) => text.toLowerCase().replace(/[^\0-\x7f]+/g, foldRun)
 // An edit makes a new record object, so each version is folded once.
 const folded = new WeakMap();
 
-/** All that a record says, folded for `createMatcher`. Each value ends a line, and phones are there as bare digits too. */
+/** All that a record says, folded for `createMatcher`. Each value ends a line, and phones and booths are also there without their spacing. */
 export function searchText(entity, record) {
   let text = folded.get(record);
   if (text === undefined) {
@@ -37,19 +36,28 @@ export function searchText(entity, record) {
     }
     text = foldByRuns(text);
     for (const phone of record.phones ?? []) text += `${foldByRuns(phone).replace(/\D/g, '')}\n`;
+    if (/[\s-]/.test(record.booth ?? '')) text += `${foldByRuns(record.booth).replace(/[\s-]/g, '')}\n`;
     folded.set(record, text);
   }
   return text;
+}
+
+// A list prints "Hall 4.1, Booth B12", though only "4.1" and "B12" are stored.
+const STAND_WORDS = /(^|\s)(hall|booth)\s+(?=\S{0,20} ?\d)/g;
+
+function createWordTest(word) {
+  const joined = word.replace(/(?<=\p{L})-(?=\d)/gu, '');
+  return joined === word ? (text) => text.includes(word) : (text) => text.includes(word) || text.includes(joined);
 }
 
 /** Gives a test of whether folded text holds every word of the query, or null for an empty query. */
 export function createMatcher(query) {
   const wanted = fold(query).trim();
   if (!wanted) return null;
-  const words = wanted.split(/\s+/);
+  const tests = wanted.replace(STAND_WORDS, '$1').split(/,?\s+/).map(createWordTest);
   // A number that is dialled at home starts with a zero that its stored form lacks.
   const digits = PHONE_LIKE.test(wanted) ? digitsOf(wanted).replace(/^0+(?=\d{5})/, '') : '';
-  return (text) => words.every((word) => text.includes(word)) || (digits.length >= FEWEST_DIGITS && text.includes(digits));
+  return (text) => tests.every((isIn) => isIn(text)) || (digits.length >= FEWEST_DIGITS && text.includes(digits));
 }
 
 const GATHERED_AT_ONCE = 50;

@@ -54,6 +54,8 @@ export function fold(text) {
     .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
 }
 
+export const PHONE_LIKE = /^[\d\s+().-]+$/;
+
 export const digitsOf = (text) => plainCharacters(text).replace(/\D/g, '');
 
 /** Tags are the same when they differ only in case, width or spacing. Accents tell words apart, so they count. */

@@ -1,39 +1,36 @@
 // Between a form's text and a record's fields.
+import { splitEmails } from './emails.js';
 import { ENTITIES } from './entities.js';
-import { readPrice, readQuantity } from './numbers.js';
-import { plainCharacters, uniqueTags } from './text.js';
+import { LIMITS } from './limits.js';
+import { readPrice, readQuantity, writePrice } from './numbers.js';
+import { isRunTogether, splitPhones } from './phones.js';
+import { uniqueTags } from './text.js';
 import { validate } from './validation.js';
 
 const oneLine = (text) => text.replace(/\s+/g, ' ').trim();
 
-// An address copied from a mail program comes as `Name <address>` or `mailto:address`.
-const splitEmails = (text) =>
-  plainCharacters(text)
-    .replaceAll('。', '.')
-    .split(/[,;、\n]/)
-    .flatMap((part) => (part.match(/<([^<>]*)>\s*$/)?.[1] ?? part).replace(/ ?@ ?/, '@').split(/(?<=@\S{1,254})\s+/))
-    .map((address) => address.trim().replace(/^mailto:/i, ''));
+const SPLITTERS = { email: splitEmails, phone: splitPhones, tag: (text) => text.split(/[,，、\n]/) };
 
-// A slash parts two whole numbers, but not an area code from the rest.
-const BETWEEN_PHONES = /[,;、\n]|\/(?<=(?:\d\D{0,3}){7}\/)(?=(?:\D{0,3}\d){7})/;
-
-const SPLITTERS = {
-  email: splitEmails,
-  phone: (text) =>
-    plainCharacters(text)
-      .split(BETWEEN_PHONES)
-      .map((phone) => phone.trim().replace(/^tel:/i, '')),
-  tag: (text) => text.split(/[,，、\n]/),
-};
+// A box that no list could hold is left whole, for validation to refuse.
+const LONGEST_BOX = LIMITS.lineLength * LIMITS.listItems;
 
 /** The items of a list field, each once. One box may hold several, as pasting leaves them. */
 export function readList(of, typedItems) {
-  const items = typedItems.flatMap(SPLITTERS[of]).map(oneLine).filter(Boolean);
+  const items = typedItems
+    .flatMap((text) => (text.length > LONGEST_BOX ? text : SPLITTERS[of](text)))
+    .map(oneLine)
+    .filter(Boolean);
   return of === 'tag' ? uniqueTags(items) : [...new Set(items)];
 }
 
+function readListField(of, typed) {
+  const value = readList(of, typed);
+  const joined = of === 'phone' && value.find(isRunTogether);
+  return { value, error: joined && `“${joined.slice(0, 60)}” is too long for one number. Put a comma between two.` };
+}
+
 function readField(field, typed, allTyped) {
-  if (field.kind === 'list') return { value: readList(field.of, typed) };
+  if (field.kind === 'list') return readListField(field.of, typed);
   if (typeof typed !== 'string') return { value: typed };
   if (!typed.trim()) return { value: null };
   if (field.kind === 'decimal') return readPrice(typed, allTyped.currency);
@@ -46,6 +43,7 @@ export const toTyped = (entity, record) =>
   Object.fromEntries(
     Object.entries(ENTITIES[entity].fields).map(([name, { kind }]) => {
       if (kind === 'list') return [name, record[name] ?? []];
+      if (kind === 'decimal' && record[name]) return [name, writePrice(record[name], record.currency)];
       return [name, kind === 'quantity' ? String(record[name] ?? '') : (record[name] ?? '')];
     }),
   );

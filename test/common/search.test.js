@@ -40,11 +40,22 @@ test('a phone is found however its digits are spaced', () => {
   assert.equal(finds('55500143', contact), false);
 });
 
+test('a stand is found as a list prints it, and with or without its hyphen', () => {
+  for (const booth of ['B12', 'B-12', 'B 12']) {
+    const text = searchText('exhibitor', { company: 'Minghui', hall: '4.1', booth });
+    for (const query of ['Hall 4.1', 'booth b12', 'Hall 4.1, Booth B12', 'B-12'])
+      assert.ok(createMatcher(query)(text), `${query} finds ${booth}`);
+    for (const query of ['hall', 'Hall 4.2', 'B-13']) assert.equal(createMatcher(query)(text), false, query);
+  }
+});
+
 test('a shared email, phone or handle marks the same person', () => {
   const amy = { id: 'a', emails: ['Amy@x.example'], phones: ['+86 20 5550 0142', '101'], handle: '@Amy_88' };
   const shared = (fields) => findSameContact(fields, [amy])?.shared;
   assert.equal(shared({ emails: ['amy@X.example'] }), 'email');
   assert.equal(shared({ phones: ['020-55500142'] }), 'phone');
+  assert.equal(shared({ phones: ['020 5550 0142 ext. 12'] }), 'phone');
+  assert.equal(shared({ handle: '+862055500142' }), 'phone');
   assert.equal(shared({ handle: 'amy_88 ' }), 'handle');
   assert.equal(shared({ emails: ['leo@x.example'], phones: ['101'], handle: '' }), undefined);
   assert.equal(shared(amy), undefined);
@@ -56,7 +67,13 @@ test('a stand is the same however it was typed', () => {
     { id: 'b', hall: '4.1', booth: null },
     { id: 'c', hall: '1-1', booth: 'A1' },
   ];
-  assert.equal(findSameStand({ hall: 'Hall 4.1', booth: 'b-2' }, known), known[0]);
+  for (const [hall, booth] of [
+    ['Hall 4.1', 'b-2'],
+    ['4,1', 'B2'],
+    ['Halle 4.1', 'Stand B02'],
+    ['4.1号馆', 'Ｂ０２'],
+  ])
+    assert.equal(findSameStand({ hall, booth }, known), known[0], hall);
   for (const other of [
     { hall: '4.2', booth: 'B02' },
     { hall: '4.1', booth: '' },

@@ -44,6 +44,36 @@ test('a price that reads two ways gives both', () => {
   assert.deepEqual(readPrice('1.250', 'USD'), { value: '1.250', other: '1250' });
 });
 
+test('a price may carry any usual name of its own currency, and of no other', () => {
+  const cases = [
+    ['US$2.35', 'USD', '2.35'],
+    ['$.50', 'USD', '0.50'],
+    ['USD.50', 'USD', '0.50'],
+    ['RMB 12', 'CNY', '12'],
+    ['12元', 'CNY', '12'],
+    ['￥12', 'CNY', '12'],
+    ['12,50 zł', 'PLN', '12.50'],
+    ['12 kr.', 'DKK', '12'],
+    ['120 Kč', 'CZK', '120'],
+    ['12,- €', 'EUR', '12'],
+    ['12.–', 'CHF', '12'],
+    ['HK$ 8', 'HKD', '8'],
+    ['Rs. 50', 'INR', '50'],
+    ['Rs.50', 'INR', '50'],
+  ];
+  for (const [typed, currency, value] of cases) {
+    assert.deepEqual(readPrice(typed, currency), { value }, typed);
+    if (/[^\d.–]/.test(typed)) assert.match(readPrice(typed, 'GBP').error, /choose its currency/, typed);
+  }
+});
+
+test('in a currency priced in thousands, a point groups digits', () => {
+  assert.deepEqual(readPrice('25.000', 'VND'), { value: '25000', other: '25' });
+  assert.deepEqual(readPrice('Rp 10.000', 'IDR'), { value: '10000', other: '10' });
+  assert.deepEqual(readPrice('1.500', 'JPY'), { value: '1500', other: '1.5' });
+  assert.equal(read('product', { price: '1.500', currency: 'JPY' }, {}).fields.price, '1.5');
+});
+
 test('a price that cannot be read is refused with its cause', () => {
   for (const price of ['-1', '2-3', '1,2,3', '1.2.3', '12,34.5', '1 23', '.', 'cheap', '1e3', '9'.repeat(16)])
     assert.ok(product({ price }).errors.price, price);
@@ -65,6 +95,8 @@ test('an MOQ is a whole number, with or without separators', () => {
   for (const moq of ['0', '-5', '1.5', '2,50', '9'.repeat(20)])
     assert.match(product({ moq }).errors.moq, /whole number of 1 or more/, moq);
   assert.equal(product({ moq: '500 PCS', moqUnit: 'pcs' }).fields.moq, 500);
+  assert.equal(product({ moq: '500 m²', moqUnit: 'm²' }).fields.moq, 500);
+  assert.equal(product({ moq: '1,000 pcs.', moqUnit: 'pcs' }).fields.moq, 1000);
   assert.match(product({ moq: '1k', moqUnit: 'pcs' }).errors.moq, /without “k”/);
   assert.equal(product({ moq: ' ' }).fields.moq, null);
 });
@@ -84,6 +116,56 @@ test('emails are trimmed, and pasted lists are split', () => {
   ]);
   for (const bad of ['amy', 'amy@x', 'amy chen@x.example', 'a@@x.example', 'a@x..example'])
     assert.match(contact({ emails: [bad] }).errors.emails, /not an email address/, bad);
+});
+
+test('every address is taken whole out of pasted text', () => {
+  const [one, two] = [['a@x.cn'], ['a@x.cn', 'b@x.cn']];
+  const cases = {
+    'Li <a@x.cn> Wu <b@x.cn>': two,
+    'Li <a@x.cn>\nWu <b@x.cn>': two,
+    'a@x.cn Wu<b@x.cn>': two,
+    '"Wei, Li" <a@x.cn>; "Wu, Mei" <b@x.cn>': two,
+    'a@x.cn / b@x.cn': two,
+    'a@x.cn/b@x.cn': two,
+    'Email: a@x.cn Sales: b@x.cn': two,
+    'E-mail:a@x.cn': one,
+    '邮箱：a@x.cn': one,
+    '(a@x.cn)': one,
+    'Li Wei (a@x.cn)': one,
+    '"a@x.cn"': one,
+    'a@x.cn.': one,
+    'mailto:a@x.cn?subject=Hi': one,
+    'Li <mailto:a@x.cn>': one,
+    'a @ x.cn': one,
+  };
+  for (const [typed, emails] of Object.entries(cases)) {
+    const { fields, errors } = contact({ emails: [typed] });
+    assert.deepEqual([fields.emails, errors], [emails, null], typed);
+  }
+  for (const typed of ['a.x.cn, Wu <b@x.cn>', 'a@x.cn b.x.cn', 'Email: a.x.cn'])
+    assert.match(contact({ emails: [typed] }).errors.emails, /\.x\.cn” is not an email address/, typed);
+});
+
+test('an extension stays with its number, and numbers pasted from two lines are parted or refused', () => {
+  const whole = [
+    '+86 20 5550 0142, ext. 12',
+    '020 5550 0142,12',
+    '0086-0755-5550 0142-8012',
+    '+86 20 5550 0142/0143/0144',
+    '020 5550 0142 Ext: 12',
+  ];
+  const cases = {
+    ...Object.fromEntries(whole.map((phone) => [phone, [phone]])),
+    '+86 20 5550 0142 +86 139 0000 1111': ['+86 20 5550 0142', '+86 139 0000 1111'],
+    '020 5550 0142, 转 12, 139 0000 1111': ['020 5550 0142, 转 12', '139 0000 1111'],
+    'Tel: 020 5550 0142 Fax: 020 5550 0143': ['020 5550 0142', 'Fax: 020 5550 0143'],
+  };
+  for (const [typed, phones] of Object.entries(cases)) {
+    const { fields, errors } = contact({ phones: [typed] });
+    assert.deepEqual([fields.phones, errors], [phones, null], typed);
+  }
+  assert.equal(telLink('+86 20 5550 0142, ext. 12'), 'tel:+862055500142');
+  assert.match(contact({ phones: ['020 5550 0142 139 0000 1111'] }).errors.phones, /Put a comma between two/);
 });
 
 test('tags that differ in case, width or spacing are one tag', () => {
