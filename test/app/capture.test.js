@@ -174,7 +174,7 @@ test('a known email offers a meeting with that person, and carries the notes ove
     {
       contactId: known.id,
       exhibitionId: fair.id,
-      discussion: 'New range\n\nMoved to export\n\nRole: Owner\nPhones: +86 20 5550 0142',
+      discussion: 'New range\n\nMoved to export\n\nName: Ines\nRole: Owner\nPhones: +86 20 5550 0142',
     },
   ]);
   expect(app.store.getState().drafts.size).toBe(0);

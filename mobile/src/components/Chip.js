@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { makeStyles } from '../theme/index.js';
+import { announcePressed } from './pressedState';
 
 const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
   chip: { borderRadius: radius.control, borderColor: colors.border, maxWidth: '100%' },
@@ -13,10 +14,12 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
 }));
 
 /** A choice that can be tapped. For a label that cannot, use `Badge`. */
-export function Chip({ label, selected = false, accessibilityLabel = label, style, ...rest }) {
+export function Chip({ label, selected, accessibilityLabel = label, style, ...rest }) {
   const styles = useStyles();
+  const isToggle = selected !== undefined && rest.icon !== 'close';
   return (
     <PaperChip
+      ref={isToggle ? announcePressed(selected) : undefined}
       mode="outlined"
       selected={selected}
       // Paper's own tick is an image without a label.

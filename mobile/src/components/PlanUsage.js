@@ -5,6 +5,7 @@ import { Badge } from './Badge.js';
 import { Notice } from './Notice.js';
 
 export const useUsage = (entity) => useSelector((state) => selectUsage(state, entity), shallowEqual);
+export const useIsFull = (entity) => useSelector((state) => selectUsage(state, entity).isFull);
 
 /** The free plan's counter, with the upgrade note once it is full. A paid plan shows nothing. */
 export function PlanUsage({ entity, keepsDraft = true }) {

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ENTITIES } from '../../../common/entities.js';
 import { useSelector } from 'react-redux';
 import { describeRecord } from '../data/describe.js';
 import { ENTITY_ICONS } from '../data/labels.js';
+import { selectAll } from '../store/records.js';
 import { useMatching } from '../store/searchIndex.js';
 import { makeStyles } from '../theme/index.js';
 import { CardList } from './CardList.js';
@@ -39,4 +40,11 @@ export function RecordPicker({ entity, candidates, onPick, ...dialog }) {
       />
     </Dialog>
   );
+}
+
+/** Chooses among all the records of an entity, the newest first. */
+export function ParentPicker({ entity, ...rest }) {
+  const all = useSelector(selectAll(entity));
+  const candidates = useMemo(() => [...all.values()].reverse(), [all]);
+  return <RecordPicker entity={entity} candidates={candidates} {...rest} />;
 }

@@ -6,11 +6,10 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { CrashGuard } from '../components/CrashGuard.js';
 import { Skeleton } from '../components/Skeleton.js';
-import { recallScreens, rememberScreens } from '../services/location';
 import { selectIsLoaded } from '../store/records.js';
 import { makeStyles, useTheme } from '../theme/index.js';
 import { Header } from './Header.js';
-import { createLinking, tabName } from './linking.js';
+import { createLinking, noteScreens, tabName } from './linking.js';
 import { STACK_SCREENS, TABS } from './routes.js';
 import { STAGE_OPTIONS, useOffstageStyle } from './stage';
 import { TabBar } from './TabBar.js';
@@ -52,13 +51,11 @@ const tabScreens = TABS.map((tab) => {
 
 export function Navigator() {
   const [linking] = useState(createLinking);
-  const [initialState] = useState(recallScreens);
   return (
     <NavigationContainer
       theme={useTheme().navigation}
       linking={linking}
-      initialState={initialState}
-      onStateChange={rememberScreens}
+      onStateChange={noteScreens}
       documentTitle={DOCUMENT_TITLE}
     >
       <Tabs.Navigator backBehavior="history" screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>

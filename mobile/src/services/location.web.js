@@ -1,14 +1,18 @@
-// An address names only the top screen. The stacks beneath it are kept for a reload, so that Back and Save still lead where they did.
-const KEY = 'screens';
+// An address names only the top screen. The stacks beneath recent ones are kept, so that Back and Save still lead where they
+// did after a reload.
+const KEY = 'screensByPath';
+const MOST_KEPT = 30;
 
-export function rememberScreens(navigationState) {
-  if (navigationState) sessionStorage.setItem(KEY, JSON.stringify(navigationState));
+if (performance.getEntriesByType('navigation')[0]?.type !== 'reload') sessionStorage.removeItem(KEY);
+
+const readAll = () => JSON.parse(sessionStorage.getItem(KEY)) ?? [];
+
+export function rememberScreens(path, state) {
+  const others = readAll().filter((entry) => entry.path !== path);
+  sessionStorage.setItem(KEY, JSON.stringify([{ path, state }, ...others].slice(0, MOST_KEPT)));
 }
 
-export function recallScreens() {
-  if (performance.getEntriesByType('navigation')[0]?.type !== 'reload') sessionStorage.removeItem(KEY);
-  return JSON.parse(sessionStorage.getItem(KEY)) ?? undefined;
-}
+export const recallScreens = (path) => readAll().find((entry) => entry.path === path)?.state;
 
 /** Whoever signs in next starts at Exhibitions. */
 export function forgetLocation() {

@@ -6,7 +6,6 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { ENTITIES } from '../../../../common/entities.js';
 import { makeStyles } from '../../theme/index.js';
 import { Button } from '../Button.js';
-import { ConfirmDialog } from '../Dialog.js';
 import { MissingRecord } from '../EmptyState.js';
 import { Notice } from '../Notice.js';
 import { Page } from '../Page.js';
@@ -14,6 +13,8 @@ import { Row } from '../Row.js';
 import { SyncNotice } from '../SyncNotice.js';
 import { Text } from '../Text.js';
 import { DeleteFromForm } from './DeleteRecord.js';
+import { DraftNotice, LostParentNotice } from './formNotices.js';
+import { requiredParent } from './formParts.js';
 
 // The second half of a double tap lands on the next form's buttons.
 const DOUBLE_TAP_MS = 500;
@@ -57,27 +58,9 @@ function SaveBar({ actions, isBlocked, skipsSave, onPress }) {
   );
 }
 
-function DraftNotice({ onDiscard }) {
-  const [isAsking, setAsking] = useState(false);
-  return (
-    <Notice icon="file-restore-outline" message="What you typed earlier is back. It has not been saved yet.">
-      <Button mode="text" label="Discard draft" onPress={() => setAsking(true)} />
-      {isAsking && (
-        <ConfirmDialog
-          title="Discard this draft?"
-          message="All that is unsaved in this form is erased."
-          confirmLabel="Discard"
-          onConfirm={onDiscard}
-          onDismiss={() => setAsking(false)}
-        />
-      )}
-    </Notice>
-  );
-}
-
 /**
  * A form from `useRecordForm`, with Save above the keyboard.
- * `nextSteps` are more buttons that save, as `{ label, screen, params(edits), canSkip }`. With `canSkip`, an empty or blocked
+ * `nextSteps` are more buttons that save, as `{ label, go(edits), canSkip }`. With `canSkip`, an empty or blocked
  * form goes on unsaved. `afterSave` is such a step for Save itself, which otherwise goes back. `onSaved` hears of every save.
  */
 export function FormPage({ form, toEdits = Object.values, onSaved, afterSave, nextSteps = [], isBlocked = false, children }) {
@@ -87,25 +70,26 @@ export function FormPage({ form, toEdits = Object.values, onSaved, afterSave, ne
   const [openedAt] = useState(Date.now);
   if (form.isMissing) return <MissingRecord noun={form.entity} />;
 
-  const saveAndGo = ({ screen, params }) =>
+  const parent = form.isNew && requiredParent(form.entity);
+  const saveAndGo = ({ go = () => navigation.goBack() }) =>
     form.submit(toEdits, (edits) => {
       onSaved?.(edits);
-      if (screen) navigation.replace(screen, params(edits));
-      else navigation.goBack();
+      go(edits);
     });
 
   const skipsSave = (step) => step.canSkip && (isBlocked || !form.hasInput());
 
   function take(step) {
     if (!skipsSave(step)) saveAndGo(step);
-    else if (Date.now() - openedAt > DOUBLE_TAP_MS) navigation.replace(step.screen, step.params(form.readEdits()));
+    else if (Date.now() - openedAt > DOUBLE_TAP_MS) step.go(form.readEdits());
   }
 
   return (
     <FormProvider {...form.fields}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.screen}>
         <Page>
-          {form.isRestored && <DraftNotice onDiscard={form.discardDraft} />}
+          {form.isRestored && <DraftNotice form={form} />}
+          {parent && <LostParentNotice entity={form.entity} parent={parent} />}
           {form.wasDeleted && <Notice tone="warning" message={`This ${form.entity} has been deleted. Saving brings it back.`} />}
           {!form.isNew && <SyncNotice entity={form.entity} id={form.id} />}
           {children}

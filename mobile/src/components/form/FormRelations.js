@@ -15,28 +15,28 @@ export function FormExhibition(props) {
 }
 
 /** Chooses among the exhibitors of the show in the form's `exhibitionField`. */
-export function FormExhibitor({ name, exhibitionField, onChanged }) {
+export function FormExhibitor({ name, exhibitionField, beforeChange }) {
   const { value, onChange, look } = useField(name);
   const exhibitionId = useWatch({ name: exhibitionField });
   const chosen = useRecord('exhibitor', value);
   const [isOpen, setOpen] = useState(false);
   const candidates = useSelector((state) => (isOpen && selectExhibitorsByExhibition(state).get(exhibitionId)) || NONE);
 
-  function pick(exhibitor) {
+  function pick(id) {
     setOpen(false);
-    onChange(exhibitor.id);
-    onChanged?.(exhibitor);
+    beforeChange(id);
+    onChange(id);
   }
 
   return (
     <>
-      <ChoiceField {...look} text={chosen?.company} onPress={() => setOpen(true)} onClear={() => onChange('')} />
+      <ChoiceField {...look} text={chosen?.company} onPress={() => setOpen(true)} onClear={() => pick('')} />
       {isOpen && (
         <RecordPicker
           entity="exhibitor"
           title={look.label}
           candidates={candidates}
-          onPick={pick}
+          onPick={({ id }) => pick(id)}
           onDismiss={() => setOpen(false)}
         />
       )}

@@ -1,4 +1,5 @@
 // A form edits one record of each of its entities. Its values are `{ [entity]: typed fields }`.
+import { ENTITIES, PARENTS } from '../../../../common/entities.js';
 import { fromTyped, toTyped } from '../../../../common/typedInput.js';
 import { sameContent } from '../../../../common/validation.js';
 import { newId } from '../../services/ids.js';
@@ -30,26 +31,43 @@ export const changedValues = (part, typed) => only(typed, (name) => !sameContent
 
 export const isTouched = (part, typed) => Object.keys(changedValues(part, typed)).length > 0;
 
+/** The record without which one of this entity cannot be stored, as `{ field, entity }`. */
+export const requiredParent = (entity) => PARENTS[entity].find(({ field }) => ENTITIES[entity].fields[field].isRequired);
+
 /** The edit that saves a part: all of a new record, and of a stored one only what the user changed. */
-export function toEdit(entity, part, typed) {
+export function toEdit(entity, part, typed, records) {
   const { fields } = fromTyped(entity, typed);
+  // A draft can outlive a record that it points at, which the form then shows as empty.
+  function isShown(name) {
+    const { entity: target, isRequired } = ENTITIES[entity].fields[name];
+    return fields[name] !== null && (!target || isRequired || records[target].has(fields[name]));
+  }
+  // A price can read differently once its currency has changed.
+  const before = fromTyped(entity, part.initial).fields;
   const changed = changedValues(part, typed);
-  return {
-    entity,
-    id: part.id,
-    original: part.original,
-    fields: only(fields, (name) => (part.original ? name in changed : fields[name] !== null)),
-  };
+  const isChanged = (name) => name in changed || !sameContent(fields[name], before[name]);
+  return { entity, id: part.id, original: part.original, fields: only(fields, part.original ? isChanged : isShown) };
 }
 
-/** react-hook-form's resolver, over the rules in `common/`. */
-export function resolveForm(values) {
-  const found = Object.entries(values)
-    .map(([entity, typed]) => [entity, fromTyped(entity, typed).errors])
-    .filter(([, errors]) => errors);
+/** react-hook-form's resolver, over the rules in `common/`. A new subject's parent must also be among the `records`. */
+export function resolveForm(values, parts, records) {
+  const byEntity = mapValues(values, (typed, entity) => fromTyped(entity, typed).errors);
+  const [[subject, { original }]] = Object.entries(parts);
+  const parent = !original && requiredParent(subject);
+  if (parent && !records[parent.entity].has(values[subject][parent.field]))
+    byEntity[subject] = { ...byEntity[subject], [parent.field]: 'Choose another.' };
+  const found = Object.entries(byEntity).filter(([, errors]) => errors);
   if (!found.length) return { values, errors: {} };
   return {
     values: {},
     errors: mapValues(Object.fromEntries(found), (errors) => mapValues(errors, (message) => ({ type: 'invalid', message }))),
   };
 }
+
+/** The names, as `entity.field`, of the fields that hold bad input. */
+export const badlyTyped = (values) =>
+  Object.entries(values).flatMap(([entity, typed]) =>
+    Object.keys(fromTyped(entity, typed).errors ?? {})
+      .filter((name) => typed[name]?.length)
+      .map((name) => `${entity}.${name}`),
+  );

@@ -52,13 +52,13 @@ export function FormDate({ name, checks, beforeChange }) {
 
 const NOTHING = { value: '', label: 'None' };
 
-export function FormSelect({ name, checks, options, canBeEmpty = false, onChanged }) {
+export function FormSelect({ name, checks, options, canBeEmpty = false, beforeChange }) {
   const { value, onChange, look } = useField(name, { checks });
   // A reference to a deleted record reads as empty.
   const isOffered = options.some((option) => option.value === value);
   function change(chosen) {
+    beforeChange?.(chosen);
     onChange(chosen);
-    onChanged?.(chosen);
   }
   return (
     <SelectField

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { newId } from '../../services/ids.js';
 import { keepDraft } from '../../store/edits.js';
 
 const DELAY_MS = 200;
@@ -13,6 +14,9 @@ export const draftKeyOf = ({ name, params = {} }) =>
       .filter(([, value]) => value)
       .sort(),
   ]);
+
+/** The parameters of one more form of the same kind, which leaves the first one's draft alone. */
+export const besideDraft = (params) => ({ ...params, draft: newId() });
 
 function createKeeper(write) {
   let timer = null;

@@ -3,9 +3,9 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { ENTITIES } from '../../../../common/entities.js';
-import { keepDraft, save } from '../../store/edits.js';
+import { save } from '../../store/edits.js';
 import { showToast } from '../../store/feedback.js';
-import { changedValues, isTouched, mapValues, openPart, resolveForm, toEdit } from './formParts.js';
+import { badlyTyped, changedValues, isTouched, mapValues, openPart, resolveForm, toEdit } from './formParts.js';
 import { draftKeyOf, useDraft } from './useDraft.js';
 
 // Long enough not to scold an email address that is still being typed.
@@ -47,7 +47,7 @@ export function useRecordForm(describeParts) {
   });
   const fields = useForm({
     defaultValues: mapValues(parts, ({ typed }) => typed),
-    resolver: resolveForm,
+    resolver: (values) => resolveForm(values, parts, store.getState().records),
     mode: 'onChange',
     delayError: ERROR_DELAY_MS,
   });
@@ -62,6 +62,8 @@ export function useRecordForm(describeParts) {
       }),
     [draft, fields, parts, route],
   );
+
+  useEffect(() => void (isRestored && fields.trigger(badlyTyped(fields.getValues()))), [fields, isRestored]);
 
   const hasInput = useCallback(() => touchedEntities(parts, fields.getValues()).length > 0, [fields, parts]);
   useEffect(
@@ -82,7 +84,7 @@ export function useRecordForm(describeParts) {
 
   const [entity, subject] = Object.entries(parts)[0];
   const isStored = useSelector((state) => !subject.original || state.records[entity].has(subject.id));
-  const readEdits = () => mapValues(parts, (part, name) => toEdit(name, part, fields.getValues(name)));
+  const readEdits = () => mapValues(parts, (part, name) => toEdit(name, part, fields.getValues(name), store.getState().records));
   return {
     fields,
     entity,
@@ -94,6 +96,7 @@ export function useRecordForm(describeParts) {
     hasInput,
     readEdits,
     commit,
+    originalOf: (name) => parts[name].original,
     isTouched: (name) => isTouched(parts[name], fields.getValues(name)),
 
     /** `toEdits` gets each part's edit by entity, and gives those to save. `onSaved` runs after the commit. */
@@ -106,7 +109,7 @@ export function useRecordForm(describeParts) {
     discardDraft() {
       fields.reset(mapValues(parts, ({ initial }) => initial));
       draft.note(() => null);
-      dispatch(keepDraft(draftKey, null));
+      draft.flush();
       setRestored(false);
     },
   };

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { localDay } from '../../../../common/days.js';
 import { actionText, hasAction, newestFirst, wasMet } from '../../../../common/followUps.js';
+import { exhibitionOn } from '../../../../common/scannedCard.js';
 import { Badge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
@@ -12,7 +14,8 @@ import { useSyncMark } from '../../components/SyncMark.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { formatDay, joinParts } from '../../data/format.js';
-import { selectMeetingsByContact, useGroup, useRecord } from '../../store/records.js';
+import { selectToday } from '../../store/calendar.js';
+import { selectExhibitionList, selectMeetingsByContact, useGroup, useRecord } from '../../store/records.js';
 import { makeStyles, useTheme } from '../../theme/index.js';
 
 const PAGE = 10;
@@ -74,12 +77,15 @@ function Entry({ meeting, onPress }) {
 export function MeetingHistory({ contact }) {
   const navigation = useNavigation();
   const meetings = useGroup(selectMeetingsByContact, contact.id);
+  const exhibitionId = useSelector((state) => exhibitionOn(selectToday(state), selectExhibitionList(state))?.id);
   const [shown, setShown] = useState(PAGE);
   const edit = (params) => navigation.push('MeetingEdit', params);
   return (
     <Section
       title="Meetings"
-      action={<Button mode="text" icon="plus" label="Add meeting" onPress={() => edit({ contactId: contact.id })} />}
+      action={
+        <Button mode="text" icon="plus" label="Add meeting" onPress={() => edit({ contactId: contact.id, exhibitionId })} />
+      }
     >
       {meetings.length === 0 && <Text tone="subtle">No meeting has been noted yet.</Text>}
       {newestFirst(meetings)

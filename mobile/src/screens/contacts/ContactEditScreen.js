@@ -9,11 +9,12 @@ import { FormSelect, FormText, PROPER_NAME, VERBATIM } from '../../components/fo
 import { draftKeyOf } from '../../components/form/useDraft.js';
 import { useRecordForm } from '../../components/form/useRecordForm.js';
 import { Section } from '../../components/Page.js';
-import { PlanUsage, useUsage } from '../../components/PlanUsage.js';
+import { PlanUsage, useIsFull } from '../../components/PlanUsage.js';
 import { RELATIONSHIP_OPTIONS } from '../../data/labels.js';
+import { useBoothFlow } from '../../navigation/useBoothFlow.js';
 import { keepDraft } from '../../store/edits.js';
 import { selectTags, spellAsKnown } from '../../store/tags.js';
-import { asMeetingWith, contactParts, toContactEdits } from './contactForm.js';
+import { asMeetingWith, contactParts, followBooth, isMeetingWritten, toContactEdits } from './contactForm.js';
 import { MeetingFields } from './MeetingFields.js';
 import { SameContactNotice } from './SameContactNotice.js';
 
@@ -28,14 +29,16 @@ export function ContactEditScreen({ navigation, route: { params = {} } }) {
   const store = useStore();
   const form = useRecordForm((state) => contactParts(state, params));
   const { getValues, setValue } = form.fields;
-  const { isFull } = useUsage('contact');
+  const isFull = useIsFull('contact');
+  const isMeetingStored = Boolean(form.originalOf('meeting'));
 
   function toEdits({ contact, meeting }) {
     const tags = contact.fields.tags && spellAsKnown(contact.fields.tags, selectTags(store.getState()));
     const spelled = { ...contact, fields: { ...contact.fields, ...(tags && { tags }) } };
-    return toContactEdits(spelled, meeting, {
-      withMeeting: form.isTouched('meeting') || Boolean(form.wasDeleted && meeting.original),
-    });
+    const withMeeting = isMeetingStored
+      ? form.isTouched('meeting') || form.wasDeleted
+      : isMeetingWritten(store.getState().records, getValues());
+    return toContactEdits(spelled, meeting, { withMeeting });
   }
 
   /** Moves what was noted here into a new meeting with the person who is already known. */
@@ -52,25 +55,22 @@ export function ContactEditScreen({ navigation, route: { params = {} } }) {
     navigation.replace(route.name, route.params);
   }
 
-  const atBooth = ({ contact: { fields } }) => ({
+  function moveTo(booth) {
+    const start = { opened: form.originalOf('contact') ?? params, isMeetingStored };
+    for (const [name, value] of Object.entries(followBooth(store.getState().records, getValues(), booth, start)))
+      setValue(name, value);
+  }
+
+  const { nextProduct, nextBooth } = useBoothFlow().stepsFrom(({ contact: { fields } }) => ({
     exhibitionId: fields.exhibitionId ?? params.exhibitionId,
     exhibitorId: fields.exhibitorId,
-  });
-  const boothFlow = [
-    {
-      label: 'Next booth',
-      canSkip: true,
-      screen: 'ExhibitorEdit',
-      params: (edits) => ({ exhibitionId: atBooth(edits).exhibitionId }),
-    },
-    { label: 'Next: product', canSkip: true, screen: 'ProductEdit', params: atBooth },
-  ];
+  }));
 
   return (
     <FormPage
       form={form}
       toEdits={toEdits}
-      nextSteps={form.isNew && params.exhibitorId ? boothFlow : []}
+      nextSteps={form.isNew && params.exhibitorId ? [nextBooth, nextProduct] : []}
       isBlocked={form.isNew && isFull}
     >
       {form.isNew && <PlanUsage entity="contact" />}
@@ -84,17 +84,21 @@ export function ContactEditScreen({ navigation, route: { params = {} } }) {
         <WatchForTwin id={form.id} onAddMeeting={form.isNew ? addMeetingWith : undefined} />
       </Section>
       <Section title={form.isNew ? 'Meeting' : 'Latest meeting'}>
-        <MeetingFields exhibitionField="contact.exhibitionId" />
+        <MeetingFields form={form} exhibitionField="contact.exhibitionId" />
       </Section>
       <Section title="Details">
         <FormTags name="contact.tags" />
         <FormSelect name="contact.relationshipType" options={RELATIONSHIP_OPTIONS} />
         <FormText name="contact.notes" />
-        <FormExhibition name="contact.exhibitionId" canBeEmpty onChanged={() => setValue('contact.exhibitorId', '')} />
+        <FormExhibition
+          name="contact.exhibitionId"
+          canBeEmpty
+          beforeChange={(exhibitionId) => moveTo({ exhibitionId, exhibitorId: '' })}
+        />
         <FormExhibitor
           name="contact.exhibitorId"
           exhibitionField="contact.exhibitionId"
-          onChanged={({ company }) => setValue('contact.company', getValues('contact.company') || company)}
+          beforeChange={(exhibitorId) => moveTo({ exhibitionId: getValues('contact.exhibitionId'), exhibitorId })}
         />
       </Section>
     </FormPage>

@@ -1,20 +1,37 @@
+import { useWatch } from 'react-hook-form';
+import { useStore } from 'react-redux';
 import { FormPage } from '../../components/form/FormPage.js';
 import { FormExhibition } from '../../components/form/FormRelations.js';
 import { useRecordForm } from '../../components/form/useRecordForm.js';
 import { Section } from '../../components/Page.js';
+import { useBoothFlow } from '../../navigation/useBoothFlow.js';
 import { useRecord } from '../../store/records.js';
 import { MeetingFields } from './MeetingFields.js';
-import { meetingDefaults, reopenAction } from './meetings.js';
+import { followPlace, keepActionOpen, meetingDefaults } from './meetings.js';
 
-/** Takes `{ id }`, or for a new meeting `{ contactId, exhibitionId?, exhibitorId? }`. */
+/** Takes `{ id }`, or for a new meeting `{ contactId, exhibitionId?, exhibitorId? }`. With an exhibitor, the booth's flow goes on. */
 export function MeetingEditScreen({ route: { params = {} } }) {
+  const store = useStore();
   const form = useRecordForm(({ records }) => ({ meeting: { id: params.id, defaults: meetingDefaults(records, params) } }));
-  const contact = useRecord('contact', form.fields.getValues('meeting.contactId'));
+  const { control, getValues, setValue } = form.fields;
+  const contactId = useWatch({ control, name: 'meeting.contactId' });
+  const contact = useRecord('contact', contactId);
+  const { exhibitionId, exhibitorId } = params;
+  const { nextProduct, nextBooth } = useBoothFlow().stepsFrom(() => ({ exhibitionId, exhibitorId, contactId }));
+  // The meeting is what says that the person was here, so it is saved even with nothing typed.
+  const boothFlow = [nextBooth, nextProduct].map((step) => ({ ...step, canSkip: false }));
+
+  function moveTo(show) {
+    const { place, exhibitionId: from } = getValues('meeting');
+    const booth = { exhibitionId: from, exhibitorId: exhibitorId ?? contact?.exhibitorId };
+    setValue('meeting.place', followPlace(store.getState().records, place, booth, { exhibitionId: show }));
+  }
+
   return (
-    <FormPage form={form} toEdits={({ meeting }) => [reopenAction(meeting)]}>
+    <FormPage form={form} toEdits={({ meeting }) => [keepActionOpen(meeting)]} nextSteps={exhibitorId ? boothFlow : []}>
       <Section title={contact ? `Meeting with ${contact.name}` : 'Meeting'}>
-        <MeetingFields exhibitionField="meeting.exhibitionId" />
-        <FormExhibition name="meeting.exhibitionId" canBeEmpty />
+        <MeetingFields form={form} exhibitionField="meeting.exhibitionId" />
+        <FormExhibition name="meeting.exhibitionId" canBeEmpty beforeChange={moveTo} />
       </Section>
     </FormPage>
   );

@@ -3,23 +3,38 @@ import { DateField } from '../../components/DateField';
 import { DueDateChips } from '../../components/DueDateChips.js';
 import { FormText } from '../../components/form/inputs.js';
 import { useField } from '../../components/form/useField.js';
+import { Toggle } from '../../components/Toggle.js';
+import { isDone } from './meetings.js';
 
-function DueDate({ exhibitionField }) {
-  const { value, onChange, look } = useField('meeting.nextActionDue');
+/** The due date and, for an action that was done, a switch to open it again. A new due date opens it too. */
+function DueDate({ exhibitionField, original }) {
+  const due = useField('meeting.nextActionDue');
+  const done = useField('meeting.nextActionDoneAt');
+  function setDue(day) {
+    due.onChange(day);
+    if (day && done.value) done.onChange('');
+  }
   return (
     <>
-      <DateField value={value} onChange={onChange} {...look} />
-      <DueDateChips exhibitionId={useWatch({ name: exhibitionField })} value={value} onChange={onChange} />
+      <DateField value={due.value} onChange={setDue} {...due.look} />
+      <DueDateChips exhibitionId={useWatch({ name: exhibitionField })} value={due.value} onChange={setDue} />
+      {isDone(original) && (
+        <Toggle
+          label="Next action done"
+          isOn={Boolean(done.value)}
+          onChange={(isOn) => done.onChange(isOn ? original.nextActionDoneAt : '')}
+        />
+      )}
     </>
   );
 }
 
-/** The meeting block. `exhibitionField` names the form's field that holds the show. */
-export const MeetingFields = ({ exhibitionField }) => (
+/** The meeting block of a `form`. `exhibitionField` names its field that holds the show. */
+export const MeetingFields = ({ form, exhibitionField }) => (
   <>
     <FormText name="meeting.place" next="meeting.discussion" />
     <FormText name="meeting.discussion" />
     <FormText name="meeting.nextAction" />
-    <DueDate exhibitionField={exhibitionField} />
+    <DueDate exhibitionField={exhibitionField} original={form.originalOf('meeting')} />
   </>
 );

@@ -1,9 +1,9 @@
 // The contact form edits a person and their latest meeting together.
 import { ENTITIES } from '../../../../common/entities.js';
-import { newestFirst } from '../../../../common/followUps.js';
-import { fold } from '../../../../common/text.js';
+import { hasAction, newestFirst } from '../../../../common/followUps.js';
+import { digitsOf, fold } from '../../../../common/text.js';
 import { NONE, selectMeetingsByContact } from '../../store/records.js';
-import { meetingDefaults, reopenAction } from './meetings.js';
+import { followPlace, keepActionOpen, meetingDefaults, placeAt } from './meetings.js';
 
 // Stands in for the contact until the form is saved.
 const NO_CONTACT_YET = '00000000-0000-0000-0000-000000000000';
@@ -30,11 +30,33 @@ export function contactParts(state, { id, exhibitionId, exhibitorId }) {
   };
 }
 
+/**
+ * The form's values that follow when its show or booth becomes `to`, by name: those that were prefilled from the old one, and
+ * the show of a meeting that was there. `opened` is the booth that the form started at.
+ */
+export function followBooth(records, { contact, meeting }, to, { opened, isMeetingStored }) {
+  const companyAt = ({ exhibitorId }) => records.exhibitor.get(exhibitorId)?.company;
+  const isCompanyPrefilled = ['', companyAt(contact), companyAt(opened)].includes(contact.company);
+  const wasThere = !isMeetingStored || (meeting.exhibitionId && meeting.exhibitionId === contact.exhibitionId);
+  return {
+    'contact.exhibitorId': to.exhibitorId,
+    'contact.company': (isCompanyPrefilled && companyAt(to)) || contact.company,
+    ...(wasThere && {
+      'meeting.exhibitionId': to.exhibitionId,
+      'meeting.place': followPlace(records, meeting.place, contact, to),
+    }),
+  };
+}
+
+/** Whether the meeting block holds more than its prefill. */
+export const isMeetingWritten = (records, { contact, meeting }) =>
+  Boolean(meeting.discussion.trim() || hasAction(meeting)) || !['', placeAt(records, contact)].includes(meeting.place.trim());
+
 /** A new contact gets a meeting if its block says anything. A stored contact's meeting is saved only `withMeeting`. */
 export function toContactEdits(contact, meeting, { withMeeting }) {
-  if (contact.original) return withMeeting ? [contact, reopenAction(meeting)] : [contact];
-  const { place, discussion, nextAction, nextActionDue } = meeting.fields;
-  if (!(place || discussion || nextAction || nextActionDue)) return [contact];
+  if (contact.original) return withMeeting ? [contact, keepActionOpen(meeting)] : [contact];
+  const { place, discussion } = meeting.fields;
+  if (!(place || discussion || hasAction(meeting.fields))) return [contact];
   return [
     contact,
     { ...meeting, fields: { ...meeting.fields, contactId: contact.id, exhibitionId: contact.fields.exhibitionId ?? null } },
@@ -49,8 +71,9 @@ const CARRIED_FIELDS = ['name', 'company', 'role', 'emails', 'phones', 'handle',
  */
 export function asMeetingWith(known, { contact, meeting }, earlier = {}) {
   const news = CARRIED_FIELDS.flatMap((name) => {
-    const had = [known[name] ?? []].flat().map(fold);
-    const added = [contact[name]].flat().filter((value) => value.trim() && !had.some((old) => old.includes(fold(value.trim()))));
+    const keyOf = name === 'phones' ? digitsOf : (value) => fold(value.trim());
+    const had = [known[name] ?? []].flat().map(keyOf);
+    const added = [contact[name]].flat().filter((value) => value.trim() && !had.includes(keyOf(value)));
     return added.length ? `${ENTITIES.contact.fields[name].label}: ${added.join(', ')}` : [];
   });
   const paragraphs = [earlier.discussion, earlier.nextAction, meeting.discussion, contact.notes, news.join('\n')];

@@ -1,15 +1,25 @@
+import { hasAction } from '../../../../common/followUps.js';
 import { formatStand, joinParts } from '../../data/format.js';
 
+/** "Where met" as it is prefilled. */
+export const placeAt = (records, { exhibitionId, exhibitorId }) =>
+  joinParts(formatStand(records.exhibitor.get(exhibitorId)), records.exhibition.get(exhibitionId)?.name);
+
 /** A new meeting starts at the show and the booth where it is being noted. */
-export function meetingDefaults(records, { contactId, exhibitionId, exhibitorId }) {
-  const exhibition = records.exhibition.get(exhibitionId);
-  return {
-    contactId,
-    exhibitionId: exhibition?.id,
-    place: joinParts(formatStand(records.exhibitor.get(exhibitorId)), exhibition?.name),
-  };
+export const meetingDefaults = (records, { contactId, ...booth }) => ({
+  contactId,
+  exhibitionId: records.exhibition.get(booth.exhibitionId)?.id,
+  place: placeAt(records, booth),
+});
+
+/** "Where met" after a move from one booth or show to another. It follows, unless the user wrote it. */
+export function followPlace(records, place, from, to) {
+  const prefills = ['', placeAt(records, from), placeAt(records, { exhibitionId: from.exhibitionId })];
+  return prefills.includes(place) ? placeAt(records, to) : place;
 }
 
-/** A next action that is written again is open again. */
-export const reopenAction = (edit) =>
-  edit.fields.nextAction || edit.fields.nextActionDue ? { ...edit, fields: { ...edit.fields, nextActionDoneAt: null } } : edit;
+export const isDone = (meeting) => Boolean(meeting?.nextActionDoneAt) && hasAction(meeting);
+
+/** An action that the form showed as open is open once written, even if another device has closed it meanwhile. */
+export const keepActionOpen = (edit) =>
+  hasAction(edit.fields) && !isDone(edit.original) ? { ...edit, fields: { ...edit.fields, nextActionDoneAt: null } } : edit;

@@ -5,7 +5,7 @@ import { CardList } from '../../components/CardList.js';
 import { Dialog } from '../../components/Dialog.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FloatingButton } from '../../components/FloatingButton.js';
-import { useUsage } from '../../components/PlanUsage.js';
+import { useIsFull } from '../../components/PlanUsage.js';
 import { RecordCard } from '../../components/RecordCard.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { StoredRecordCard } from '../../components/StoredRecordCard.js';
@@ -33,7 +33,7 @@ export function ExhibitionsScreen({ navigation }) {
   const isWaiting = useSelector(selectIsWaiting);
   const hasDrafts = useSelector((state) => state.drafts.size > 0);
   const unplaced = useContactCount(NO_EXHIBITION);
-  const { isFull } = useUsage('exhibition');
+  const isFull = useIsFull('exhibition');
   const [isRefused, setRefused] = useState(false);
   const renderItem = useCallback((exhibition) => <ExhibitionCard exhibition={exhibition} />, []);
 

@@ -5,6 +5,7 @@ import { RelatedRecords } from '../../components/RelatedRecords.js';
 import { SyncNotice } from '../../components/SyncNotice.js';
 import { formatStand } from '../../data/format.js';
 import { countryName } from '../../data/isoLists.js';
+import { useBoothFlow } from '../../navigation/useBoothFlow.js';
 import { useRecordHeader } from '../../navigation/useRecordHeader.js';
 import { selectContactsByExhibitor, selectProductsByExhibitor, useGroup, useRecord } from '../../store/records.js';
 
@@ -18,6 +19,7 @@ export function ExhibitorDetailScreen({
   const exhibition = useRecord('exhibition', exhibitor?.exhibitionId);
   const people = useGroup(selectContactsByExhibitor, id);
   const products = useGroup(selectProductsByExhibitor, id);
+  const { openNextBooth } = useBoothFlow();
   useRecordHeader('exhibitor', exhibitor);
   if (!exhibitor) return <MissingRecord noun="exhibitor" />;
 
@@ -53,13 +55,7 @@ export function ExhibitorDetailScreen({
         emptyText="No product yet."
         action={addButton('Add product', 'ProductEdit')}
       />
-      {exhibition && (
-        <Button
-          mode="contained-tonal"
-          label="Next booth"
-          onPress={() => navigation.replace('ExhibitorEdit', { exhibitionId: exhibition.id })}
-        />
-      )}
+      {exhibition && <Button mode="contained-tonal" label="Next booth" onPress={() => openNextBooth(exhibition.id)} />}
     </Page>
   );
 }

@@ -34,15 +34,17 @@ export function ExhibitorEditScreen({ navigation, route }) {
   const form = useRecordForm((state) => ({
     exhibitor: { id, defaults: { exhibitionId: showForNew, hall: selectRecent(state, hallsAt(showForNew))[0] } },
   }));
-  const exhibitionId = form.fields.getValues('exhibitor.exhibitionId');
+  const exhibitionId = useWatch({ control: form.fields.control, name: 'exhibitor.exhibitionId' });
+  const isLatest = useSelector((state) => selectExhibitorsByExhibition(state).get(exhibitionId)?.at(-1).id === id);
   const halls = useSelector((state) => selectRecent(state, hallsAt(exhibitionId)));
 
   const boothFlow = {
-    afterSave: { screen: 'ExhibitorDetail', params: () => ({ id: form.id }) },
-    nextSteps: [{ label: 'Next: contact', screen: 'ContactEdit', params: () => ({ exhibitionId, exhibitorId: form.id }) }],
+    afterSave: { go: () => navigation.replace('ExhibitorDetail', { id: form.id }) },
+    nextSteps: [{ label: 'Next: contact', go: () => navigation.replace('ContactEdit', { exhibitionId, exhibitorId: form.id }) }],
   };
+  // Correcting an earlier booth says nothing about where the user is now.
   const remember = ({ exhibitor: { fields } }) =>
-    dispatch(rememberChoices({ [hallsAt(exhibitionId)]: fields.hall, country: fields.country }));
+    dispatch(rememberChoices({ [hallsAt(exhibitionId)]: (form.isNew || isLatest) && fields.hall, country: fields.country }));
   return (
     <FormPage form={form} onSaved={remember} {...(form.isNew && boothFlow)}>
       <Section title="Booth">

@@ -6,6 +6,7 @@ import { FormCode, FormText, Suggestions, VERBATIM } from '../../components/form
 import { useRecordForm } from '../../components/form/useRecordForm.js';
 import { Section } from '../../components/Page.js';
 import { CURRENCY_OPTIONS } from '../../data/isoLists.js';
+import { useBoothFlow } from '../../navigation/useBoothFlow.js';
 import { rememberChoices, selectRecent } from '../../store/preferences.js';
 import { selectContactsByExhibitor } from '../../store/records.js';
 import { InterestLevel, PeopleToLink, PriceReading } from './ProductInputs.js';
@@ -20,7 +21,7 @@ function personJustMet(state, exhibitorId) {
   return newest && Math.abs(Date.now() - Date.parse(newest.createdAt)) < SAME_VISIT_MS ? [newest.id] : [];
 }
 
-const productPart = (state, { id, exhibitionId, exhibitorId }) => ({
+const productPart = (state, { id, exhibitionId, exhibitorId, contactId }) => ({
   id,
   defaults: {
     exhibitionId,
@@ -29,10 +30,10 @@ const productPart = (state, { id, exhibitionId, exhibitorId }) => ({
     moqUnit: selectRecent(state, 'unit')[0] ?? USUAL_UNITS[0],
     interest: 3,
   },
-  extras: { people: personJustMet(state, exhibitorId) },
+  extras: { people: contactId ? [contactId] : personJustMet(state, exhibitorId) },
 });
 
-/** Takes `{ id }`, or for a new product `{ exhibitionId, exhibitorId? }`. */
+/** Takes `{ id }`, or for a new product `{ exhibitionId, exhibitorId?, contactId? }`, where the contact is the one who shows it. */
 export function ProductEditScreen({ route: { params = {} } }) {
   const dispatch = useDispatch();
   const form = useRecordForm((state) => ({ product: productPart(state, params) }));
@@ -41,13 +42,19 @@ export function ProductEditScreen({ route: { params = {} } }) {
 
   const toEdits = ({ product }) => [product, ...getValues('product.people').map((contactId) => linkEdit(contactId, product.id))];
   const remember = ({ product: { fields } }) => dispatch(rememberChoices({ currency: fields.currency, unit: fields.moqUnit }));
-  const boothFlow = [
-    { label: 'Next: product', canSkip: true, screen: 'ProductEdit', params: () => params },
-    { label: 'Next booth', canSkip: true, screen: 'ExhibitorEdit', params: () => ({ exhibitionId: params.exhibitionId }) },
-  ];
+  const { nextProduct, nextBooth } = useBoothFlow().stepsFrom(({ product: { fields } }) => ({
+    exhibitionId: fields.exhibitionId,
+    exhibitorId: fields.supplierExhibitorId,
+    contactId: getValues('product.people').find((id) => id === params.contactId),
+  }));
 
   return (
-    <FormPage form={form} toEdits={toEdits} onSaved={remember} nextSteps={form.isNew && params.exhibitorId ? boothFlow : []}>
+    <FormPage
+      form={form}
+      toEdits={toEdits}
+      onSaved={remember}
+      nextSteps={form.isNew && params.exhibitorId ? [nextProduct, nextBooth] : []}
+    >
       <Section title="Product">
         <FormText name="product.name" next="product.price" autoFocus={form.isNew} />
         <SideBySide>
@@ -66,9 +73,9 @@ export function ProductEditScreen({ route: { params = {} } }) {
         <FormExhibitor
           name="product.supplierExhibitorId"
           exhibitionField="product.exhibitionId"
-          onChanged={() => setValue('product.people', [])}
+          beforeChange={() => setValue('product.people', [])}
         />
-        {form.isNew && <PeopleToLink />}
+        {form.isNew && <PeopleToLink metAgainId={params.contactId} />}
         <FormText name="product.notes" />
       </Section>
     </FormPage>

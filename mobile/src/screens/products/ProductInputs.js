@@ -6,12 +6,16 @@ import { useField } from '../../components/form/useField.js';
 import { Notice } from '../../components/Notice.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
-import { selectContactsByExhibitor, useGroup } from '../../store/records.js';
+import { selectContactsByExhibitor, useGroup, useRecord } from '../../store/records.js';
 import { makeStyles } from '../../theme/index.js';
 
 const LEVELS = [1, 2, 3, 4, 5];
 
-const useStyles = makeStyles(() => ({ level: { flex: 1 } }));
+const useStyles = makeStyles(({ size }) => ({
+  level: { flex: 1 },
+  // There is no room for a tick, and colour alone does not tell everyone.
+  chosen: { borderWidth: size.focusLine },
+}));
 
 const inWords = (price) => {
   const [whole, fraction] = price.split('.');
@@ -45,7 +49,7 @@ export function InterestLevel() {
             selected={level === value}
             icon={undefined}
             showSelectedCheck={false}
-            style={styles.level}
+            style={[styles.level, level === value && styles.chosen]}
             onPress={() => onChange(level)}
           />
         ))}
@@ -54,12 +58,14 @@ export function InterestLevel() {
   );
 }
 
-/** The supplier's people, of whom the selected ones get linked to a new product. */
-export function PeopleToLink() {
+/** The supplier's people, of whom the selected ones get linked to a new product. `metAgainId` is a person known from another booth. */
+export function PeopleToLink({ metAgainId }) {
   const {
     field: { value, onChange },
   } = useController({ name: 'product.people' });
-  const people = useGroup(selectContactsByExhibitor, useWatch({ name: 'product.supplierExhibitorId' }));
+  const staff = useGroup(selectContactsByExhibitor, useWatch({ name: 'product.supplierExhibitorId' }));
+  const metAgain = useRecord('contact', metAgainId);
+  const people = metAgain && !staff.includes(metAgain) ? [metAgain, ...staff] : staff;
   if (!people.length) return null;
   const toggle = (id) => onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
   return (

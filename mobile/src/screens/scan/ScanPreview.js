@@ -8,7 +8,7 @@ import { Button } from '../../components/Button.js';
 import { CardDetails } from '../../components/CardDetails.js';
 import { TextField } from '../../components/Field.js';
 import { Page, Section } from '../../components/Page.js';
-import { PlanUsage, useUsage } from '../../components/PlanUsage.js';
+import { PlanUsage, useIsFull } from '../../components/PlanUsage.js';
 import { Row } from '../../components/Row.js';
 import { SelectField } from '../../components/SelectField';
 import { newId } from '../../services/ids.js';
@@ -32,7 +32,7 @@ export function ScanPreview({ fields, exhibitionId, onChooseExhibition, onSaved,
   const dispatch = useDispatch();
   const store = useStore();
   const exhibitions = useSelector(selectExhibitionList);
-  const { isFull } = useUsage('contact');
+  const isFull = useIsFull('contact');
   const [typedName, setTypedName] = useState('');
   // Made once, so that a second tap on Save writes the same records.
   const [ids] = useState(() => ({ contact: newId(), meeting: newId() }));

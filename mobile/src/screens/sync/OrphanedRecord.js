@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { ENTITIES } from '../../../../common/entities.js';
 import { Button } from '../../components/Button.js';
 import { DeleteRecord } from '../../components/form/DeleteRecord.js';
 import { Section } from '../../components/Page.js';
-import { RecordPicker } from '../../components/RecordPicker.js';
+import { ParentPicker } from '../../components/RecordPicker.js';
 import { Row } from '../../components/Row.js';
 import { StoredRecordCard } from '../../components/StoredRecordCard.js';
 import { Text } from '../../components/Text.js';
@@ -15,12 +15,11 @@ const NOUNS = { exhibition: 'show', contact: 'contact' };
 /** A record whose show or contact was deleted on another device: move it, or delete it. */
 export function OrphanedRecord({ entity, record, parent }) {
   const dispatch = useDispatch();
-  const store = useStore();
-  const [candidates, setCandidates] = useState(null);
+  const [isPicking, setPicking] = useState(false);
   const noun = NOUNS[parent.entity];
 
   function moveTo(target) {
-    setCandidates(null);
+    setPicking(false);
     const message = target ? `Moved to ${target.name}` : 'Kept';
     dispatch(save([{ entity, id: record.id, fields: { [parent.field]: target?.id ?? null } }], { message, undoable: true }));
   }
@@ -30,22 +29,18 @@ export function OrphanedRecord({ entity, record, parent }) {
       <StoredRecordCard isPlain entity={entity} record={record} />
       <Text tone="subtle">{`This ${entity}’s ${noun} has been deleted.`}</Text>
       <Row wraps>
-        <Button
-          label={`Move to another ${noun}`}
-          onPress={() => setCandidates([...store.getState().records[parent.entity].values()].reverse())}
-        />
+        <Button label={`Move to another ${noun}`} onPress={() => setPicking(true)} />
         {!ENTITIES[entity].fields[parent.field].isRequired && (
           <Button mode="contained-tonal" label={`Keep without a ${noun}`} onPress={() => moveTo(null)} />
         )}
         <DeleteRecord entity={entity} id={record.id} onDelete={(edits, message) => dispatch(save(edits, { message }))} />
       </Row>
-      {candidates && (
-        <RecordPicker
+      {isPicking && (
+        <ParentPicker
           entity={parent.entity}
           title={`Move to which ${noun}?`}
-          candidates={candidates}
           onPick={moveTo}
-          onDismiss={() => setCandidates(null)}
+          onDismiss={() => setPicking(false)}
         />
       )}
     </Section>
