@@ -17,17 +17,18 @@ const marksOf = ({ emails = [], phones = [], handle }) => [
   ...[fold(handle ?? '').replace(/^\s*@|\s/g, '')].filter(Boolean).map((name) => `handle ${name}`),
 ];
 
-const storedMarksOf = oncePerRecord(marksOf);
+/** A contact's emails, phones and handle as one text, for `createFinder`. */
+export const marksText = oncePerRecord((contact) => ['', ...marksOf(contact), ''].join('\n'));
 
-/** The first other contact with one of these emails, phones or handle, as `{ record, shared }`, where `shared` names which. */
-export function findSameContact(fields, contacts) {
-  const wanted = marksOf(fields);
-  if (!wanted.length) return null;
-  for (const record of contacts) {
-    const mark = record.id !== fields.id && storedMarksOf(record).find((one) => wanted.includes(one));
-    if (mark) return { record, shared: mark.split(' ')[0] };
-  }
-  return null;
+/**
+ * The first other contact with one of these emails, phones or handle, as `{ record, shared }`, where `shared` names which.
+ * `finder` searches the contacts by `marksText`.
+ */
+export function findSameContact(fields, finder) {
+  const wanted = marksOf(fields).map((mark) => `\n${mark}\n`);
+  const markIn = (text) => wanted.find((mark) => text.includes(mark));
+  const record = wanted.length ? finder.find(markIn).find(({ id }) => id !== fields.id) : null;
+  return record ? { record, shared: markIn(marksText(record)).trim().split(' ')[0] } : null;
 }
 
 const HALL_WORDS = /^(halle?|pavil+i?on|pabell[oó]n|padiglione)\.?|号?[馆館]$/gi;

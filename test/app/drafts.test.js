@@ -153,7 +153,7 @@ test('drafts whose show has been deleted are not saved under it', async () => {
   await user.tap('Next: contact');
   await user.seeScreen('New contact');
   expect(app.records('exhibitor')).toMatchObject([{ company: 'Alpha', exhibitionId: otherFair.id }]);
-  expect(screen.getByLabelText('Where met')).toHaveDisplayValue('HK Fair');
+  expect(await screen.findByLabelText('Where met')).toHaveDisplayValue('HK Fair');
 });
 
 test('a price that reads differently in a new currency is saved as the form says', async () => {

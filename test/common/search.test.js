@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { findSameContact, findSameStand } from '../../common/duplicates.js';
-import { createMatcher, searchText } from '../../common/search.js';
+import { findSameContact, findSameStand, marksText } from '../../common/duplicates.js';
+import { createFinder, createMatcher, searchText } from '../../common/search.js';
 import { fold } from '../../common/text.js';
 
 const finds = (query, contact) => createMatcher(query)(searchText('contact', contact));
@@ -51,13 +51,13 @@ test('a stand is found as a list prints it, and with or without its hyphen', () 
 
 test('a shared email, phone or handle marks the same person', () => {
   const amy = { id: 'a', emails: ['Amy@x.example'], phones: ['+86 20 5550 0142', '101'], handle: '@Amy_88' };
-  const shared = (fields) => findSameContact(fields, [amy])?.shared;
+  const shared = (fields) => findSameContact(fields, createFinder([amy], marksText))?.shared;
   assert.equal(shared({ emails: ['amy@X.example'] }), 'email');
   assert.equal(shared({ phones: ['020-55500142'] }), 'phone');
   assert.equal(shared({ phones: ['020 5550 0142 ext. 12'] }), 'phone');
   assert.equal(shared({ handle: '+862055500142' }), 'phone');
   assert.equal(shared({ handle: 'amy_88 ' }), 'handle');
-  assert.equal(shared({ emails: ['leo@x.example'], phones: ['101'], handle: '' }), undefined);
+  assert.equal(shared({ emails: ['leo@x.example', 'my@x.example'], phones: ['101'], handle: '' }), undefined);
   assert.equal(shared(amy), undefined);
 });
 

@@ -1,12 +1,12 @@
 import { standKey } from '../../../common/duplicates.js';
+import { oncePerRecord } from '../../../common/perRecord.js';
 import { compareText, fold } from '../../../common/text.js';
 
-/** Sorts by a text key that is worked out once for each record. */
 const by = (keyOf) => (records) =>
   records
-    .map((record) => [keyOf(record), record])
-    .sort(([a], [b]) => compareText(a, b))
-    .map(([, record]) => record);
+    .map((record) => ({ key: keyOf(record), record }))
+    .sort((a, b) => compareText(a.key, b.key))
+    .map(({ record }) => record);
 
 const WHOLE_DIGITS = 15;
 const FRACTION_DIGITS = 10;
@@ -19,8 +19,8 @@ function priceKey({ price, currency }) {
 }
 
 export const byStand = by(standKey);
-export const byName = by(({ name }) => fold(name));
-export const byInterest = by(({ interest, name }) => `${HIGHEST_INTEREST - interest}${fold(name)}`);
+export const byName = by(oncePerRecord(({ name }) => fold(name)));
+export const byInterest = by(oncePerRecord(({ interest, name }) => `${HIGHEST_INTEREST - interest}${fold(name)}`));
 
 /** Cheapest first within each currency, since there are no exchange rates offline. */
-export const byPrice = by(priceKey);
+export const byPrice = by(oncePerRecord(priceKey));

@@ -44,17 +44,18 @@ function groupAll(records, field, previous) {
   return groups;
 }
 
-/** The groups after edits that left each record in its group, or null after any other change. */
+/** The groups after additions, and edits that left each record in its group, or null after any other change. */
 function groupEdits(before, records, field, previous) {
-  const edits = [...changedIds(before, records)].map((id) => [before.get(id), records.get(id)]);
-  if (edits.some(([old, edited]) => !old || !edited || old[field] !== edited[field])) return null;
-  const groups = new Map(previous);
-  for (const key of new Set(edits.map(([old]) => old[field]))) {
-    groups.set(
-      key,
-      previous.get(key).map(({ id }) => records.get(id)),
-    );
+  const touched = new Map();
+  for (const id of changedIds(before, records)) {
+    const [old, record] = [before.get(id), records.get(id)];
+    if (!record || (old && old[field] !== record[field])) return null;
+    const key = record[field];
+    if (!touched.has(key)) touched.set(key, previous.get(key)?.map((member) => records.get(member.id)) ?? []);
+    if (!old) touched.get(key).push(record);
   }
+  const groups = new Map(previous);
+  for (const [key, group] of touched) groups.set(key, group);
   return groups;
 }
 

@@ -65,14 +65,19 @@ export const selectTextOf = {
   contact: selectContactText,
 };
 
+/** A finder whose texts are gathered while the app is idle. */
+export function useFinder(items, textOf) {
+  const finder = useMemo(() => createFinder(items, textOf), [items, textOf]);
+  useEffect(() => repeatWhenIdle(finder.gatherSome), [finder]);
+  return finder;
+}
+
 /**
  * The `items` that hold every word of `query`, or `items` itself while it is empty. Each item is a record of `entity`, or a
  * contact's card.
  */
 export function useMatching(entity, items, query) {
-  const textOf = useSelector(selectTextOf[entity]);
-  const finder = useMemo(() => createFinder(items, textOf), [items, textOf]);
-  useEffect(() => repeatWhenIdle(finder.gatherSome), [finder]);
+  const finder = useFinder(items, useSelector(selectTextOf[entity]));
   return useMemo(() => {
     const matches = createMatcher(query);
     return matches ? finder.find(matches) : items;

@@ -1,7 +1,7 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { Children, useDeferredValue, useState } from 'react';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { ENTITIES } from '../../../../common/entities.js';
 import { makeStyles } from '../../theme/index.js';
@@ -29,6 +29,14 @@ const useStyles = makeStyles(({ colors, column, size, space }) => ({
   pair: { alignItems: 'flex-start' },
   half: { flexGrow: 1, flexBasis: size.halfField, minWidth: 0 },
 }));
+
+/** `useForm` redraws its component as soon as it has mounted. Here that spares the fields. */
+function FormScope({ fields, children }) {
+  useForm({ formControl: fields });
+  return <FormProvider {...fields}>{children}</FormProvider>;
+}
+
+const AfterFirstPaint = ({ children }) => useDeferredValue(true, false) && children;
 
 function SaveBar({ actions, isBlocked, skipsSave, onPress }) {
   const styles = useStyles();
@@ -59,17 +67,28 @@ function SaveBar({ actions, isBlocked, skipsSave, onPress }) {
 }
 
 /**
- * A form from `useRecordForm`, with Save above the keyboard.
+ * A form from `useRecordForm`, with Save above the keyboard. Its first section is drawn first, so that typing need not wait.
  * `nextSteps` are more buttons that save, as `{ label, go(edits), canSkip }`. With `canSkip`, an empty or blocked
  * form goes on unsaved. `afterSave` is such a step for Save itself, which otherwise goes back. `onSaved` hears of every save.
+ * `notice` stands above a new record's fields.
  */
-export function FormPage({ form, toEdits = Object.values, onSaved, afterSave, nextSteps = [], isBlocked = false, children }) {
+export function FormPage({
+  form,
+  toEdits = Object.values,
+  onSaved,
+  afterSave,
+  nextSteps = [],
+  isBlocked = false,
+  notice,
+  children,
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const headerHeight = useHeaderHeight();
   const [openedAt] = useState(Date.now);
   if (form.isMissing) return <MissingRecord noun={form.entity} />;
 
+  const [firstSection, ...otherSections] = Children.toArray(children);
   const parent = form.isNew && requiredParent(form.entity);
   const saveAndGo = ({ go = () => navigation.goBack() }) =>
     form.submit(toEdits, (edits) => {
@@ -85,15 +104,18 @@ export function FormPage({ form, toEdits = Object.values, onSaved, afterSave, ne
   }
 
   return (
-    <FormProvider {...form.fields}>
+    <FormScope fields={form.fields}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.screen}>
         <Page>
           {form.isRestored && <DraftNotice form={form} />}
           {parent && <LostParentNotice entity={form.entity} parent={parent} />}
           {form.wasDeleted && <Notice tone="warning" message={`This ${form.entity} has been deleted. Saving brings it back.`} />}
-          {!form.isNew && <SyncNotice entity={form.entity} id={form.id} />}
-          {children}
-          {!form.isNew && !form.wasDeleted && <DeleteFromForm form={form} />}
+          {form.isNew ? notice : <SyncNotice entity={form.entity} id={form.id} />}
+          {firstSection}
+          <AfterFirstPaint>
+            {otherSections}
+            {!form.isNew && !form.wasDeleted && <DeleteFromForm form={form} />}
+          </AfterFirstPaint>
         </Page>
         <SaveBar
           actions={[{ label: 'Save', ...afterSave }, ...nextSteps]}
@@ -102,7 +124,7 @@ export function FormPage({ form, toEdits = Object.values, onSaved, afterSave, ne
           onPress={take}
         />
       </KeyboardAvoidingView>
-    </FormProvider>
+    </FormScope>
   );
 }
 

@@ -1,5 +1,6 @@
 // The plain inputs of a record form. Each takes `name` as `entity.field`.
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { selectRecent } from '../../store/preferences.js';
 import { Chip, ChipStrip } from '../Chip.js';
@@ -80,5 +81,11 @@ export function FormCode({ list, options, ...rest }) {
     ],
     [options, recent],
   );
-  return <FormSelect options={ordered} canBeEmpty {...rest} />;
+  // Hundreds of options would hold up the form's first paint.
+  const chosen = useWatch({ name: rest.name });
+  const shown = useDeferredValue(
+    ordered,
+    options.filter(({ value }) => value === chosen),
+  );
+  return <FormSelect options={shown} canBeEmpty {...rest} />;
 }

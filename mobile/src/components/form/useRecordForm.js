@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { createFormControl } from 'react-hook-form';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { ENTITIES } from '../../../../common/entities.js';
 import { save } from '../../store/edits.js';
@@ -45,12 +45,15 @@ export function useRecordForm(describeParts) {
     const state = store.getState();
     return mapValues(describeParts(state), (part, entity) => openPart(entity, part, state.records, state.drafts.get(draftKey)));
   });
-  const fields = useForm({
-    defaultValues: mapValues(parts, ({ typed }) => typed),
-    resolver: (values) => resolveForm(values, parts, store.getState().records),
-    mode: 'onChange',
-    delayError: ERROR_DELAY_MS,
-  });
+  const resolver = (values) => resolveForm(values, parts, store.getState().records);
+  const [{ formControl: fields }] = useState(() =>
+    createFormControl({
+      defaultValues: mapValues(parts, ({ typed }) => typed),
+      resolver,
+      mode: 'onChange',
+      delayError: ERROR_DELAY_MS,
+    }),
+  );
   const draft = useDraft(draftKey);
   const isClosing = useRef(false);
 
@@ -100,11 +103,12 @@ export function useRecordForm(describeParts) {
     isTouched: (name) => isTouched(parts[name], fields.getValues(name)),
 
     /** `toEdits` gets each part's edit by entity, and gives those to save. `onSaved` runs after the commit. */
-    submit: (toEdits, onSaved) =>
-      fields.handleSubmit(async () => {
-        const edits = readEdits();
-        if (await commit(toEdits(edits), `${ENTITIES[entity].label} saved`)) onSaved(edits);
-      })(),
+    async submit(toEdits, onSaved) {
+      // Not through `handleSubmit`, which redraws every field before a good form is saved.
+      if (Object.keys(resolver(fields.getValues()).errors).length) return fields.trigger(undefined, { shouldFocus: true });
+      const edits = readEdits();
+      if (await commit(toEdits(edits), `${ENTITIES[entity].label} saved`)) onSaved(edits);
+    },
 
     discardDraft() {
       fields.reset(mapValues(parts, ({ initial }) => initial));

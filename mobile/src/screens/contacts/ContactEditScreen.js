@@ -72,8 +72,8 @@ export function ContactEditScreen({ navigation, route: { params = {} } }) {
       toEdits={toEdits}
       nextSteps={form.isNew && params.exhibitorId ? [nextBooth, nextProduct] : []}
       isBlocked={form.isNew && isFull}
+      notice={<PlanUsage entity="contact" />}
     >
-      {form.isNew && <PlanUsage entity="contact" />}
       <Section title="Person">
         <FormText name="contact.name" next="contact.company" autoFocus={form.isNew && !isFull} {...PROPER_NAME} />
         <FormText name="contact.company" next="contact.role" {...PROPER_NAME} />

@@ -1,17 +1,20 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { findSameContact } from '../../../../common/duplicates.js';
+import { findSameContact, marksText } from '../../../../common/duplicates.js';
 import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
 import { selectAll } from '../../store/records.js';
+import { useFinder } from '../../store/searchIndex.js';
 
 /** Warns, without blocking, when another contact has one of these emails, phones or handle. `id` is the contact itself. */
 export function SameContactNotice({ id, emails, phones, handle, onAddMeeting }) {
-  const contacts = useSelector(selectAll('contact'));
-  const twin = useMemo(
-    () => findSameContact({ id, emails, phones, handle }, contacts.values()),
-    [contacts, emails, handle, id, phones],
+  // Deferred, so that the form's own save does not wait for another search.
+  const contacts = useDeferredValue(useSelector(selectAll('contact')));
+  const finder = useFinder(
+    useMemo(() => [...contacts.values()], [contacts]),
+    marksText,
   );
+  const twin = useMemo(() => findSameContact({ id, emails, phones, handle }, finder), [emails, finder, handle, id, phones]);
   if (!twin) return null;
   const { record, shared } = twin;
   return (
