@@ -42,22 +42,26 @@ export function searchText(entity, record) {
   return text;
 }
 
-// A list prints "Hall 4.1, Booth B12", though only "4.1" and "B12" are stored.
-const STAND_WORDS = /(^|\s)(hall|booth)\s+(?=\S{0,20} ?\d)/g;
+// A word, or a stand as a list prints it: "Hall 4.1, Booth B12", of which only "4.1" and "B12" are stored.
+const TERMS = /(hall|booth)\s+(\p{L}{0,3}[ -]?\d[^\s,]*),?|(\S+?),?(?=\s|$)/gu;
 
-function createWordTest(word) {
-  const joined = word.replace(/(?<=\p{L})-(?=\d)/gu, '');
-  return joined === word ? (text) => text.includes(word) : (text) => text.includes(word) || text.includes(joined);
+/** The texts of which any one shows that a record holds the term. */
+function spellingsOf([, standWord, stand, word]) {
+  const typed = word ?? stand;
+  const spellings = [...new Set([typed, typed.replace(/(?<=\p{L})[ -](?=\d)/gu, '')])];
+  return word ? spellings : spellings.flatMap((spelling) => [`\n${spelling}`, `${standWord} ${spelling}`]);
 }
 
 /** Gives a test of whether folded text holds every word of the query, or null for an empty query. */
 export function createMatcher(query) {
   const wanted = fold(query).trim();
   if (!wanted) return null;
-  const tests = wanted.replace(STAND_WORDS, '$1').split(/,?\s+/).map(createWordTest);
+  const terms = [...wanted.matchAll(TERMS)].map(spellingsOf);
   // A number that is dialled at home starts with a zero that its stored form lacks.
   const digits = PHONE_LIKE.test(wanted) ? digitsOf(wanted).replace(/^0+(?=\d{5})/, '') : '';
-  return (text) => tests.every((isIn) => isIn(text)) || (digits.length >= FEWEST_DIGITS && text.includes(digits));
+  return (text) =>
+    terms.every((spellings) => spellings.some((spelling) => text.includes(spelling))) ||
+    (digits.length >= FEWEST_DIGITS && text.includes(digits));
 }
 
 const GATHERED_AT_ONCE = 50;

@@ -43,9 +43,9 @@ test('a phone is found however its digits are spaced', () => {
 test('a stand is found as a list prints it, and with or without its hyphen', () => {
   for (const booth of ['B12', 'B-12', 'B 12']) {
     const text = searchText('exhibitor', { company: 'Minghui', hall: '4.1', booth });
-    for (const query of ['Hall 4.1', 'booth b12', 'Hall 4.1, Booth B12', 'B-12'])
+    for (const query of ['Hall 4.1', 'booth b12', 'Booth B 12', 'Hall 4.1, Booth B12', 'B-12'])
       assert.ok(createMatcher(query)(text), `${query} finds ${booth}`);
-    for (const query of ['hall', 'Hall 4.2', 'B-13']) assert.equal(createMatcher(query)(text), false, query);
+    for (const query of ['hall', 'Hall 4.2', 'Hall 1', 'B-13']) assert.equal(createMatcher(query)(text), false, query);
   }
 });
 
