@@ -24,7 +24,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     alignItems: 'center',
     paddingRight: space.xs,
     borderRadius: radius.card,
-    backgroundColor: colors.headerPill,
+    backgroundColor: colors.selectionBar,
     boxShadow: `0 3px 8px ${colors.shadow}`,
   },
   count: { flex: 1, color: colors.onHeader },
