@@ -5,8 +5,8 @@ import { plainCharacters } from './text.js';
 // Thousands, or India's lakhs.
 const GROUPED = /^[1-9]\d{0,2}((?:_\d{2})*(?:_\d{3})+)$/;
 
-// A point after a word may be its own, as in `Rs. 50`. After a symbol it is the price's, as in `$.50`.
-const UNIT_BEFORE = /^([\p{L}\p{Sc}]+)(?:(?<=\p{L})\.(?= )|(?<=^Rs|^Rp)\.)?(?= ?[\d.,])/iu;
+// A point after a word is the word's, as in `Rs.50`. After a code it could be either's, and is refused.
+const UNIT_BEFORE = /^(?![a-z]{3}\.\d)([\p{L}\p{Sc}]+)(?:(?<=\p{L})\.)?(?= ?[\d.,])/iu;
 const UNIT_AFTER = /([\p{L}\p{Sc}]{1,20})\.?$/u;
 
 const tidy = (typed) =>
@@ -39,25 +39,18 @@ export function readPrice(typed, currency) {
   if (unit && !(currency && namesCurrency(unit, currency))) {
     return { error: `Write it in digits, like 2.35, without “${unit.slice(0, 20)}”, and choose its currency.` };
   }
-  // `12,-` says that there are no cents.
-  const number = text
+  const [number, noCents] = text
     .replace(written, '')
     .trim()
-    .replace(/[.,]\p{Pd}{1,2}$/u, '');
+    .split(/([.,]\p{Pd}{1,2})$/u);
 
   const asWhole = ungroup(number);
   const [, before, mark, fraction] = number.match(/^(.*)([.,])(\d*)$/) ?? [];
-  const whole = mark && !before.includes(mark) && (before || fraction) && ungroup(before || '0');
+  const whole = mark && !noCents && !before.includes(mark) && (before || fraction) && ungroup(before || '0');
   const asDecimal = whole && (fraction ? `${whole}.${fraction}` : whole);
 
   if (asWhole && asDecimal) return pickReading({ asWhole, asDecimal, mark, currency });
   return asWhole || asDecimal ? { value: asWhole || asDecimal } : { error: 'Enter one price of 0 or more, like 2.35.' };
-}
-
-/** A stored price as text that reads back as the same amount. */
-export function writePrice(price, currency) {
-  const { value, other } = readPrice(price, currency);
-  return value === price ? price : other;
 }
 
 /** Reads a whole number, with or without group separators or its own `unit`. Anything else is left for validation to refuse. */

@@ -20,14 +20,17 @@ export const splitPhones = (text) =>
     .split(BETWEEN_PHONES)
     .map((phone) => phone.trim().replace(/^tel:/i, ''));
 
+// As in 020 5550 0142/0143.
+const OTHER_ENDINGS = /\/(?<=(?:\d\D{0,3}){10}\/).*/;
+
 /** The first number in the text as digits and a leading plus, without its "(0)" or extension. Empty if there is none. */
 export function dialled(phone) {
-  const number = splitPhones(phone)[0].match(/\(?\+?[ (]{0,4}\d[\d\s().\p{Pd}/]*/u)?.[0] ?? '';
+  const number =
+    splitPhones(phone)[0]
+      .replace(OTHER_ENDINGS, '')
+      .match(/\(?\+?[ (]{0,4}\d[\d\s().\p{Pd}/]*/u)?.[0] ?? '';
   return number.includes('+') ? `+${number.replace('(0)', '').replace(/\D/g, '')}` : number.replace(/\D/g, '');
 }
 
-const MOST_DIGITS = 15;
-
-/** Whether two numbers have run together. An exit code, an extension after a dash, and other endings after a slash do not count. */
-export const isRunTogether = (phone) =>
-  dialled(phone.replace(/\/.*|-\d{1,5}$/, '')).replace(/^(\+|00|011)/, '').length > MOST_DIGITS;
+/** Whether a run of digits is longer than any one number with its exit code and extension. */
+export const isRunTogether = (phone) => /^(?:\d[ -]?){20}/.test(phone.replace(/^\D*(00)?/, ''));

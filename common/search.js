@@ -43,25 +43,28 @@ export function searchText(entity, record) {
 }
 
 // A word, or a stand as a list prints it: "Hall 4.1, Booth B12", of which only "4.1" and "B12" are stored.
-const TERMS = /(hall|booth)\s+(\p{L}{0,3}[ -]?\d[^\s,]*),?|(\S+?),?(?=\s|$)/gu;
+const TERMS = /(hall|booth)\s+((?:\p{L}{0,3}-?|\p{L} )\d[^\s,]*),?|(\S+?),?(?=\s|$)/gu;
 
-/** The texts of which any one shows that a record holds the term. */
-function spellingsOf([, standWord, stand, word]) {
+// The same words in other uses, as in "Hall sensor A3144".
+const NOT_A_STAND = { hall: /hall(?! \p{L}?[ -]?\d)/u, booth: /booth(?! \p{L}?[ -]?\d)/u };
+
+/** A test of whether a text holds the term. B-12 is also B12, and a stand matches from its start: hall 4 is not hall 14. */
+function createTermTest([, standWord, stand, word]) {
   const typed = word ?? stand;
-  const spellings = [...new Set([typed, typed.replace(/(?<=\p{L})[ -](?=\d)/gu, '')])];
-  return word ? spellings : spellings.flatMap((spelling) => [`\n${spelling}`, `${standWord} ${spelling}`]);
+  const joined = typed.replace(/(?<=\p{L})[ -](?=\d)/gu, '');
+  const holds = (before) => (text) => text.includes(before + typed) || (joined !== typed && text.includes(before + joined));
+  const [anywhere, asValue, asPrinted] = ['', '\n', `${standWord} `].map(holds);
+  return word ? anywhere : (text) => anywhere(text) && (asValue(text) || asPrinted(text) || NOT_A_STAND[standWord].test(text));
 }
 
 /** Gives a test of whether folded text holds every word of the query, or null for an empty query. */
 export function createMatcher(query) {
   const wanted = fold(query).trim();
   if (!wanted) return null;
-  const terms = [...wanted.matchAll(TERMS)].map(spellingsOf);
+  const terms = [...wanted.matchAll(TERMS)].map(createTermTest);
   // A number that is dialled at home starts with a zero that its stored form lacks.
   const digits = PHONE_LIKE.test(wanted) ? digitsOf(wanted).replace(/^0+(?=\d{5})/, '') : '';
-  return (text) =>
-    terms.every((spellings) => spellings.some((spelling) => text.includes(spelling))) ||
-    (digits.length >= FEWEST_DIGITS && text.includes(digits));
+  return (text) => terms.every((isIn) => isIn(text)) || (digits.length >= FEWEST_DIGITS && text.includes(digits));
 }
 
 const GATHERED_AT_ONCE = 50;

@@ -2,7 +2,7 @@
 import { splitEmails } from './emails.js';
 import { ENTITIES } from './entities.js';
 import { LIMITS } from './limits.js';
-import { readPrice, readQuantity, writePrice } from './numbers.js';
+import { readPrice, readQuantity } from './numbers.js';
 import { isRunTogether, splitPhones } from './phones.js';
 import { uniqueTags } from './text.js';
 import { validate } from './validation.js';
@@ -15,22 +15,21 @@ const SPLITTERS = { email: splitEmails, phone: splitPhones, tag: (text) => text.
 const LONGEST_BOX = LIMITS.lineLength * LIMITS.listItems;
 
 /** The items of a list field, each once. One box may hold several, as pasting leaves them. */
-export function readList(of, typedItems) {
-  const items = typedItems
-    .flatMap((text) => (text.length > LONGEST_BOX ? text : SPLITTERS[of](text)))
-    .map(oneLine)
-    .filter(Boolean);
+export function readList(of, typedItems, stored = []) {
+  const readBox = (text) => (text.length > LONGEST_BOX ? [text] : SPLITTERS[of](text)).map(oneLine);
+  const items = typedItems.flatMap((text) => (stored.includes(text) ? text : readBox(text))).filter(Boolean);
   return of === 'tag' ? uniqueTags(items) : [...new Set(items)];
 }
 
-function readListField(of, typed) {
-  const value = readList(of, typed);
-  const joined = of === 'phone' && value.find(isRunTogether);
+function readListField(of, typed, stored) {
+  const value = readList(of, typed, stored);
+  const joined = of === 'phone' && value.find((phone) => !stored?.includes(phone) && isRunTogether(phone));
   return { value, error: joined && `“${joined.slice(0, 60)}” is too long for one number. Put a comma between two.` };
 }
 
-function readField(field, typed, allTyped) {
-  if (field.kind === 'list') return readListField(field.of, typed);
+function readField(field, typed, allTyped, stored) {
+  if (field.kind === 'list') return readListField(field.of, typed, stored);
+  if (typed === stored) return { value: stored };
   if (typeof typed !== 'string') return { value: typed };
   if (!typed.trim()) return { value: null };
   if (field.kind === 'decimal') return readPrice(typed, allTyped.currency);
@@ -43,14 +42,19 @@ export const toTyped = (entity, record) =>
   Object.fromEntries(
     Object.entries(ENTITIES[entity].fields).map(([name, { kind }]) => {
       if (kind === 'list') return [name, record[name] ?? []];
-      if (kind === 'decimal' && record[name]) return [name, writePrice(record[name], record.currency)];
       return [name, kind === 'quantity' ? String(record[name] ?? '') : (record[name] ?? '')];
     }),
   );
 
-/** Reads a form's values. Gives the `fields` as far as they can be read, and `errors` by field if any is bad. */
-export function fromTyped(entity, typed) {
-  const readings = Object.entries(ENTITIES[entity].fields).map(([name, field]) => [name, readField(field, typed[name], typed)]);
+/**
+ * Reads a form's values. Gives the `fields` as far as they can be read, and `errors` by field if any is bad.
+ * What is unchanged from the `stored` record is not read again, since it may have come by other rules.
+ */
+export function fromTyped(entity, typed, stored) {
+  const readings = Object.entries(ENTITIES[entity].fields).map(([name, field]) => [
+    name,
+    readField(field, typed[name], typed, stored?.[name]),
+  ]);
   const fields = Object.fromEntries(readings.map(([name, { value = null }]) => [name, value]));
   const unreadable = readings.filter(([, { error }]) => error).map(([name, { error }]) => [name, error]);
   const errors = { ...validate(entity, fields).errors, ...Object.fromEntries(unreadable) };

@@ -68,10 +68,10 @@ test('the company and "Where met" follow the booth, until the user writes them',
 
   await user.fill({ Name: 'Gina', Company: 'Agency', 'Where met': 'Taxi' });
   await user.choose('Exhibition', fair.id);
-  await user.tap('Exhibitor: None');
-  await user.openCard('Alpha');
+  await user.tap('Exhibitor: Alpha');
+  await user.openCard('Beta');
   await save('Contact');
-  expect(app.records('contact')).toMatchObject([{ company: 'Agency', exhibitorId: alpha.id, exhibitionId: fair.id }]);
+  expect(app.records('contact')).toMatchObject([{ company: 'Agency', exhibitorId: beta.id, exhibitionId: fair.id }]);
   expect(app.records('meeting')).toMatchObject([{ place: 'Taxi', exhibitionId: fair.id }]);
 });
 
@@ -91,6 +91,22 @@ test.each([
   await save('Contact');
   expect(app.records('contact')).toMatchObject([{ exhibitionId: otherFair.id, exhibitorId: null, company: 'Alpha' }]);
   expect(app.records('meeting')).toMatchObject(meetings);
+});
+
+test.each([
+  ['no show', fair, [''], null],
+  ['no show and back', fair, ['', fair.id], fair.id],
+  ['another show and back', fair, [otherFair.id, fair.id], fair.id],
+  ['the show of their meeting and back', otherFair, [fair.id, otherFair.id], otherFair.id],
+])('moving a contact to %s leaves the meeting as it was', async (_move, home, choices, exhibitionId) => {
+  const person = contact(home, { exhibitorId: home === fair ? alpha.id : null });
+  const talk = { exhibitionId: fair.id, place: AT_ALPHA };
+  const app = await launchSignedIn({ records: [fair, otherFair, alpha, person, meeting(person, talk)] });
+  await editPerson();
+  for (const choice of choices) await user.choose('Exhibition', choice);
+  await save('Contact');
+  expect(app.records('contact')).toMatchObject([{ exhibitionId, exhibitorId: exhibitionId && person.fields.exhibitorId }]);
+  expect(app.records('meeting')).toMatchObject([talk]);
 });
 
 test('a person met again keeps all that was typed, and the flow goes on to their product', async () => {

@@ -49,6 +49,13 @@ test('a stand is found as a list prints it, and with or without its hyphen', () 
   }
 });
 
+test('"hall" and "booth" are still plain words in a name', () => {
+  assert.ok(finds('hall a3144', { name: 'Hall sensor A3144' }));
+  assert.ok(finds('booth 360', { name: 'Photo booth kit 360' }));
+  assert.ok(finds('hall 7700', { name: 'Tom Hall', phones: ['020 5550 7700'] }));
+  assert.equal(finds('hall 4.1', { name: 'Amy', notes: 'Hall 14.1, Booth B2' }), false);
+});
+
 test('a shared email, phone or handle marks the same person', () => {
   const amy = { id: 'a', emails: ['Amy@x.example'], phones: ['+86 20 5550 0142', '101'], handle: '@Amy_88' };
   const shared = (fields) => findSameContact(fields, createFinder([amy], marksText))?.shared;

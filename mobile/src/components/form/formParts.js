@@ -36,22 +36,20 @@ export const requiredParent = (entity) => PARENTS[entity].find(({ field }) => EN
 
 /** The edit that saves a part: all of a new record, and of a stored one only what the user changed. */
 export function toEdit(entity, part, typed, records) {
-  const { fields } = fromTyped(entity, typed);
+  const { fields } = fromTyped(entity, typed, part.original);
   // A draft can outlive a record that it points at, which the form then shows as empty.
   function isShown(name) {
     const { entity: target, isRequired } = ENTITIES[entity].fields[name];
     return fields[name] !== null && (!target || isRequired || records[target].has(fields[name]));
   }
-  // A price can read differently once its currency has changed.
-  const before = fromTyped(entity, part.initial).fields;
   const changed = changedValues(part, typed);
-  const isChanged = (name) => name in changed || !sameContent(fields[name], before[name]);
+  const isChanged = (name) => name in changed;
   return { entity, id: part.id, original: part.original, fields: only(fields, part.original ? isChanged : isShown) };
 }
 
 /** react-hook-form's resolver, over the rules in `common/`. A new subject's parent must also be among the `records`. */
 export function resolveForm(values, parts, records) {
-  const byEntity = mapValues(values, (typed, entity) => fromTyped(entity, typed).errors);
+  const byEntity = mapValues(values, (typed, entity) => fromTyped(entity, typed, parts[entity].original).errors);
   const [[subject, { original }]] = Object.entries(parts);
   const parent = !original && requiredParent(subject);
   if (parent && !records[parent.entity].has(values[subject][parent.field]))
@@ -65,9 +63,9 @@ export function resolveForm(values, parts, records) {
 }
 
 /** The names, as `entity.field`, of the fields that hold bad input. */
-export const badlyTyped = (values) =>
+export const badlyTyped = (values, parts) =>
   Object.entries(values).flatMap(([entity, typed]) =>
-    Object.keys(fromTyped(entity, typed).errors ?? {})
+    Object.keys(fromTyped(entity, typed, parts[entity].original).errors ?? {})
       .filter((name) => typed[name]?.length)
       .map((name) => `${entity}.${name}`),
   );

@@ -66,7 +66,7 @@ export function useRecordForm(describeParts) {
     [draft, fields, parts, route],
   );
 
-  useEffect(() => void (isRestored && fields.trigger(badlyTyped(fields.getValues()))), [fields, isRestored]);
+  useEffect(() => void (isRestored && fields.trigger(badlyTyped(fields.getValues(), parts))), [fields, isRestored, parts]);
 
   const hasInput = useCallback(() => touchedEntities(parts, fields.getValues()).length > 0, [fields, parts]);
   useEffect(

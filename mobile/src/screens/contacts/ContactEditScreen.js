@@ -16,6 +16,7 @@ import { keepDraft } from '../../store/edits.js';
 import { selectTags, spellAsKnown } from '../../store/tags.js';
 import { asMeetingWith, contactParts, followBooth, isMeetingWritten, toContactEdits } from './contactForm.js';
 import { MeetingFields } from './MeetingFields.js';
+import { boothAt } from './meetings.js';
 import { SameContactNotice } from './SameContactNotice.js';
 
 function WatchForTwin(props) {
@@ -30,12 +31,12 @@ export function ContactEditScreen({ navigation, route: { params = {} } }) {
   const form = useRecordForm((state) => contactParts(state, params));
   const { getValues, setValue } = form.fields;
   const isFull = useIsFull('contact');
-  const isMeetingStored = Boolean(form.originalOf('meeting'));
+  const start = { opened: form.originalOf('contact') ?? params, stored: form.originalOf('meeting') };
 
   function toEdits({ contact, meeting }) {
     const tags = contact.fields.tags && spellAsKnown(contact.fields.tags, selectTags(store.getState()));
     const spelled = { ...contact, fields: { ...contact.fields, ...(tags && { tags }) } };
-    const withMeeting = isMeetingStored
+    const withMeeting = start.stored
       ? form.isTouched('meeting') || form.wasDeleted
       : isMeetingWritten(store.getState().records, getValues());
     return toContactEdits(spelled, meeting, { withMeeting });
@@ -56,7 +57,6 @@ export function ContactEditScreen({ navigation, route: { params = {} } }) {
   }
 
   function moveTo(booth) {
-    const start = { opened: form.originalOf('contact') ?? params, isMeetingStored };
     for (const [name, value] of Object.entries(followBooth(store.getState().records, getValues(), booth, start)))
       setValue(name, value);
   }
@@ -93,7 +93,7 @@ export function ContactEditScreen({ navigation, route: { params = {} } }) {
         <FormExhibition
           name="contact.exhibitionId"
           canBeEmpty
-          beforeChange={(exhibitionId) => moveTo({ exhibitionId, exhibitorId: '' })}
+          beforeChange={(exhibitionId) => moveTo(boothAt(start.opened, exhibitionId))}
         />
         <FormExhibitor
           name="contact.exhibitorId"

@@ -32,18 +32,18 @@ export function contactParts(state, { id, exhibitionId, exhibitorId }) {
 
 /**
  * The form's values that follow when its show or booth becomes `to`, by name: those that were prefilled from the old one, and
- * the show of a meeting that was there. `opened` is the booth that the form started at.
+ * the show of a meeting that was there. `opened` is the booth that the form started at, and `stored` its meeting then.
  */
-export function followBooth(records, { contact, meeting }, to, { opened, isMeetingStored }) {
+export function followBooth(records, { contact, meeting }, to, { opened, stored }) {
   const companyAt = ({ exhibitorId }) => records.exhibitor.get(exhibitorId)?.company;
   const isCompanyPrefilled = ['', companyAt(contact), companyAt(opened)].includes(contact.company);
-  const wasThere = !isMeetingStored || (meeting.exhibitionId && meeting.exhibitionId === contact.exhibitionId);
+  const wasThere = !stored || (stored.exhibitionId && stored.exhibitionId === opened.exhibitionId);
   return {
     'contact.exhibitorId': to.exhibitorId,
     'contact.company': (isCompanyPrefilled && companyAt(to)) || contact.company,
     ...(wasThere && {
-      'meeting.exhibitionId': to.exhibitionId,
-      'meeting.place': followPlace(records, meeting.place, contact, to),
+      'meeting.exhibitionId': to.exhibitionId || (stored?.exhibitionId ?? ''),
+      'meeting.place': followPlace(records, meeting.place, { from: contact, to, opened, stored }),
     }),
   };
 }

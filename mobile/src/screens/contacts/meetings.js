@@ -12,10 +12,24 @@ export const meetingDefaults = (records, { contactId, ...booth }) => ({
   place: placeAt(records, booth),
 });
 
-/** "Where met" after a move from one booth or show to another. It follows, unless the user wrote it. */
-export function followPlace(records, place, from, to) {
-  const prefills = ['', placeAt(records, from), placeAt(records, { exhibitionId: from.exhibitionId })];
-  return prefills.includes(place) ? placeAt(records, to) : place;
+/** A form's booth once its show is this one: the booth that it `opened` at, or none. */
+export const boothAt = (opened, exhibitionId) => ({
+  exhibitionId,
+  exhibitorId: (exhibitionId === opened.exhibitionId && opened.exhibitorId) || '',
+});
+
+/**
+ * "Where met" after a form's move `from` one booth `to` another. It follows, unless the user wrote it. That of a `stored` meeting
+ * is never blanked, and comes back when the form returns to where it `opened`.
+ */
+export function followPlace(records, place, { from, to, opened, stored }) {
+  function placeFor(booth) {
+    if (!stored) return placeAt(records, booth);
+    const isPrefill = [opened, { exhibitionId: opened.exhibitionId }].some((start) => placeAt(records, start) === stored.place);
+    const hasMoved = ['exhibitionId', 'exhibitorId'].some((name) => booth[name] && booth[name] !== opened[name]);
+    return isPrefill && hasMoved ? placeAt(records, booth) : (stored.place ?? '');
+  }
+  return place === placeFor(from) ? placeFor(to) : place;
 }
 
 export const isDone = (meeting) => Boolean(meeting?.nextActionDoneAt) && hasAction(meeting);

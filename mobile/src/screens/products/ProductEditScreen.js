@@ -61,7 +61,7 @@ export function ProductEditScreen({ route: { params = {} } }) {
           <FormText name="product.price" next="product.moq" checks="product.currency" inputMode="decimal" />
           <FormCode name="product.currency" checks="product.price" list="currency" options={CURRENCY_OPTIONS} />
         </SideBySide>
-        <PriceReading />
+        <PriceReading stored={form.originalOf('product')?.price} />
         <SideBySide>
           <FormText name="product.moq" next="product.moqUnit" inputMode="numeric" />
           <FormText name="product.moqUnit" checks="product.moq" selectTextOnFocus {...VERBATIM} />

@@ -22,11 +22,11 @@ const inWords = (price) => {
   return fraction ? `${price} (between ${whole} and ${Number(whole) + 1})` : `${price} (no decimals)`;
 };
 
-/** Says how a price such as 1,250 is being read, and offers the other reading. */
-export function PriceReading() {
+/** Says how a price such as 1,250 is being read, and offers the other reading. The `stored` price is not in doubt. */
+export function PriceReading({ stored }) {
   const { value: typed, onChange } = useField('product.price');
   const { value, other } = readPrice(typed, useWatch({ name: 'product.currency' }));
-  if (!other) return null;
+  if (!other || typed === stored) return null;
   return (
     <Notice tone="warning" message={`This price is read as ${inWords(value)}.`}>
       <Button mode="text" label={`I mean ${other}`} onPress={() => onChange(other)} />
