@@ -4,11 +4,11 @@ import { plainCharacters } from './text.js';
 const BETWEEN_PHONES = new RegExp(
   [
     // Not before an extension, such as ", ext. 12".
-    /[,;、|\n](?!\s{0,3}(?:[\p{L}#]{1,10}[.:= ]{0,3})?\d{1,5}\s{0,3}(?:$|[,;、|\n]))/u,
+    /[,;、\n](?!\s{0,3}(?:[\p{L}#]{1,10}[.:= ]{0,3})?\d{1,5}\s{0,3}(?:$|[,;、\n]))/u,
     // A slash parts two whole numbers, but not an area code or other endings from the rest.
-    /\/(?<=(?:\d\D{0,3}){7}\/)(?=(?:\D{0,3}\d){7})(?!(?:\d{1,4}\/){1,5}\d{1,4}$)/u,
+    /[/|](?<=(?:\d\D{0,3}){7}[/|])(?=(?:\D{0,3}\d){7})(?!(?:\d{1,4}\/){1,5}\d{1,4}$)/u,
     // A browser turns a pasted line break into a space, which shows only before a plus or a label.
-    /\s(?<=\d\s)(?=\s{0,3}(?:\(?\+|\p{L}{1,12}[.:]{1,2}(?:\D{0,3}\d){7}))/u,
+    /\s(?<=(?:\D{0,3}\d){7}\s)(?=\s{0,3}(?:\(?\+|\p{L}{1,12}[.:]{1,2})(?:\D{0,3}\d){7})/u,
   ]
     .map(({ source }) => source)
     .join('|'),

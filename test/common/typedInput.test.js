@@ -181,6 +181,9 @@ test('an extension stays with its number, and numbers pasted from two lines are 
     '020 5550 0142 Ext: 12',
     '+86 755 8888 6666 (8001)',
     '+86 755 8888 6666 8001',
+    '+86 138 0013 8000 (+WhatsApp)',
+    '+55 11 99999-8888 | WhatsApp',
+    'Tel 1 +86 20 8888 6666',
     '+90 212 555 12 34 - 35 - 36',
     '+49 (0)89 123456789 (8.00-17.00)',
   ];
