@@ -1,12 +1,9 @@
 import { ENTITIES } from './entities.js';
+import { oncePerRecord } from './perRecord.js';
 import { digitsOf, fold, PHONE_LIKE } from './text.js';
 
 const SEARCHED_KINDS = ['line', 'notes', 'list'];
 const FEWEST_DIGITS = 4;
-
-const searchedFields = (entity) =>
-  Object.keys(ENTITIES[entity].fields).filter((name) => SEARCHED_KINDS.includes(ENTITIES[entity].fields[name].kind));
-const SEARCHED_FIELDS = Object.fromEntries(Object.keys(ENTITIES).map((entity) => [entity, searchedFields(entity)]));
 
 const MOST_RUNS_KEPT = 5000;
 const foldedRuns = new Map();
@@ -22,25 +19,25 @@ function foldRun(run) {
 /** The same as `fold`, and quicker over many records: only what is not ASCII takes the slow road, and much of that repeats. */
 const foldByRuns = (text) => text.toLowerCase().replace(/[^\0-\x7f]+/g, foldRun);
 
-// An edit makes a new record object, so each version is folded once.
-const folded = new WeakMap();
-
-/** All that a record says, folded for `createMatcher`. Each value ends a line, and phones and booths are also there without their spacing. */
-export function searchText(entity, record) {
-  let text = folded.get(record);
-  if (text === undefined) {
-    text = '';
-    for (const name of SEARCHED_FIELDS[entity]) {
+function createTextReader({ fields }) {
+  const searched = Object.keys(fields).filter((name) => SEARCHED_KINDS.includes(fields[name].kind));
+  return oncePerRecord((record) => {
+    let text = '';
+    for (const name of searched) {
       const value = record[name];
       if (value?.length) text += `${typeof value === 'string' ? value : value.join('\n')}\n`;
     }
     text = foldByRuns(text);
     for (const phone of record.phones ?? []) text += `${foldByRuns(phone).replace(/\D/g, '')}\n`;
     if (/[\s-]/.test(record.booth ?? '')) text += `${foldByRuns(record.booth).replace(/[\s-]/g, '')}\n`;
-    folded.set(record, text);
-  }
-  return text;
+    return text;
+  });
 }
+
+const TEXT_READERS = Object.fromEntries(Object.keys(ENTITIES).map((entity) => [entity, createTextReader(ENTITIES[entity])]));
+
+/** All that a record says, folded for `createMatcher`. Each value ends a line, and phones and booths are also there without their spacing. */
+export const searchText = (entity, record) => TEXT_READERS[entity](record);
 
 // A word, or a stand as a list prints it: "Hall 4.1, Booth B12", of which only "4.1" and "B12" are stored.
 const TERMS = /(hall|booth)\s+((?:\p{L}{0,3}-?|\p{L} )\d[^\s,]*),?|(\S+?),?(?=\s|$)/gu;

@@ -2,6 +2,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { contact, daysFromNow, exhibitor, meeting, show } from '../support/samples.js';
 import { launchSignedIn, user } from './support/app.js';
+import { editPerson } from './support/fair.js';
 
 const [fair, otherFair] = [show(), show({ name: 'HK Fair', startDate: daysFromNow(-90), endDate: daysFromNow(-87) })];
 const [alpha, beta] = [exhibitor(fair, { company: 'Alpha' }), exhibitor(fair, { company: 'Beta', booth: 'C3' })];
@@ -12,13 +13,6 @@ const expectValue = async (label, value) => waitFor(() => expect(screen.getByLab
 async function openAlpha() {
   await user.openCard('Canton Fair');
   await user.openCard('Alpha');
-}
-
-async function editPerson() {
-  await user.openCard('Canton Fair');
-  await user.openTab('Contacts');
-  await user.openCard('Inês Silva');
-  await user.tap('Edit contact');
 }
 
 async function save(noun) {

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { ENTITIES } from '../../../common/entities.js';
 import { useSelector } from 'react-redux';
-import { describeRecord } from '../data/describe.js';
 import { ENTITY_ICONS } from '../data/labels.js';
 import { selectAll } from '../store/records.js';
 import { useMatching } from '../store/searchIndex.js';
@@ -9,15 +8,14 @@ import { makeStyles } from '../theme/index.js';
 import { CardList } from './CardList.js';
 import { Dialog } from './Dialog.js';
 import { EmptyState } from './EmptyState.js';
-import { RecordCard } from './RecordCard.js';
 import { SearchBar } from './SearchBar.js';
+import { StoredRecordCard } from './StoredRecordCard.js';
 
 const useStyles = makeStyles(({ space }) => ({ search: { marginHorizontal: space.lg } }));
 
 /** A dialog for choosing one of `candidates`, which may be thousands. */
 export function RecordPicker({ entity, candidates, onPick, ...dialog }) {
   const styles = useStyles();
-  const records = useSelector((state) => state.records);
   const [query, setQuery] = useState('');
   const items = useMatching(entity, candidates, query);
 
@@ -28,14 +26,7 @@ export function RecordPicker({ entity, candidates, onPick, ...dialog }) {
       <CardList
         items={items}
         startsOverOn={query}
-        renderItem={(record) => (
-          <RecordCard
-            entity={entity}
-            id={record.id}
-            {...describeRecord(entity, record, records)}
-            onPress={() => onPick(record)}
-          />
-        )}
+        renderItem={(record) => <StoredRecordCard entity={entity} record={record} onPress={() => onPick(record)} />}
         empty={<EmptyState icon={ENTITY_ICONS[entity]} title={`No ${noun} to choose`} />}
       />
     </Dialog>

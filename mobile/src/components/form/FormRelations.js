@@ -16,7 +16,7 @@ export function FormExhibition(props) {
 
 /** Chooses among the exhibitors of the show in the form's `exhibitionField`. */
 export function FormExhibitor({ name, exhibitionField, beforeChange }) {
-  const { value, onChange, look } = useField(name);
+  const { value, onChange, look } = useField(name, { beforeChange });
   const exhibitionId = useWatch({ name: exhibitionField });
   const chosen = useRecord('exhibitor', value);
   const [isOpen, setOpen] = useState(false);
@@ -24,7 +24,6 @@ export function FormExhibitor({ name, exhibitionField, beforeChange }) {
 
   function pick(id) {
     setOpen(false);
-    beforeChange(id);
     onChange(id);
   }
 

@@ -47,9 +47,12 @@ export function toEdit(entity, part, typed, records) {
   return { entity, id: part.id, original: part.original, fields: only(fields, part.original ? isChanged : isShown) };
 }
 
+const readErrors = (values, parts) =>
+  mapValues(values, (typed, entity) => fromTyped(entity, typed, parts[entity].original).errors);
+
 /** react-hook-form's resolver, over the rules in `common/`. A new subject's parent must also be among the `records`. */
 export function resolveForm(values, parts, records) {
-  const byEntity = mapValues(values, (typed, entity) => fromTyped(entity, typed, parts[entity].original).errors);
+  const byEntity = readErrors(values, parts);
   const [[subject, { original }]] = Object.entries(parts);
   const parent = !original && requiredParent(subject);
   if (parent && !records[parent.entity].has(values[subject][parent.field]))
@@ -64,8 +67,8 @@ export function resolveForm(values, parts, records) {
 
 /** The names, as `entity.field`, of the fields that hold bad input. */
 export const badlyTyped = (values, parts) =>
-  Object.entries(values).flatMap(([entity, typed]) =>
-    Object.keys(fromTyped(entity, typed, parts[entity].original).errors ?? {})
-      .filter((name) => typed[name]?.length)
+  Object.entries(readErrors(values, parts)).flatMap(([entity, errors]) =>
+    Object.keys(errors ?? {})
+      .filter((name) => values[entity][name]?.length)
       .map((name) => `${entity}.${name}`),
   );

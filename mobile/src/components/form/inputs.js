@@ -43,29 +43,21 @@ export function Suggestions({ name, values, toLabel = (value) => value }) {
 }
 
 export function FormDate({ name, checks, beforeChange }) {
-  const { value, onChange, look } = useField(name, { checks });
-  function change(day) {
-    beforeChange?.(day);
-    onChange(day);
-  }
-  return <DateField value={value} onChange={change} {...look} />;
+  const { value, onChange, look } = useField(name, { checks, beforeChange });
+  return <DateField value={value} onChange={onChange} {...look} />;
 }
 
 const NOTHING = { value: '', label: 'None' };
 
 export function FormSelect({ name, checks, options, canBeEmpty = false, beforeChange }) {
-  const { value, onChange, look } = useField(name, { checks });
+  const { value, onChange, look } = useField(name, { checks, beforeChange });
   // A reference to a deleted record reads as empty.
   const isOffered = options.some((option) => option.value === value);
-  function change(chosen) {
-    beforeChange?.(chosen);
-    onChange(chosen);
-  }
   return (
     <SelectField
       value={isOffered ? value : ''}
       options={canBeEmpty || !isOffered ? [NOTHING, ...options] : options}
-      onChange={change}
+      onChange={onChange}
       {...look}
     />
   );

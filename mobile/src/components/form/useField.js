@@ -4,8 +4,9 @@ import { ENTITIES } from '../../../../common/entities.js';
 /**
  * Connects an input to the form's `entity.field`. `look` holds the label, the star and the error, from the entity's description.
  * `checks` names another field whose error depends on this one. `next` names the field that Enter moves to.
+ * `beforeChange` hears of a new value while the form still holds the old one.
  */
-export function useField(name, { checks, next } = {}) {
+export function useField(name, { checks, next, beforeChange } = {}) {
   const [entity, fieldName] = name.split('.');
   const { label, isRequired = false, kind, of } = ENTITIES[entity].fields[fieldName];
   const { setFocus } = useFormContext();
@@ -17,7 +18,10 @@ export function useField(name, { checks, next } = {}) {
     kind,
     of,
     value,
-    onChange,
+    onChange(newValue) {
+      beforeChange?.(newValue);
+      onChange(newValue);
+    },
     attach: ref,
     look: { label, isRequired, error: error?.message },
     onEnter: next && {
