@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App.js';
-import { createAppStore } from './src/store/index.js';
+import { createAppStore } from '#store/index.js';
 
 const store = createAppStore();
 

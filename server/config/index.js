@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { config as loadDotenv } from 'dotenv';
 import { z } from 'zod';
-import { PLANS } from '../../common/plans.js';
+import { PLANS } from '#common/plans.js';
 
 const PORT_RANGE = 'must be a number from 0 to 65535';
 

@@ -1,4 +1,4 @@
-import { ANSWER_TYPE, encodeAnswer } from '../../common/wire.js';
+import { ANSWER_TYPE, encodeAnswer } from '#common/wire/index.js';
 import { Refusal } from '../refusal.js';
 import { failureAnswer } from '../routes/index.js';
 

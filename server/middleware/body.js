@@ -1,6 +1,6 @@
 import { gunzipSync } from 'node:zlib';
 import { raw } from 'express';
-import { decodePush, PUSH_TYPE, TooLargeError } from '../../common/wire.js';
+import { decodePush, PUSH_TYPE, TooLargeError } from '#common/wire/index.js';
 import { Refusal } from '../refusal.js';
 
 // More than the largest single record can hold. Millions of tiny values fit in a push, and would take hundreds of MB to parse.

@@ -1,7 +1,7 @@
 import { constants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
-import { ANSWER_TYPE } from '../../common/wire.js';
+import { ANSWER_TYPE } from '#common/wire/index.js';
 
 // Below this, the headers of compression cost more than it saves.
 const SMALLEST_COMPRESSED = 400;

@@ -1,4 +1,4 @@
-import { LIMITS } from '../../common/limits.js';
+import { LIMITS } from '#common/limits.js';
 import { Refusal } from '../refusal.js';
 
 export const syncRoutes = [

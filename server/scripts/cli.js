@@ -2,7 +2,7 @@
 // The operator's commands.
 import { readFileSync } from 'node:fs';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
-import { PLANS } from '../../common/plans.js';
+import { PLANS } from '#common/plans.js';
 import { loadConfig, SETTING_NAMES } from '../config/index.js';
 import { serve } from '../serve.js';
 import { createAccount, listAccounts, resetPassword, setPlan } from './accounts.js';

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { localDay } from '../../common/days.js';
-import { LIMITS } from '../../common/limits.js';
+import { localDay } from '#common/days.js';
+import { LIMITS } from '#common/limits.js';
 import { createFair } from '../demo/fair.js';
 import { withServices } from './withServices.js';
 

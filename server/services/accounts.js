@@ -1,7 +1,7 @@
 // What is done to an account, by its owner or by the operator.
 import { z } from 'zod';
-import { emailSchema, lineSchema } from '../../common/fieldKinds.js';
-import { LIMITED_ENTITIES, PLANS } from '../../common/plans.js';
+import { emailSchema, lineSchema } from '#common/records/fieldKinds.js';
+import { LIMITED_ENTITIES, PLANS } from '#common/plans.js';
 import { readInput, Refusal } from '../refusal.js';
 import { changeAccount, toUser, updateAccount } from './accountRow.js';
 import { NO_FAILURES } from './attempts.js';

@@ -1,8 +1,8 @@
 // Public cards. Only approved fields are ever stored.
 import { z } from 'zod';
-import { approvedFields, CARD_TOKEN, cardFieldsSchema, validateOwnCard } from '../../common/card.js';
-import { instantSchema } from '../../common/fieldKinds.js';
-import { sameContent } from '../../common/validation.js';
+import { approvedFields, CARD_TOKEN, cardFieldsSchema, validateOwnCard } from '#common/cards/publicCard.js';
+import { instantSchema } from '#common/records/fieldKinds.js';
+import { sameContent } from '#common/records/validation.js';
 import { readInput, Refusal } from '../refusal.js';
 import { cardOf, changeAccount } from './accountRow.js';
 import { commit } from './history.js';

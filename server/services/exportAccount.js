@@ -1,5 +1,5 @@
-import { exportData } from '../../common/exportData.js';
-import { toPulled } from '../../common/pushRules.js';
+import { exportData } from '#common/records/exportData.js';
+import { toPulled } from '#common/sync/pushRules.js';
 import { cardOf, readAccount, toUser } from './accountRow.js';
 import { readRange } from './records.js';
 

@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { compare, hash } from 'bcrypt';
 import { z } from 'zod';
-import { LIMITS } from '../../common/limits.js';
+import { LIMITS } from '#common/limits.js';
 
 const DEFAULT_COST = 11;
 

@@ -1,5 +1,5 @@
-// The records table, in the shape that common/pushRules.js works on.
-import { recordKey } from '../../common/entities.js';
+// The records table, in the shape that common/sync/pushRules.js works on.
+import { recordKey } from '#common/records/entities.js';
 
 // What a pulled record takes beside its payload, so that a page of deletes is bounded too.
 const ENVELOPE_BYTES = 130;

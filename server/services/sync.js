@@ -1,9 +1,9 @@
-// Push and pull, on plain objects. The rules for each change are in common/pushRules.js.
+// Push and pull, on plain objects. The rules for each change are in common/sync/pushRules.js.
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
-import { idSchema } from '../../common/fieldKinds.js';
-import { LIMITS } from '../../common/limits.js';
-import { applyChanges, readChange, toPulled } from '../../common/pushRules.js';
+import { idSchema } from '#common/records/fieldKinds.js';
+import { LIMITS } from '#common/limits.js';
+import { applyChanges, readChange, toPulled } from '#common/sync/pushRules.js';
 import { readInput, Refusal } from '../refusal.js';
 import { cardOf, changeAccount, readAccount } from './accountRow.js';
 import { commit, positionOf, toCursor } from './history.js';

@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useSyncMark } from '../../mobile/src/components/SyncMark.js';
+import { useSyncMark } from '#components/sync/SyncMark.js';
 import { contact, daysFromNow, edited, meeting, people, show } from '../support/samples.js';
 import { user } from './support/app.js';
 import { card, launchBoard, lift, seeColumn } from './support/board.js';
 import { phone } from './support/phone.js';
 
 // Each card asks for its mark whenever it draws.
-jest.mock('../../mobile/src/components/SyncMark.js', () => {
-  const real = jest.requireActual('../../mobile/src/components/SyncMark.js');
+jest.mock('#components/sync/SyncMark.js', () => {
+  const real = jest.requireActual('#components/sync/SyncMark.js');
   return { ...real, useSyncMark: jest.fn(real.useSyncMark) };
 });
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import QRCode from 'react-native-qrcode-svg';
-import { encodeCard } from '../../common/card.js';
-import { decodeCard } from '../../common/scannedCard.js';
-import { syncNow } from '../../mobile/src/store/sync.js';
+import { encodeCard } from '#common/cards/publicCard.js';
+import { decodeCard } from '#common/cards/scannedCard.js';
+import { syncNow } from '#store/session/sync.js';
 import { contact, daysFromNow, people, show } from '../support/samples.js';
 import { interceptCalls, launchSignedIn, user } from './support/app.js';
 import { camera } from './support/peripherals.js';

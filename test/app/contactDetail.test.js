@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
-import { linkEdit } from '../../common/entities.js';
-import { notifier } from '../../mobile/src/services/notifier.js';
-import { closeAccount } from '../../mobile/src/store/accountLifecycle.js';
+import { linkEdit } from '#common/records/entities.js';
+import { notifier } from '#services/notifier.js';
+import { closeAccount } from '#store/session/accountLifecycle.js';
 import { contact, daysFromNow, edited, meeting, product, show } from '../support/samples.js';
 import { user } from './support/app.js';
 import { launchBoard } from './support/board.js';

@@ -1,16 +1,16 @@
 // The board, groups, search texts and reminders follow only what changed. They must equal what a fresh pass gives.
 import assert from 'node:assert/strict';
 import * as fc from 'fast-check';
-import { byState, compareCards, toCard } from '../../common/board.js';
-import { FOLLOW_UP_STATES } from '../../common/entities.js';
-import { reminderOf } from '../../common/followUps.js';
-import { notifier } from '../../mobile/src/services/notifier.js';
-import { accountClosed, committed } from '../../mobile/src/store/actions.js';
-import { selectColumns } from '../../mobile/src/store/board.js';
-import { records as reduceRecords } from '../../mobile/src/store/mirror.js';
-import { selectContactIdsByExhibition, selectMeetingsByContact } from '../../mobile/src/store/records.js';
-import { alignReminders } from '../../mobile/src/store/reminders.js';
-import { selectTextOf } from '../../mobile/src/store/searchIndex.js';
+import { byState, compareCards, toCard } from '#common/followUps/board.js';
+import { FOLLOW_UP_STATES } from '#common/records/entities.js';
+import { reminderOf } from '#common/followUps/rules.js';
+import { notifier } from '#services/notifier.js';
+import { accountClosed, committed } from '#store/actions.js';
+import { selectColumns } from '#store/indexes/board.js';
+import { records as reduceRecords } from '#store/records/mirror.js';
+import { selectContactIdsByExhibition, selectMeetingsByContact } from '#store/records/selectors.js';
+import { alignReminders } from '#store/indexes/reminders.js';
+import { selectTextOf } from '#store/indexes/search.js';
 
 const TODAY = '2027-04-20';
 const ids = (prefix, count) => fc.integer({ min: 1, max: count }).map((number) => `${prefix}${number}`);

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { linkEdit } from '../../common/entities.js';
-import { formatDay } from '../../mobile/src/data/format.js';
+import { linkEdit } from '#common/records/entities.js';
+import { formatDay } from '#words/format.js';
 import { contact, daysFromNow, exhibitor, meeting, product, show } from '../support/samples.js';
 import { launchApp, launchSignedIn, user } from './support/app.js';
 

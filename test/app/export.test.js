@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { save } from '../../mobile/src/store/edits.js';
+import { save } from '#store/commands/save.js';
 import { openArchive } from '../support/archive.js';
 import { contact, people, show } from '../support/samples.js';
 import { launchSignedIn, user } from './support/app.js';

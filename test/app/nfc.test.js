@@ -1,5 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { encodeCard, sizeOnTag } from '../../common/card.js';
+import { encodeCard, sizeOnTag } from '#common/cards/publicCard.js';
 import { launchSignedIn, user } from './support/app.js';
 import { endSession, nfc, presentTag, resetNfc, textMessage } from './support/nfcChip.js';
 
@@ -64,7 +64,7 @@ describe.each(['ios', 'android'])('the service on %s', (system) => {
     const reactNative = require('react-native');
     reactNative.Platform.OS = system;
     resetNfc(reactNative);
-    service = require('../../mobile/src/services/nfc.js');
+    service = require('#services/nfc.js');
   });
   afterEach(readerIsFree);
 

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createApi } from '../../mobile/src/services/api.js';
-import { notifier } from '../../mobile/src/services/notifier.js';
-import { keepDraft, save } from '../../mobile/src/store/edits.js';
-import { syncNow } from '../../mobile/src/store/sync.js';
+import { createApi } from '#services/api.js';
+import { notifier } from '#services/notifier.js';
+import { keepDraft, save } from '#store/commands/save.js';
+import { syncNow } from '#store/session/sync.js';
 import { contact, daysFromNow, meeting, people, show } from '../support/samples.js';
 import { PASSWORD } from '../support/seeding.js';
 import { interceptCalls, launchSignedIn, SERVER, user } from './support/app.js';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { readServerAddress } from '../../mobile/src/services/serverAddress.js';
+import { readServerAddress } from '#services/serverAddress.js';
 import { show } from '../support/samples.js';
 import { PASSWORD } from '../support/seeding.js';
 import { launchApp, launchSignedIn, user } from './support/app.js';

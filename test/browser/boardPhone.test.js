@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { localDay } from '../../common/days.js';
+import { localDay } from '#common/days.js';
 import { createFair } from '../../server/demo/fair.js';
 import { seededRandom } from '../support/seeding.js';
 import { centreOf, eventually, fair, inOrder, openBoard } from './boardActions.js';

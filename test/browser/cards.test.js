@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { encodeCard } from '../../common/card.js';
+import { encodeCard } from '#common/cards/publicCard.js';
 import { show } from '../support/samples.js';
 import { drawCode, phoneLookingAt } from './camera.js';
 import { openWorld, PHONE } from './harness.js';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { openLocalDatabase } from '../../mobile/src/db/index.js';
-import { createApi } from '../../mobile/src/services/api.js';
-import { createSyncEngine, systemClock } from '../../mobile/src/sync/engine.js';
+import { openLocalDatabase } from '#db/index.js';
+import { createApi } from '#services/api.js';
+import { createSyncEngine, systemClock } from '#sync/engine.js';
 import { PASSWORD } from '../support/backends.js';
 import { openNodeSqlite } from '../support/nodeSqlite.js';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { countOverdue, EMPTY_COLUMNS, toCard, updateColumns } from '../../common/board.js';
-import { addDays } from '../../common/days.js';
-import { isOverdue } from '../../common/followUps.js';
+import { countOverdue, EMPTY_COLUMNS, toCard, updateColumns } from '#common/followUps/board.js';
+import { addDays } from '#common/days.js';
+import { isOverdue } from '#common/followUps/rules.js';
 
 const TODAY = '2027-04-20';
 

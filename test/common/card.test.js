@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { approvedFields, CARD_KEYS, CARD_TOKEN, cardLine, encodeCard } from '../../common/card.js';
-import { contactFromCard, decodeCard, exhibitionOn, fieldsToKeep } from '../../common/scannedCard.js';
-import { validate } from '../../common/validation.js';
+import { approvedFields, CARD_KEYS, CARD_TOKEN, cardLine, encodeCard } from '#common/cards/publicCard.js';
+import { contactFromCard, decodeCard, exhibitionOn, fieldsToKeep } from '#common/cards/scannedCard.js';
+import { validate } from '#common/records/validation.js';
 
 const TOKEN = 'aB3_-'.repeat(4) + 'Zz';
 const check = (...parts) => fc.assert(fc.property(...parts), { seed: 6, numRuns: 1000 });

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { NEW_CARD } from '../../common/card.js';
-import { ENTITY_NAMES } from '../../common/entities.js';
-import { validate } from '../../common/validation.js';
-import { buildArchive } from '../../mobile/src/services/exportArchive.js';
+import { NEW_CARD } from '#common/cards/publicCard.js';
+import { ENTITY_NAMES } from '#common/records/entities.js';
+import { validate } from '#common/records/validation.js';
+import { buildArchive } from '#services/export/archive.js';
 import { openArchive } from '../support/archive.js';
 import { contact, exhibitor, meeting, show } from '../support/samples.js';
 

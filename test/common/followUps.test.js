@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import * as fc from 'fast-check';
-import { addDays, localDay, localNoon } from '../../common/days.js';
-import { FOLLOW_UP_STATES } from '../../common/entities.js';
-import { isOverdue, lastMetAt, logContactEdit, nextActionOf, planEdit, reminderOf, tagEdit } from '../../common/followUps.js';
-import { mailtoLink, telLink } from '../../common/links.js';
-import { describeLastContact, describeUrgency } from '../../mobile/src/data/followUpWords.js';
+import { addDays, localDay, localNoon } from '#common/days.js';
+import { FOLLOW_UP_STATES } from '#common/records/entities.js';
+import { isOverdue, lastMetAt, logContactEdit, nextActionOf, planEdit, reminderOf, tagEdit } from '#common/followUps/rules.js';
+import { mailtoLink, telLink } from '#common/followUps/links.js';
+import { describeLastContact, describeUrgency } from '#words/followUpWords.js';
 
 const SEEDED = { seed: 2027, numRuns: 300 };
 const HOUR = 3_600_000;

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { findSameContact, findSameStand, marksText } from '../../common/duplicates.js';
-import { createFinder, createMatcher, searchText } from '../../common/search.js';
-import { fold } from '../../common/text.js';
+import { findSameContact, findSameStand, marksText } from '#common/search/duplicates.js';
+import { createFinder, createMatcher, searchText } from '#common/search/matching.js';
+import { fold } from '#common/text.js';
 
 const finds = (query, contact) => createMatcher(query)(searchText('contact', contact));
 

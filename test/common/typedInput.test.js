@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { telLink } from '../../common/links.js';
-import { readPrice } from '../../common/numbers.js';
-import { fromTyped, toTyped } from '../../common/typedInput.js';
+import { telLink } from '#common/followUps/links.js';
+import { readPrice } from '#common/input/numbers.js';
+import { fromTyped, toTyped } from '#common/input/typedInput.js';
 
 const SHOW = '3b241101-e2bb-4255-8caf-4136c566a962';
 const read = (entity, start, typed) => fromTyped(entity, { ...toTyped(entity, start), ...typed });

@@ -1,10 +1,10 @@
 // Writes what this release stores into a new folder, for every later release to open: `node test/formats/pin.js v2`.
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { approvedFields, encodeCard, OWN_CARD } from '../../common/card.js';
-import { linkEdit } from '../../common/entities.js';
-import { openLocalDatabase } from '../../mobile/src/db/index.js';
-import { createSyncEngine, systemClock } from '../../mobile/src/sync/engine.js';
+import { approvedFields, encodeCard, OWN_CARD } from '#common/cards/publicCard.js';
+import { linkEdit } from '#common/records/entities.js';
+import { openLocalDatabase } from '#db/index.js';
+import { createSyncEngine, systemClock } from '#sync/engine.js';
 import { createFakeBackend } from '../support/fakeBackend.js';
 import { openNodeSqlite } from '../support/nodeSqlite.js';
 import { contact, edited, exhibitor, meeting, product, show } from '../support/samples.js';

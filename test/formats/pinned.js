@@ -1,7 +1,7 @@
 // What released versions stored. Tests run from the project's root.
 import { readdirSync, readFileSync } from 'node:fs';
-import { OWN_CARD } from '../../common/card.js';
-import { ENTITY_NAMES } from '../../common/entities.js';
+import { OWN_CARD } from '#common/cards/publicCard.js';
+import { ENTITY_NAMES } from '#common/records/entities.js';
 
 const FOLDER = 'test/formats';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { CARD_TOKEN } from '../../common/card.js';
+import { CARD_TOKEN } from '#common/cards/publicCard.js';
 import { ROUTES } from '../../server/routes/index.js';
 import { assertRefused, clientOf, newEmail, onEachBackend, PASSWORD, signUp } from '../support/backends.js';
 import { contact, minute } from '../support/changes.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { ENTITIES } from '../../common/entities.js';
+import { ENTITIES } from '#common/records/entities.js';
 import { assertRefused, newEmail, onEachBackend, PASSWORD, signUp } from '../support/backends.js';
 import { contact, exhibition, minute, statusesOf, upsert } from '../support/changes.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
-import { ENTITY_NAMES } from '../../common/entities.js';
+import { ENTITY_NAMES } from '#common/records/entities.js';
 import { onEachBackend, signUp } from '../support/backends.js';
 import { contact, edit, exhibition, minute, removal, upsert } from '../support/changes.js';
 

@@ -1,7 +1,7 @@
 // The fake's own controls, and the server's rules that need a clock or a restore.
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { createApi } from '../../mobile/src/services/api.js';
+import { createApi } from '#services/api.js';
 import { assertRefused, clientOf, signUp } from '../support/backends.js';
 import { contact, contacts, minute, namesIn, statusesOf } from '../support/changes.js';
 import { createFakeBackend } from '../support/fakeBackend.js';

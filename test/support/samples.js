@@ -1,5 +1,5 @@
 // Small records for tests, ready for `seed`.
-import { addDays, localDay } from '../../common/days.js';
+import { addDays, localDay } from '#common/days.js';
 import { record } from './seeding.js';
 
 export const daysFromNow = (count) => addDays(localDay(new Date()), count);

@@ -1,7 +1,7 @@
 // Sets up and reads back an account from outside the app, as another device would.
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '../../common/limits.js';
-import { createApi } from '../../mobile/src/services/api.js';
+import { LIMITS } from '#common/limits.js';
+import { createApi } from '#services/api.js';
 
 export const PASSWORD = 'correct horse';
 

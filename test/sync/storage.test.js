@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { openLocalDatabase } from '../../mobile/src/db/index.js';
-import { NewerDatabaseError } from '../../mobile/src/db/migrations.js';
+import { openLocalDatabase } from '#db/index.js';
+import { NewerDatabaseError } from '#db/migrations.js';
 import { openDisk } from './support/disk.js';
 import { startStory, story } from './support/story.js';
 import { settle } from './support/virtualTime.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { createApi } from '../../mobile/src/services/api.js';
+import { createApi } from '#services/api.js';
 
 it('knows a time-out that Android reports as a network error', async (t) => {
   t.mock.timers.enable({ apis: ['Date'] });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { FAILURES_BEFORE_ERROR } from '../../mobile/src/sync/engine.js';
+import { FAILURES_BEFORE_ERROR } from '#sync/engine.js';
 import { HOUR, story } from './support/story.js';
 
 const gapsInSeconds = (requests) => requests.slice(1).map(({ at }, index) => (at - requests[index].at) / 1000);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import * as fc from 'fast-check';
-import { decodeAnswer, decodePush, encodeAnswer, TooLargeError } from '../../common/wire.js';
+import { decodeAnswer, decodePush, encodeAnswer, TooLargeError } from '#common/wire/index.js';
 import { contacts } from '../support/changes.js';
 import { answers, forged, inflatedPush, pushes, throughWire } from './messages.js';
 

@@ -1,8 +1,8 @@
 // Messages for the encoding's tests: arbitrary ones, and ones written by hand to do harm.
 import { gunzipSync } from 'node:zlib';
 import * as fc from 'fast-check';
-import { ENTITIES, ENTITY_NAMES } from '../../common/entities.js';
-import { decodePush, encodePush } from '../../common/wire.js';
+import { ENTITIES, ENTITY_NAMES } from '#common/records/entities.js';
+import { decodePush, encodePush } from '#common/wire/index.js';
 
 export const asJson = (value) => JSON.parse(JSON.stringify(value));
 export const inflatedPush = (push) => gunzipSync(encodePush(push));

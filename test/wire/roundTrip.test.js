@@ -5,8 +5,8 @@ import { gzipSync } from 'node:zlib';
 import * as fc from 'fast-check';
 import { parse as idToBytes } from 'uuid';
 import { createWorkload } from '../../bench/peers/workload.js';
-import { decodeAnswer, decodePush, encodeAnswer, encodePush } from '../../common/wire.js';
-import { unpackName } from '../../common/wireNames.js';
+import { decodeAnswer, decodePush, encodeAnswer, encodePush } from '#common/wire/index.js';
+import { unpackName } from '#common/wire/names.js';
 import { answers, asJson, forged, pushes, throughWire } from './messages.js';
 
 const RUNS = { seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.RUNS ?? 150) };

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
-import { openLocalDatabase } from '../../mobile/src/db/index.js';
-import { acknowledge, readChanges } from '../../mobile/src/db/pendingChanges.js';
+import { openLocalDatabase } from '#db/index.js';
+import { acknowledge, readChanges } from '#db/pendingChanges.js';
 import { openNodeSqlite } from '../support/nodeSqlite.js';
 
 async function saveAt(now, source) {

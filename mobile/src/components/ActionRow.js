@@ -1,4 +1,4 @@
-import { makeStyles, useTheme } from '../theme/index.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { Icon } from './Icon.js';
 import { Fill } from './Row.js';
 import { Text } from './Text.js';

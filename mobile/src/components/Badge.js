@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { STATES } from '../data/labels.js';
-import { makeStyles, useTheme } from '../theme/index.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
@@ -32,5 +31,3 @@ export function Badge({ label, tone = 'neutral', icon }) {
     </View>
   );
 }
-
-export const StateBadge = ({ state }) => <Badge {...STATES[state]} />;

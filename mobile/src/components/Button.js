@@ -1,5 +1,5 @@
 import { Button as PaperButton } from 'react-native-paper';
-import { makeStyles, useTheme } from '../theme/index.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { usePullToSync } from './usePullToSync.js';
-import { makeStyles, useTheme } from '../theme/index.js';
+import { usePullToSync } from './sync/usePullToSync.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 
 const useStyles = makeStyles(({ column, size, space }) => ({
   list: { flex: 1 },

@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
-import { makeStyles } from '../theme/index.js';
+import { makeStyles } from '#theme/index.js';
 import { announcePressed } from './pressedState';
 
 const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({

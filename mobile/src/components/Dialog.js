@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '../theme/index.js';
+import { makeStyles } from '#theme/index.js';
 import { Button } from './Button.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useTheme } from '../theme/index.js';
+import { useTheme } from '#theme/index.js';
 
 /** Always decoration: the control around it carries the label. */
 export function Icon({ name, size, color }) {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '../theme/index.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { Icon } from './Icon.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';

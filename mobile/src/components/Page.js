@@ -1,5 +1,5 @@
 import { ScrollView, View } from 'react-native';
-import { makeStyles } from '../theme/index.js';
+import { makeStyles } from '#theme/index.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles } from '../theme/index.js';
+import { makeStyles } from '#theme/index.js';
 
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

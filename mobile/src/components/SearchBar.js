@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
-import { LIMITS } from '../../../common/limits.js';
-import { makeStyles, useTheme } from '../theme/index.js';
+import { LIMITS } from '#common/limits.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { IconButton } from './Button.js';
 import { Icon } from './Icon.js';
 import { Row } from './Row.js';

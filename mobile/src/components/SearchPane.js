@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme/index.js';
+import { makeStyles } from '#theme/index.js';
 import { SearchBar } from './SearchBar.js';
 
 const useStyles = makeStyles(({ column, space }) => ({

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles } from '../theme/index.js';
+import { makeStyles } from '#theme/index.js';
 
 const CARDS = [0, 1, 2];
 const LINE_WIDTHS = ['60%', '85%', '40%'];

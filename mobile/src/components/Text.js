@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { makeStyles } from '../theme/index.js';
+import { makeStyles } from '#theme/index.js';
 
 // From style sheets, since a browser works out an inline style again at every draw.
 const useVariants = makeStyles(({ type }) => ({ ...type }));

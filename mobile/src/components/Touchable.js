@@ -1,5 +1,5 @@
 import { Pressable } from 'react-native';
-import { useTheme } from '../theme/index.js';
+import { useTheme } from '#theme/index.js';
 
 /** A button with no look of its own, which shows that it is pressed. */
 export function Touchable({ style, disabled, ...rest }) {

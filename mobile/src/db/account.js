@@ -1,6 +1,6 @@
 import { findDependents } from './dependents.js';
 import { createDrafts } from './drafts.js';
-import { saveEdits } from './edits.js';
+import { saveEdits } from './save.js';
 import { loadChanges } from './pendingChanges.js';
 import { loadRecords } from './rows.js';
 

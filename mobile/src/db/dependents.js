@@ -1,4 +1,4 @@
-import { ENTITY_NAMES, PARENTS } from '../../../common/entities.js';
+import { ENTITY_NAMES, PARENTS } from '#common/records/entities.js';
 
 /** The live records that a delete of `root` takes with it, as `{ entity, id }`: its children, theirs, and the replaced versions of them all. */
 export async function findDependents(sql, account, root) {

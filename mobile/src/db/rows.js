@@ -1,5 +1,5 @@
 // Bulk reads and writes of one account's rows. Lists travel as one JSON value, which in a browser is 20 times faster than a call per row.
-import { recordKey } from '../../../common/entities.js';
+import { recordKey } from '#common/records/entities.js';
 
 /** A record as the app sees it: its fields, `id` and `updatedAt`. Null once deleted. */
 const toRecord = ({ id, payload, deleted, updatedAt }) => (deleted ? null : { ...payload, id, updatedAt });

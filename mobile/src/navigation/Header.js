@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../components/Button.js';
-import { SyncBadge } from '../components/SyncBadge.js';
-import { Text } from '../components/Text.js';
-import { makeStyles, useTheme } from '../theme/index.js';
+import { IconButton } from '#components/Button.js';
+import { SyncBadge } from '#components/sync/SyncBadge.js';
+import { Text } from '#components/Text.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { useOffstageStyle } from './stage';
 
 const useStyles = makeStyles(({ colors, size, space }) => ({

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Icon } from '../components/Icon.js';
-import { Text } from '../components/Text.js';
-import { Touchable } from '../components/Touchable.js';
-import { makeStyles, useTheme } from '../theme/index.js';
+import { Icon } from '#components/Icon.js';
+import { Text } from '#components/Text.js';
+import { Touchable } from '#components/Touchable.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { TABS } from './routes.js';
 
 const LARGEST_BADGE = 99;

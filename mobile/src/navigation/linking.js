@@ -1,6 +1,6 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { recallScreens, rememberScreens } from '../services/location';
+import { recallScreens, rememberScreens } from '#services/location';
 import { STACK_SCREENS, TABS } from './routes.js';
 
 export const tabName = (tab) => `${tab.name}Tab`;

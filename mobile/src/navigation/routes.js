@@ -16,8 +16,8 @@ import { ScanCardScreen } from '../screens/scan/ScanCardScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
 import { ReviewScreen } from '../screens/sync/ReviewScreen.js';
 import { SyncScreen } from '../screens/sync/SyncScreen.js';
-import { selectOverdueCount } from '../store/board.js';
-import { selectIsDeletionUnconfirmed } from '../store/deletion.js';
+import { selectOverdueCount } from '#store/indexes/board.js';
+import { selectIsDeletionUnconfirmed } from '#store/session/deletion.js';
 
 /**
  * Each tab opens on `component`, and has a stack of its own. `selectBadge` gives a count to show on the tab.

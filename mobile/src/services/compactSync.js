@@ -1,6 +1,6 @@
 // The axios options that make a sync call in the compact encoding.
 import { strFromU8 } from 'fflate';
-import { ANSWER_TYPE, decodeAnswer, encodePush, PUSH_TYPE } from '../../../common/wire.js';
+import { ANSWER_TYPE, decodeAnswer, encodePush, PUSH_TYPE } from '#common/wire/index.js';
 
 function writeBody(push, headers) {
   if (!push) return undefined;

@@ -1,11 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { calendarSlice } from './calendar.js';
-import { deletionSlice } from './deletion.js';
-import { feedbackSlice } from './feedback.js';
-import { drafts, loaded, queue, records } from './mirror.js';
-import { preferencesSlice } from './preferences.js';
-import { sessionSlice } from './session.js';
-import { syncSlice } from './sync.js';
+import { calendarSlice } from './session/calendar.js';
+import { deletionSlice } from './session/deletion.js';
+import { feedbackSlice } from './session/feedback.js';
+import { drafts, loaded, queue, records } from './records/mirror.js';
+import { preferencesSlice } from './session/preferences.js';
+import { sessionSlice } from './session/slice.js';
+import { syncSlice } from './session/sync.js';
 
 /**
  * Thunks get `runtime` as their third argument: the `database`, and the open `account` with its `api` and `engine`.

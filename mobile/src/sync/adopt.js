@@ -1,7 +1,7 @@
 // Takes the server's versions into the local database.
-import { recordKey } from '../../../common/entities.js';
-import { sameContent } from '../../../common/validation.js';
-import { readRows, writeRows } from '../db/rows.js';
+import { recordKey } from '#common/records/entities.js';
+import { sameContent } from '#common/records/validation.js';
+import { readRows, writeRows } from '#db/rows.js';
 import { rememberReplaced } from './lineage.js';
 
 const holdsSame = (row, version) => row.updatedAt === version.updatedAt && sameContent(row.payload, version.payload);

@@ -1,4 +1,4 @@
-import { acknowledge, enqueue, setStatus } from '../db/pendingChanges.js';
+import { acknowledge, enqueue, setStatus } from '#db/pendingChanges.js';
 import { adoptRecords } from './adopt.js';
 import { adoptCard } from './card.js';
 

@@ -1,6 +1,6 @@
 // Picks the changes for the next push.
-import { LIMITS } from '../../../common/limits.js';
-import { readChanges } from '../db/pendingChanges.js';
+import { LIMITS } from '#common/limits.js';
+import { readChanges } from '#db/pendingChanges.js';
 import { withReplaced } from './lineage.js';
 import { holdChildren } from './planLimits.js';
 

@@ -1,8 +1,8 @@
 // The owner's card goes up by its own call, and only its approved fields ever leave the device.
-import { approvedFields, OWN_CARD } from '../../../common/card.js';
-import { sameContent } from '../../../common/validation.js';
-import { acknowledge, readChanges } from '../db/pendingChanges.js';
-import { readRows } from '../db/rows.js';
+import { approvedFields, OWN_CARD } from '#common/cards/publicCard.js';
+import { sameContent } from '#common/records/validation.js';
+import { acknowledge, readChanges } from '#db/pendingChanges.js';
+import { readRows } from '#db/rows.js';
 import { adoptRecords } from './adopt.js';
 
 // In `lost_since`: the card was acknowledged, and no pull has shown it or a later one yet.

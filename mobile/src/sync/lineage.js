@@ -1,8 +1,8 @@
 // Fingerprints of the versions that each record has had on this device. A change names them in `replaces`, so that the
 // server can tell a version that was knowingly overwritten from one that must be kept for Review.
-import { recordKey } from '../../../common/entities.js';
-import { fingerprint, FINGERPRINTS_KEPT } from '../../../common/fingerprint.js';
-import { keyList } from '../db/rows.js';
+import { recordKey } from '#common/records/entities.js';
+import { fingerprint, FINGERPRINTS_KEPT } from '#common/sync/fingerprint.js';
+import { keyList } from '#db/rows.js';
 
 const LISTED = 'json_each(?) k CROSS JOIN lineage l ON l.account = ? AND l.entity = k.value ->> 0 AND l.id = k.value ->> 1';
 

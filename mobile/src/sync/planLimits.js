@@ -1,8 +1,8 @@
 // Changes that wait for room in the plan, and their children that wait with them.
-import { parentKeys, recordKey } from '../../../common/entities.js';
-import { allowance, LIMITED_ENTITIES } from '../../../common/plans.js';
-import { readChanges, setStatus } from '../db/pendingChanges.js';
-import { ITS_CHANGE } from '../db/rows.js';
+import { parentKeys, recordKey } from '#common/records/entities.js';
+import { allowance, LIMITED_ENTITIES } from '#common/plans.js';
+import { readChanges, setStatus } from '#db/pendingChanges.js';
+import { ITS_CHANGE } from '#db/rows.js';
 
 const keyOf = ({ entity, id }) => recordKey(entity, id);
 

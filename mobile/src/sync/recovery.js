@@ -1,6 +1,6 @@
 // Heals a server that was restored from a backup, from what this device holds.
-import { enqueue } from '../db/pendingChanges.js';
-import { ITS_CHANGE } from '../db/rows.js';
+import { enqueue } from '#db/pendingChanges.js';
+import { ITS_CHANGE } from '#db/rows.js';
 
 /** Marks every version that the server once acknowledged as in doubt. The pull from the start clears those that it still has. */
 export const doubtEverything = (account) =>

@@ -1,5 +1,5 @@
 // One sync: round trips until nothing is queued and nothing is left to pull.
-import { countFailure, setStatus } from '../db/pendingChanges.js';
+import { countFailure, setStatus } from '#db/pendingChanges.js';
 import { storeAnswer } from './answer.js';
 import { nextBatch, sizeOf, toPushed } from './batch.js';
 import { queuedCard, sendCard } from './card.js';

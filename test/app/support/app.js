@@ -1,11 +1,11 @@
 // Runs the whole native app on real SQLite, against the in-memory backend.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { localNoon } from '../../../common/days.js';
+import { localNoon } from '#common/days.js';
 import { App } from '../../../mobile/src/App.js';
-import { createAppStore } from '../../../mobile/src/store/index.js';
-import { createFakeBackend } from '../../support/fakeBackend.js';
-import { createAccount, PASSWORD } from '../../support/seeding.js';
+import { createAppStore } from '#store/index.js';
+import { createFakeBackend } from '#test/support/fakeBackend.js';
+import { createAccount, PASSWORD } from '#test/support/seeding.js';
 import { phone, setAppState, setOnline } from './phone.js';
 
 export const SERVER = 'http://localhost:3000';

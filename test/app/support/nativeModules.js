@@ -1,6 +1,6 @@
 // Stand-ins for native code, which cannot run under Jest. SQLite is real.
 import { AppState } from 'react-native';
-import { openNodeSqlite } from '../../support/nodeSqlite.js';
+import { openNodeSqlite } from '#test/support/nodeSqlite.js';
 import { phone as mockPhone, subscribe as mockSubscribe } from './phone.js';
 
 const mockOpenSqlite = openNodeSqlite;

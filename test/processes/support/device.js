@@ -1,9 +1,9 @@
 // The app's database, API client and engine in Node, with the real clock and real HTTP.
 import { randomUUID } from 'node:crypto';
-import { openLocalDatabase } from '../../../mobile/src/db/index.js';
-import { createApi } from '../../../mobile/src/services/api.js';
-import { createSyncEngine, systemClock } from '../../../mobile/src/sync/engine.js';
-import { openNodeSqlite } from '../../support/nodeSqlite.js';
+import { openLocalDatabase } from '#db/index.js';
+import { createApi } from '#services/api.js';
+import { createSyncEngine, systemClock } from '#sync/engine.js';
+import { openNodeSqlite } from '#test/support/nodeSqlite.js';
 
 export const newContacts = (count, fields) =>
   Array.from({ length: count }, () => ({ entity: 'contact', id: randomUUID(), fields: { name: 'Person', ...fields } }));

@@ -2,7 +2,7 @@
 // From the third save on it counts its calls to SQLite, and gets SIGKILL right after the one that it was told.
 import { randomUUID } from 'node:crypto';
 import { writeSync } from 'node:fs';
-import { openNodeSqlite } from '../../support/nodeSqlite.js';
+import { openNodeSqlite } from '#test/support/nodeSqlite.js';
 import { newContacts, openDevice } from './device.js';
 
 const { file, server, session, fatalCall } = JSON.parse(process.argv[2]);

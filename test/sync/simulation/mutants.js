@@ -5,7 +5,7 @@ import { register } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 const MOST_SCHEDULES = 5000;
-const RULES = 'common/pushRules.js';
+const RULES = 'common/sync/pushRules.js';
 
 const MUTANTS = [
   ['a repeat writes nothing', RULES, 'numbered && seq <= stored?.settled[deviceId]', 'false'],
@@ -26,7 +26,7 @@ const MUTANTS = [
   ['a restored server is healed', 'mobile/src/sync/recovery.js', 'await enqueue(sql, account, lost);', ''],
   [
     'a save is one transaction',
-    'mobile/src/db/edits.js',
+    'mobile/src/db/save.js',
     'await checkPlan(sql, account, added);',
     "await checkPlan(sql, account, added); await sql.exec('COMMIT; BEGIN');",
   ],

@@ -1,5 +1,5 @@
 // What a person does with a phone. Each action gives the edits to save, or nothing if it has nothing to work on.
-import { SaveError } from '../../../mobile/src/db/edits.js';
+import { SaveError } from '#db/save.js';
 import { settle } from '../support/virtualTime.js';
 import { NOTE_FIELDS, noteOf } from './ledger.js';
 

@@ -1,6 +1,6 @@
 // Three phones, one account and the real server logic, in virtual time.
-import { createApi } from '../../../mobile/src/services/api.js';
-import { createFakeBackend } from '../../support/fakeBackend.js';
+import { createApi } from '#services/api.js';
+import { createFakeBackend } from '#test/support/fakeBackend.js';
 import { openDisk } from '../support/disk.js';
 import { createPhone, SERVER } from '../support/phone.js';
 import { createVirtualTime } from '../support/virtualTime.js';

@@ -1,5 +1,5 @@
 // A phone's database, which a test can read, back up and put back without the app's help.
-import { openNodeSqlite } from '../../support/nodeSqlite.js';
+import { openNodeSqlite } from '#test/support/nodeSqlite.js';
 
 export function openDisk(source) {
   const disk = openNodeSqlite(source);

@@ -1,7 +1,7 @@
 // A device: the app's real database layer, API client and engine, over a disk and a storage that outlive a kill.
-import { openLocalDatabase } from '../../../mobile/src/db/index.js';
-import { createApi } from '../../../mobile/src/services/api.js';
-import { createSyncEngine } from '../../../mobile/src/sync/engine.js';
+import { openLocalDatabase } from '#db/index.js';
+import { createApi } from '#services/api.js';
+import { createSyncEngine } from '#sync/engine.js';
 import { copyTables, openDisk, replaceTables } from './disk.js';
 
 export const SERVER = 'https://sync.example';

@@ -1,8 +1,8 @@
 // The setting of a story: one account on the fake server, a phone and a laptop, in virtual time.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { createApi } from '../../../mobile/src/services/api.js';
-import { createFakeBackend } from '../../support/fakeBackend.js';
+import { createApi } from '#services/api.js';
+import { createFakeBackend } from '#test/support/fakeBackend.js';
 import { createPhone, SERVER } from './phone.js';
 import { createVirtualTime, settle } from './virtualTime.js';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { waysToReach } from '../../store/reach.js';
+import { waysToReach } from '#store/commands/reach.js';
 import { ActionRow } from '../ActionRow.js';
 
 /** A row for each phone, email and handle of a contact. `onToast` hears when the outcome is a toast, which a dialog would cover. */

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useStore } from 'react-redux';
-import { dismissToast } from '../../store/feedback.js';
+import { dismissToast } from '#store/session/feedback.js';
 
 /**
  * `submit` dispatches a save, once however often it is tapped, and calls `onSaved` after the commit.

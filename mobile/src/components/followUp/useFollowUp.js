@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { withdrawOffer } from '../../store/feedback.js';
-import { finishAction, logContact } from '../../store/followUps.js';
+import { withdrawOffer } from '#store/session/feedback.js';
+import { finishAction, logContact } from '#store/commands/followUps.js';
 
 /** "Log contact" and "Done". The toast after each offers the next step, by calling `plan` with the contact's id. */
 export function useFollowUp(plan) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { ENTITIES } from '../../../../common/entities.js';
-import { countOf } from '../../data/format.js';
-import { RECORD_SCREENS } from '../../navigation/recordScreens.js';
-import { findDependents } from '../../store/edits.js';
+import { ENTITIES } from '#common/records/entities.js';
+import { countOf } from '#words/format.js';
+import { RECORD_SCREENS } from '../records/recordScreens.js';
+import { findDependents } from '#store/commands/save.js';
 import { Button } from '../Button.js';
 import { ConfirmDialog } from '../Dialog.js';
 

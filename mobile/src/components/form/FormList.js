@@ -1,5 +1,5 @@
-import { LIMITS } from '../../../../common/limits.js';
-import { Field, TextField } from '../Field.js';
+import { LIMITS } from '#common/limits.js';
+import { Field, TextField } from '../fields/Field.js';
 import { VERBATIM } from './inputs.js';
 import { useField } from './useField.js';
 

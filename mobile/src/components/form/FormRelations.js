@@ -2,9 +2,9 @@
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { NONE, selectExhibitionList, selectExhibitorsByExhibition, useRecord } from '../../store/records.js';
-import { ChoiceField } from '../ChoiceField.js';
-import { RecordPicker } from '../RecordPicker.js';
+import { NONE, selectExhibitionList, selectExhibitorsByExhibition, useRecord } from '#store/records/selectors.js';
+import { ChoiceField } from '../fields/ChoiceField.js';
+import { RecordPicker } from '../records/RecordPicker.js';
 import { FormSelect } from './inputs.js';
 import { useField } from './useField.js';
 

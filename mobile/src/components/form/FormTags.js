@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { tagKey } from '../../../../common/text.js';
-import { readList } from '../../../../common/typedInput.js';
-import { selectTags, spellAsKnown, tagsMatching } from '../../store/tags.js';
+import { tagKey } from '#common/text.js';
+import { readList } from '#common/input/typedInput.js';
+import { selectTags, spellAsKnown, tagsMatching } from '#store/indexes/tags.js';
 import { Chip, ChipStrip } from '../Chip.js';
-import { TextField } from '../Field.js';
+import { TextField } from '../fields/Field.js';
 import { Row } from '../Row.js';
 import { VERBATIM } from './inputs.js';
 import { useField } from './useField.js';

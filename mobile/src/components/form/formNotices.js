@@ -2,11 +2,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useRecord } from '../../store/records.js';
+import { useRecord } from '#store/records/selectors.js';
 import { Button } from '../Button.js';
 import { ConfirmDialog } from '../Dialog.js';
 import { Notice } from '../Notice.js';
-import { ParentPicker } from '../RecordPicker.js';
+import { ParentPicker } from '../records/RecordPicker.js';
 import { besideDraft } from './useDraft.js';
 import { useField } from './useField.js';
 

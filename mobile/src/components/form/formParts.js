@@ -1,8 +1,8 @@
 // A form edits one record of each of its entities. Its values are `{ [entity]: typed fields }`.
-import { ENTITIES, PARENTS } from '../../../../common/entities.js';
-import { fromTyped, toTyped } from '../../../../common/typedInput.js';
-import { sameContent } from '../../../../common/validation.js';
-import { newId } from '../../services/ids.js';
+import { ENTITIES, PARENTS } from '#common/records/entities.js';
+import { fromTyped, toTyped } from '#common/input/typedInput.js';
+import { sameContent } from '#common/records/validation.js';
+import { newId } from '#services/ids.js';
 
 export const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));

@@ -2,11 +2,11 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { selectRecent } from '../../store/preferences.js';
+import { selectRecent } from '#store/session/preferences.js';
 import { Chip, ChipStrip } from '../Chip.js';
-import { DateField } from '../DateField';
-import { TextField } from '../Field.js';
-import { SelectField } from '../SelectField';
+import { DateField } from '../fields/DateField';
+import { TextField } from '../fields/Field.js';
+import { SelectField } from '../fields/SelectField';
 import { useField } from './useField.js';
 
 /** For codes and addresses, which a keyboard must not correct. */

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { newId } from '../../services/ids.js';
-import { keepDraft } from '../../store/edits.js';
+import { newId } from '#services/ids.js';
+import { keepDraft } from '#store/commands/save.js';
 
 const DELAY_MS = 200;
 

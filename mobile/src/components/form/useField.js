@@ -1,5 +1,5 @@
 import { useController, useFormContext } from 'react-hook-form';
-import { ENTITIES } from '../../../../common/entities.js';
+import { ENTITIES } from '#common/records/entities.js';
 
 /**
  * Connects an input to the form's `entity.field`. `look` holds the label, the star and the error, from the entity's description.

@@ -2,9 +2,9 @@ import { useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { createFormControl } from 'react-hook-form';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { ENTITIES } from '../../../../common/entities.js';
-import { save } from '../../store/edits.js';
-import { showToast } from '../../store/feedback.js';
+import { ENTITIES } from '#common/records/entities.js';
+import { save } from '#store/commands/save.js';
+import { showToast } from '#store/session/feedback.js';
 import { badlyTyped, changedValues, isTouched, mapValues, openPart, resolveForm, toEdit } from './formParts.js';
 import { draftKeyOf, useDraft } from './useDraft.js';
 

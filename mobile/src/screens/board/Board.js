@@ -1,11 +1,11 @@
 import { memo, useEffect, useMemo, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { FOLLOW_UP_STATES } from '../../../../common/entities.js';
-import { useLatest } from '../../components/useLatest.js';
-import { selectToday } from '../../store/calendar.js';
-import { board } from '../../theme/board.js';
-import { makeStyles } from '../../theme/index.js';
+import { FOLLOW_UP_STATES } from '#common/records/entities.js';
+import { useLatest } from '#components/useLatest.js';
+import { selectToday } from '#store/session/calendar.js';
+import { board } from '#theme/board.js';
+import { makeStyles } from '#theme/index.js';
 import { Column } from './Column.js';
 import { DraggedCard } from './DraggedCard.js';
 import { layOut } from './geometry.js';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { NextActionDialog } from '../../components/followUp/NextActionDialog.js';
+import { NextActionDialog } from '#components/followUp/NextActionDialog.js';
 import { Board } from './Board.js';
 import { CardMenu, MoveDialog } from './CardMenu.js';
 import { NoContacts, NoMatch } from './EmptyBoard.js';

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { FOLLOW_UP_STATES } from '../../../../common/entities.js';
-import { Draggable } from '../../components/Draggable';
-import { Touchable } from '../../components/Touchable.js';
-import { useLatest } from '../../components/useLatest.js';
-import { STATES } from '../../data/labels.js';
-import { board } from '../../theme/board.js';
-import { makeStyles } from '../../theme/index.js';
+import { FOLLOW_UP_STATES } from '#common/records/entities.js';
+import { Draggable } from './Draggable';
+import { Touchable } from '#components/Touchable.js';
+import { useLatest } from '#components/useLatest.js';
+import { STATES } from '#words/labels.js';
+import { board } from '#theme/board.js';
+import { makeStyles } from '#theme/index.js';
 import { CardFoot, MenuButton, SelectionMark } from './CardButtons.js';
 import { CardFace, useCardWords } from './CardFace.js';
 

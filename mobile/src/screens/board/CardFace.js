@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { actionText } from '../../../../common/followUps.js';
-import { Icon } from '../../components/Icon.js';
-import { useSyncMark } from '../../components/SyncMark.js';
-import { Text } from '../../components/Text.js';
-import { describeLastContact, describeUrgency, NO_SHOW } from '../../data/followUpWords.js';
-import { formatStand, joinParts } from '../../data/format.js';
-import { STATES } from '../../data/labels.js';
-import { useRecord } from '../../store/records.js';
-import { makeStyles, useTheme } from '../../theme/index.js';
+import { actionText } from '#common/followUps/rules.js';
+import { Icon } from '#components/Icon.js';
+import { useSyncMark } from '#components/sync/SyncMark.js';
+import { Text } from '#components/Text.js';
+import { describeLastContact, describeUrgency, NO_SHOW } from '#words/followUpWords.js';
+import { formatStand, joinParts } from '#words/format.js';
+import { STATES } from '#words/labels.js';
+import { useRecord } from '#store/records/selectors.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 
 const MOST_TAGS = 2;
 

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { FOLLOW_UP_STATES } from '../../../../common/entities.js';
-import { ActionRow } from '../../components/ActionRow.js';
-import { Dialog } from '../../components/Dialog.js';
-import { ReachRows } from '../../components/followUp/ReachRows.js';
-import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
-import { countOf } from '../../data/format.js';
-import { STATES } from '../../data/labels.js';
-import { selectCard } from '../../store/board.js';
-import { makeStyles, useTheme } from '../../theme/index.js';
+import { FOLLOW_UP_STATES } from '#common/records/entities.js';
+import { ActionRow } from '#components/ActionRow.js';
+import { Dialog } from '#components/Dialog.js';
+import { ReachRows } from '#components/followUp/ReachRows.js';
+import { Row } from '#components/Row.js';
+import { Text } from '#components/Text.js';
+import { Touchable } from '#components/Touchable.js';
+import { countOf } from '#words/format.js';
+import { STATES } from '#words/labels.js';
+import { selectCard } from '#store/indexes/board.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { TagDialog } from './TagDialog.js';
 
 const useStyles = makeStyles(({ radius, size, space }) => ({

@@ -1,8 +1,8 @@
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, RefreshControl, ScrollView, View } from 'react-native';
-import { SlidingRow } from '../../components/SlidingRow';
-import { usePullToSync } from '../../components/usePullToSync.js';
-import { makeStyles } from '../../theme/index.js';
+import { SlidingRow } from './SlidingRow';
+import { usePullToSync } from '#components/sync/usePullToSync.js';
+import { makeStyles } from '#theme/index.js';
 
 const ROWS_AHEAD = 3;
 

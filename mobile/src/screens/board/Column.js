@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../components/Badge.js';
-import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { board } from '../../theme/board.js';
-import { makeStyles, useTheme } from '../../theme/index.js';
+import { Badge } from '#components/Badge.js';
+import { Row } from '#components/Row.js';
+import { Text } from '#components/Text.js';
+import { board } from '#theme/board.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { Card } from './Card.js';
 import { CardStack } from './CardStack.js';
 import { describeColumn } from './describeColumn.js';

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { Text } from '../../components/Text.js';
-import { countOf } from '../../data/format.js';
-import { STATES } from '../../data/labels.js';
-import { board } from '../../theme/board.js';
-import { makeStyles, useTheme } from '../../theme/index.js';
+import { Text } from '#components/Text.js';
+import { countOf } from '#words/format.js';
+import { STATES } from '#words/labels.js';
+import { board } from '#theme/board.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { CardFace, useCardWords } from './CardFace.js';
 
 const useStyles = makeStyles(({ card, colors, radius, size, space }) => ({

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { Chip } from '../../components/Chip.js';
-import { DUE_FILTER_LABELS } from '../../data/followUpWords.js';
-import { changeFilters, selectDueCounts, selectFilters } from '../../store/board.js';
+import { Chip } from '#components/Chip.js';
+import { DUE_FILTER_LABELS } from '#words/followUpWords.js';
+import { changeFilters, selectDueCounts, selectFilters } from '#store/indexes/board.js';
 
 /** Overdue, Due today and No next action, each with its count. Several can be on at once. */
 export const DueFilterChips = memo(function DueFilterChips() {

@@ -1,10 +1,10 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { Page } from '../../components/Page.js';
-import { Skeleton } from '../../components/Skeleton.js';
-import { changeFilters, countFilters, NO_FILTERS, selectFilters } from '../../store/board.js';
-import { selectSyncSummary } from '../../store/sync.js';
+import { Button } from '#components/Button.js';
+import { EmptyState } from '#components/EmptyState.js';
+import { Page } from '#components/Page.js';
+import { Skeleton } from '#components/Skeleton.js';
+import { changeFilters, countFilters, NO_FILTERS, selectFilters } from '#store/indexes/board.js';
+import { selectSyncSummary } from '#store/session/sync.js';
 
 export function NoContacts({ onAdd }) {
   // A device that has yet to finish its first pull does not know that the account is empty.

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { tagKey } from '../../../../common/text.js';
+import { tagKey } from '#common/text.js';
 
-import { Chip } from '../../components/Chip.js';
-import { Dialog } from '../../components/Dialog.js';
-import { Row } from '../../components/Row.js';
-import { SearchBar } from '../../components/SearchBar.js';
-import { SelectField } from '../../components/SelectField';
-import { Text } from '../../components/Text.js';
-import { NO_SHOW } from '../../data/followUpWords.js';
-import { countOf } from '../../data/format.js';
-import { changeFilters, selectFilteredColumns, selectFilters } from '../../store/board.js';
-import { NO_EXHIBITION, selectExhibitionList } from '../../store/records.js';
-import { selectTags, tagsMatching } from '../../store/tags.js';
+import { Chip } from '#components/Chip.js';
+import { Dialog } from '#components/Dialog.js';
+import { Row } from '#components/Row.js';
+import { SearchBar } from '#components/SearchBar.js';
+import { SelectField } from '#components/fields/SelectField';
+import { Text } from '#components/Text.js';
+import { NO_SHOW } from '#words/followUpWords.js';
+import { countOf } from '#words/format.js';
+import { changeFilters, selectFilteredColumns, selectFilters } from '#store/indexes/board.js';
+import { NO_EXHIBITION, selectExhibitionList } from '#store/records/selectors.js';
+import { selectTags, tagsMatching } from '#store/indexes/tags.js';
 import { DueFilterChips } from './DueFilterChips.js';
 
 const EVERY_SHOW = 'all';

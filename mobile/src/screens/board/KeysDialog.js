@@ -1,7 +1,7 @@
-import { Dialog } from '../../components/Dialog.js';
-import { Fill, Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { Badge } from '../../components/Badge.js';
+import { Dialog } from '#components/Dialog.js';
+import { Fill, Row } from '#components/Row.js';
+import { Text } from '#components/Text.js';
+import { Badge } from '#components/Badge.js';
 
 const KEYS = [
   ['Go from card to card', 'Arrows'],

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon.js';
-import { IconButton } from '../../components/Button.js';
-import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
-import { STATES } from '../../data/labels.js';
-import { board } from '../../theme/board.js';
-import { makeStyles, useTheme } from '../../theme/index.js';
+import { Icon } from '#components/Icon.js';
+import { IconButton } from '#components/Button.js';
+import { Text } from '#components/Text.js';
+import { Touchable } from '#components/Touchable.js';
+import { STATES } from '#words/labels.js';
+import { board } from '#theme/board.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   anchor: {

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { FOLLOW_UP_STATES } from '../../../../common/entities.js';
-import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
-import { board } from '../../theme/board.js';
-import { makeStyles, useTheme } from '../../theme/index.js';
+import { FOLLOW_UP_STATES } from '#common/records/entities.js';
+import { Text } from '#components/Text.js';
+import { Touchable } from '#components/Touchable.js';
+import { board } from '#theme/board.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { describeColumn } from './describeColumn.js';
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({

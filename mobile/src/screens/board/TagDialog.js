@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { readList } from '../../../../common/typedInput.js';
-import { Button } from '../../components/Button.js';
-import { Chip } from '../../components/Chip.js';
-import { Dialog } from '../../components/Dialog.js';
-import { TextField } from '../../components/Field.js';
-import { useDialogSave } from '../../components/followUp/useDialogSave.js';
-import { VERBATIM } from '../../components/form/inputs.js';
-import { Row } from '../../components/Row.js';
-import { countOf } from '../../data/format.js';
-import { tagContacts } from '../../store/followUps.js';
-import { selectTags, spellAsKnown, tagsMatching } from '../../store/tags.js';
+import { readList } from '#common/input/typedInput.js';
+import { Button } from '#components/Button.js';
+import { Chip } from '#components/Chip.js';
+import { Dialog } from '#components/Dialog.js';
+import { TextField } from '#components/fields/Field.js';
+import { useDialogSave } from '#components/followUp/useDialogSave.js';
+import { VERBATIM } from '#components/form/inputs.js';
+import { Row } from '#components/Row.js';
+import { countOf } from '#words/format.js';
+import { tagContacts } from '#store/commands/followUps.js';
+import { selectTags, spellAsKnown, tagsMatching } from '#store/indexes/tags.js';
 
 const MOST_SUGGESTIONS = 12;
 

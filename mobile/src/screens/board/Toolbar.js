@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, IconButton } from '../../components/Button.js';
-import { Chip, ChipStrip } from '../../components/Chip.js';
-import { Fill, Row } from '../../components/Row.js';
-import { SearchBar } from '../../components/SearchBar.js';
-import { DUE_FILTER_LABELS, NO_SHOW } from '../../data/followUpWords.js';
-import { HAS_SHORTCUTS } from '../../services/keyboard';
-import { changeFilters, countFilters, NO_FILTERS, selectFilters } from '../../store/board.js';
-import { useRecord } from '../../store/records.js';
-import { board } from '../../theme/board.js';
-import { makeStyles } from '../../theme/index.js';
+import { Button, IconButton } from '#components/Button.js';
+import { Chip, ChipStrip } from '#components/Chip.js';
+import { Fill, Row } from '#components/Row.js';
+import { SearchBar } from '#components/SearchBar.js';
+import { DUE_FILTER_LABELS, NO_SHOW } from '#words/followUpWords.js';
+import { HAS_SHORTCUTS } from '#services/keyboard';
+import { changeFilters, countFilters, NO_FILTERS, selectFilters } from '#store/indexes/board.js';
+import { useRecord } from '#store/records/selectors.js';
+import { board } from '#theme/board.js';
+import { makeStyles } from '#theme/index.js';
 import { DueFilterChips } from './DueFilterChips.js';
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({

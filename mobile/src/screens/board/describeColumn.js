@@ -1,6 +1,6 @@
-import { countOverdue } from '../../../../common/board.js';
+import { countOverdue } from '#common/followUps/board.js';
 
-import { STATES } from '../../data/labels.js';
+import { STATES } from '#words/labels.js';
 
 /** What a column's heading and its chip both say. */
 export function describeColumn(state, cards, today) {

@@ -1,7 +1,7 @@
 // Where things stand on the board. Points are measured from its top left corner, state chips included.
-import { FOLLOW_UP_STATES } from '../../../../common/entities.js';
-import { board, cardHeights } from '../../theme/board.js';
-import { size } from '../../theme/measures.js';
+import { FOLLOW_UP_STATES } from '#common/records/entities.js';
+import { board, cardHeights } from '#theme/board.js';
+import { size } from '#theme/measures.js';
 
 const COUNT = FOLLOW_UP_STATES.length;
 // The header, the tab bar, the search row and the state chips or column headings.

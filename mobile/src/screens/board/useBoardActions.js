@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef } from 'react';
 import { useDispatch } from 'react-redux';
-import { useFollowUp } from '../../components/followUp/useFollowUp.js';
-import { useLatest } from '../../components/useLatest.js';
-import { moveContacts } from '../../store/followUps.js';
+import { useFollowUp } from '#components/followUp/useFollowUp.js';
+import { useLatest } from '#components/useLatest.js';
+import { moveContacts } from '#store/commands/followUps.js';
 
 const DOUBLE_TAP_MS = 400;
 

@@ -1,9 +1,9 @@
 // Working the cards by keyboard. When a card leaves its place, the next one takes the focus, so a column is worked from the top.
 import { useEffect, useRef } from 'react';
-import { compareCards, placeOf } from '../../../../common/board.js';
-import { FOLLOW_UP_STATES } from '../../../../common/entities.js';
-import { useLatest } from '../../components/useLatest.js';
-import { focusOn, nextFrame, onFocusChange, onShortcut, wasKeyLast } from '../../services/keyboard';
+import { compareCards, placeOf } from '#common/followUps/board.js';
+import { FOLLOW_UP_STATES } from '#common/records/entities.js';
+import { useLatest } from '#components/useLatest.js';
+import { focusOn, nextFrame, onFocusChange, onShortcut, wasKeyLast } from '#services/keyboard';
 import { cardElementId } from './Card.js';
 
 const stateOf = (card) => card.contact.followUpState;

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
-import { placeOf } from '../../../../common/board.js';
-import { useLatest } from '../../components/useLatest.js';
-import { board } from '../../theme/board.js';
+import { placeOf } from '#common/followUps/board.js';
+import { useLatest } from '#components/useLatest.js';
+import { board } from '#theme/board.js';
 import { cardCorner, edgeAt, stateAt } from './geometry.js';
 
 const PAGE_TURN_MS = 600;

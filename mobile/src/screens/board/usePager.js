@@ -1,6 +1,6 @@
 import { createRef, useRef, useState } from 'react';
-import { byState } from '../../../../common/board.js';
-import { FOLLOW_UP_STATES } from '../../../../common/entities.js';
+import { byState } from '#common/followUps/board.js';
+import { FOLLOW_UP_STATES } from '#common/records/entities.js';
 import { clampPage, pageAt, pageOffset } from './geometry.js';
 
 /** How the board is scrolled: across its columns, and through `stacks`, down each of them. */

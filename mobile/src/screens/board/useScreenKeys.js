@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
-import { useLatest } from '../../components/useLatest.js';
-import { onBackKey, onShortcut } from '../../services/keyboard';
-import { undoLast } from '../../store/edits.js';
+import { useLatest } from '#components/useLatest.js';
+import { onBackKey, onShortcut } from '#services/keyboard';
+import { undoLast } from '#store/commands/save.js';
 
 /** The keys that need no card. */
 export function useScreenKeys({ isOn, searchBox, selection, openDialog, clearSearch }) {

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { placeOf } from '../../../../common/board.js';
-import { selectAll } from '../../store/records.js';
+import { placeOf } from '#common/followUps/board.js';
+import { selectAll } from '#store/records/selectors.js';
 
 /** `selected` is null, or the Set of selected contacts that still exist. It outlasts a search, so several can add to it. */
 export function useSelection(columns) {

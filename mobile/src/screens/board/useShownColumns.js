@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { byState } from '../../../../common/board.js';
-import { countFilters, selectFilteredColumns, selectFilters } from '../../store/board.js';
-import { useMatching } from '../../store/searchIndex.js';
+import { byState } from '#common/followUps/board.js';
+import { countFilters, selectFilteredColumns, selectFilters } from '#store/indexes/board.js';
+import { useMatching } from '#store/indexes/search.js';
 
 function toColumns(cards) {
   const columns = byState(() => []);

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { actionText } from '../../../../common/followUps.js';
-import { Badge, StateBadge } from '../../components/Badge.js';
-import { Button } from '../../components/Button.js';
-import { NextActionDialog } from '../../components/followUp/NextActionDialog.js';
-import { useFollowUp } from '../../components/followUp/useFollowUp.js';
-import { Section } from '../../components/Page.js';
-import { Fill, Row } from '../../components/Row.js';
-import { SelectField } from '../../components/SelectField';
-import { Text } from '../../components/Text.js';
-import { describeLastContact, describeUrgency } from '../../data/followUpWords.js';
-import { joinParts } from '../../data/format.js';
-import { STATE_OPTIONS } from '../../data/labels.js';
-import { selectToday } from '../../store/calendar.js';
-import { moveContacts } from '../../store/followUps.js';
-import { makeStyles } from '../../theme/index.js';
+import { actionText } from '#common/followUps/rules.js';
+import { Badge } from '#components/Badge.js';
+import { Button } from '#components/Button.js';
+import { NextActionDialog } from '#components/followUp/NextActionDialog.js';
+import { useFollowUp } from '#components/followUp/useFollowUp.js';
+import { Section } from '#components/Page.js';
+import { Fill, Row } from '#components/Row.js';
+import { SelectField } from '#components/fields/SelectField';
+import { Text } from '#components/Text.js';
+import { describeLastContact, describeUrgency } from '#words/followUpWords.js';
+import { joinParts } from '#words/format.js';
+import { STATE_OPTIONS, STATES } from '#words/labels.js';
+import { selectToday } from '#store/session/calendar.js';
+import { moveContacts } from '#store/commands/followUps.js';
+import { makeStyles } from '#theme/index.js';
 
 const useStyles = makeStyles(({ size }) => ({
   top: { alignItems: 'flex-start' },
@@ -43,7 +43,7 @@ export function ContactSummary({ card: { id, contact, action } }) {
             {position ? <Text selectable>{position}</Text> : null}
             <Text tone="subtle">{describeLastContact(contact, today)}</Text>
           </Fill>
-          <StateBadge state={contact.followUpState} />
+          <Badge {...STATES[contact.followUpState]} />
         </Row>
         {contact.tags.length > 0 && (
           <Row wraps>

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
-import { FormPage } from '../../components/form/FormPage.js';
-import { FormExhibition } from '../../components/form/FormRelations.js';
-import { useRecordForm } from '../../components/form/useRecordForm.js';
-import { Section } from '../../components/Page.js';
-import { useBoothFlow } from '../../navigation/useBoothFlow.js';
-import { useRecord } from '../../store/records.js';
+import { FormPage } from '#components/form/FormPage.js';
+import { FormExhibition } from '#components/form/FormRelations.js';
+import { useRecordForm } from '#components/form/useRecordForm.js';
+import { Section } from '#components/Page.js';
+import { useBoothFlow } from '#components/form/useBoothFlow.js';
+import { useRecord } from '#store/records/selectors.js';
 import { MeetingFields } from './MeetingFields.js';
 import { boothAt, followPlace, keepActionOpen, meetingDefaults } from './meetings.js';
 

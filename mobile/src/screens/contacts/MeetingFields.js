@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { DateField } from '../../components/DateField';
-import { DueDateChips } from '../../components/DueDateChips.js';
-import { FormText } from '../../components/form/inputs.js';
-import { useField } from '../../components/form/useField.js';
-import { Toggle } from '../../components/Toggle.js';
+import { DateField } from '#components/fields/DateField';
+import { DueDateChips } from '#components/followUp/DueDateChips.js';
+import { FormText } from '#components/form/inputs.js';
+import { useField } from '#components/form/useField.js';
+import { Toggle } from '#components/fields/Toggle.js';
 import { isDone } from './meetings.js';
 
 /** The due date and, for an action that was done, a switch to open it again. A new due date opens it too. */

@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { findSameContact, marksText } from '../../../../common/duplicates.js';
-import { Button } from '../../components/Button.js';
-import { Notice } from '../../components/Notice.js';
-import { selectAll } from '../../store/records.js';
-import { useFinder } from '../../store/searchIndex.js';
+import { findSameContact, marksText } from '#common/search/duplicates.js';
+import { Button } from '#components/Button.js';
+import { Notice } from '#components/Notice.js';
+import { selectAll } from '#store/records/selectors.js';
+import { useFinder } from '#store/indexes/search.js';
 
 /** Warns, without blocking, when another contact has one of these emails, phones or handle. `id` is the contact itself. */
 export function SameContactNotice({ id, emails, phones, handle, onAddMeeting }) {

@@ -1,5 +1,5 @@
-import { SearchPane } from '../../components/SearchPane.js';
-import { NO_EXHIBITION } from '../../store/records.js';
+import { SearchPane } from '#components/SearchPane.js';
+import { NO_EXHIBITION } from '#store/records/selectors.js';
 import { ContactList } from '../exhibitions/ShowLists.js';
 
 export const UnplacedContactsScreen = () => (

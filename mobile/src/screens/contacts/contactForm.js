@@ -1,8 +1,8 @@
 // The contact form edits a person and their latest meeting together.
-import { ENTITIES } from '../../../../common/entities.js';
-import { hasAction, newestFirst } from '../../../../common/followUps.js';
-import { digitsOf, fold } from '../../../../common/text.js';
-import { NONE, selectMeetingsByContact } from '../../store/records.js';
+import { ENTITIES } from '#common/records/entities.js';
+import { hasAction, newestFirst } from '#common/followUps/rules.js';
+import { digitsOf, fold } from '#common/text.js';
+import { NONE, selectMeetingsByContact } from '#store/records/selectors.js';
 import { followPlace, keepActionOpen, meetingDefaults, placeAt } from './meetings.js';
 
 // Stands in for the contact until the form is saved.

@@ -1,5 +1,5 @@
-import { hasAction } from '../../../../common/followUps.js';
-import { formatStand, joinParts } from '../../data/format.js';
+import { hasAction } from '#common/followUps/rules.js';
+import { formatStand, joinParts } from '#words/format.js';
 
 /** "Where met" as it is prefilled. */
 export const placeAt = (records, { exhibitionId, exhibitorId }) =>

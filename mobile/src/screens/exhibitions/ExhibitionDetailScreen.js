@@ -1,20 +1,20 @@
 import { shallowEqual, useSelector } from 'react-redux';
-import { MissingRecord } from '../../components/EmptyState.js';
-import { FloatingButton } from '../../components/FloatingButton.js';
-import { SearchPane } from '../../components/SearchPane.js';
-import { SyncNotice } from '../../components/SyncNotice.js';
-import { Text } from '../../components/Text.js';
-import { TopTabs } from '../../components/TopTabs.js';
-import { describeRecord } from '../../data/describe.js';
-import { joinParts } from '../../data/format.js';
-import { RECORD_SCREENS } from '../../navigation/recordScreens.js';
-import { useRecordHeader } from '../../navigation/useRecordHeader.js';
+import { MissingRecord } from '#components/EmptyState.js';
+import { FloatingButton } from './FloatingButton.js';
+import { SearchPane } from '#components/SearchPane.js';
+import { SyncNotice } from '#components/sync/SyncNotice.js';
+import { Text } from '#components/Text.js';
+import { TopTabs } from './TopTabs.js';
+import { describeRecord } from '#words/describe.js';
+import { joinParts } from '#words/format.js';
+import { RECORD_SCREENS } from '#components/records/recordScreens.js';
+import { useRecordHeader } from '#components/records/useRecordHeader.js';
 import {
   selectContactIdsByExhibition,
   selectExhibitorsByExhibition,
   selectProductsByExhibition,
   useRecord,
-} from '../../store/records.js';
+} from '#store/records/selectors.js';
 import { ContactList, ExhibitorList, ProductList } from './ShowLists.js';
 
 const LISTS = {

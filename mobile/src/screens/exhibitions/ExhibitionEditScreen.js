@@ -1,10 +1,10 @@
 import { useDispatch } from 'react-redux';
-import { FormPage } from '../../components/form/FormPage.js';
-import { FormCode, FormDate, FormText } from '../../components/form/inputs.js';
-import { useRecordForm } from '../../components/form/useRecordForm.js';
-import { Section } from '../../components/Page.js';
-import { COUNTRY_OPTIONS } from '../../data/isoLists.js';
-import { rememberChoices } from '../../store/preferences.js';
+import { FormPage } from '#components/form/FormPage.js';
+import { FormCode, FormDate, FormText } from '#components/form/inputs.js';
+import { useRecordForm } from '#components/form/useRecordForm.js';
+import { Section } from '#components/Page.js';
+import { COUNTRY_OPTIONS } from '#words/isoLists.js';
+import { rememberChoices } from '#store/session/preferences.js';
 
 export function ExhibitionEditScreen({ route }) {
   const dispatch = useDispatch();

@@ -1,19 +1,19 @@
 import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { upgradeNote } from '../../../../common/plans.js';
-import { CardList } from '../../components/CardList.js';
-import { Dialog } from '../../components/Dialog.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { FloatingButton } from '../../components/FloatingButton.js';
-import { useIsFull } from '../../components/PlanUsage.js';
-import { RecordCard } from '../../components/RecordCard.js';
-import { Skeleton } from '../../components/Skeleton.js';
-import { StoredRecordCard } from '../../components/StoredRecordCard.js';
-import { Text } from '../../components/Text.js';
-import { countOf } from '../../data/format.js';
-import { ENTITY_ICONS } from '../../data/labels.js';
-import { NO_EXHIBITION, selectContactIdsByExhibition, selectExhibitionList, selectIsLoaded } from '../../store/records.js';
-import { selectSyncSummary } from '../../store/sync.js';
+import { upgradeNote } from '#common/plans.js';
+import { CardList } from '#components/CardList.js';
+import { Dialog } from '#components/Dialog.js';
+import { EmptyState } from '#components/EmptyState.js';
+import { FloatingButton } from './FloatingButton.js';
+import { useIsFull } from '#components/records/PlanUsage.js';
+import { RecordCard } from '#components/records/RecordCard.js';
+import { Skeleton } from '#components/Skeleton.js';
+import { StoredRecordCard } from '#components/records/StoredRecordCard.js';
+import { Text } from '#components/Text.js';
+import { countOf } from '#words/format.js';
+import { ENTITY_ICONS } from '#words/labels.js';
+import { NO_EXHIBITION, selectContactIdsByExhibition, selectExhibitionList, selectIsLoaded } from '#store/records/selectors.js';
+import { selectSyncSummary } from '#store/session/sync.js';
 import { UnfinishedForms } from './UnfinishedForms.js';
 
 const useContactCount = (exhibitionId) =>

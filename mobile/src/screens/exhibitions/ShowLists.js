@@ -1,16 +1,16 @@
 // The three lists of a show. Each takes the show's `id` and the search `query`.
 import { memo, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Chip, ChipStrip } from '../../components/Chip.js';
-import { SearchableList } from '../../components/SearchableList.js';
-import { byInterest, byName, byPrice, byStand } from '../../data/ordering.js';
+import { Chip, ChipStrip } from '#components/Chip.js';
+import { SearchableList } from '#components/records/SearchableList.js';
+import { byInterest, byName, byPrice, byStand } from './ordering.js';
 import {
   selectAll,
   selectContactIdsByExhibition,
   selectExhibitorsByExhibition,
   selectProductsByExhibition,
   useGroup,
-} from '../../store/records.js';
+} from '#store/records/selectors.js';
 
 export function ExhibitorList({ id, query }) {
   const exhibitors = useGroup(selectExhibitorsByExhibition, id);

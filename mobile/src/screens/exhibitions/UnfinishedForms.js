@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { Button } from '../../components/Button.js';
-import { Notice } from '../../components/Notice.js';
+import { Button } from '#components/Button.js';
+import { Notice } from '#components/Notice.js';
 
 const TITLE_LENGTH = 60;
 

@@ -1,13 +1,13 @@
-import { Button } from '../../components/Button.js';
-import { MissingRecord } from '../../components/EmptyState.js';
-import { Detail, Page, Section } from '../../components/Page.js';
-import { RelatedRecords } from '../../components/RelatedRecords.js';
-import { SyncNotice } from '../../components/SyncNotice.js';
-import { formatStand } from '../../data/format.js';
-import { countryName } from '../../data/isoLists.js';
-import { useBoothFlow } from '../../navigation/useBoothFlow.js';
-import { useRecordHeader } from '../../navigation/useRecordHeader.js';
-import { selectContactsByExhibitor, selectProductsByExhibitor, useGroup, useRecord } from '../../store/records.js';
+import { Button } from '#components/Button.js';
+import { MissingRecord } from '#components/EmptyState.js';
+import { Detail, Page, Section } from '#components/Page.js';
+import { RelatedRecords } from '#components/records/RelatedRecords.js';
+import { SyncNotice } from '#components/sync/SyncNotice.js';
+import { formatStand } from '#words/format.js';
+import { countryName } from '#words/isoLists.js';
+import { useBoothFlow } from '#components/form/useBoothFlow.js';
+import { useRecordHeader } from '#components/records/useRecordHeader.js';
+import { selectContactsByExhibitor, selectProductsByExhibitor, useGroup, useRecord } from '#store/records/selectors.js';
 
 export function ExhibitorDetailScreen({
   navigation,

@@ -1,16 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { findSameStand } from '../../../../common/duplicates.js';
-import { Button } from '../../components/Button.js';
-import { FormPage, SideBySide } from '../../components/form/FormPage.js';
-import { FormCode, FormText, PROPER_NAME, Suggestions, VERBATIM } from '../../components/form/inputs.js';
-import { useRecordForm } from '../../components/form/useRecordForm.js';
-import { Notice } from '../../components/Notice.js';
-import { Section } from '../../components/Page.js';
-import { formatStand } from '../../data/format.js';
-import { COUNTRY_OPTIONS } from '../../data/isoLists.js';
-import { rememberChoices, selectRecent } from '../../store/preferences.js';
-import { selectExhibitorsByExhibition, useGroup } from '../../store/records.js';
+import { findSameStand } from '#common/search/duplicates.js';
+import { Button } from '#components/Button.js';
+import { FormPage, SideBySide } from '#components/form/FormPage.js';
+import { FormCode, FormText, PROPER_NAME, Suggestions, VERBATIM } from '#components/form/inputs.js';
+import { useRecordForm } from '#components/form/useRecordForm.js';
+import { Notice } from '#components/Notice.js';
+import { Section } from '#components/Page.js';
+import { formatStand } from '#words/format.js';
+import { COUNTRY_OPTIONS } from '#words/isoLists.js';
+import { rememberChoices, selectRecent } from '#store/session/preferences.js';
+import { selectExhibitorsByExhibition, useGroup } from '#store/records/selectors.js';
 
 const CODE = { autoCapitalize: 'characters', autoCorrect: false };
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '../../theme/index.js';
+import { makeStyles, useTheme } from '#theme/index.js';
 
 const useStyles = makeStyles(({ radius }) => ({ frame: { alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' } }));
 

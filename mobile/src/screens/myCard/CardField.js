@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { validateOwnCard, valueEdit, visibilityEdit, withValue } from '../../../../common/card.js';
-import { isEmail } from '../../../../common/scannedCard.js';
-import { CARD_LABELS } from '../../components/CardDetails.js';
-import { TextField } from '../../components/Field.js';
-import { PROPER_NAME, VERBATIM } from '../../components/form/inputs.js';
-import { Fill, Row } from '../../components/Row.js';
-import { Toggle } from '../../components/Toggle.js';
-import { save } from '../../store/edits.js';
-import { makeStyles } from '../../theme/index.js';
+import { validateOwnCard, valueEdit, visibilityEdit, withValue } from '#common/cards/publicCard.js';
+import { isEmail } from '#common/cards/scannedCard.js';
+import { CARD_LABELS } from '#components/publicCard/CardDetails.js';
+import { TextField } from '#components/fields/Field.js';
+import { PROPER_NAME, VERBATIM } from '#components/form/inputs.js';
+import { Fill, Row } from '#components/Row.js';
+import { Toggle } from '#components/fields/Toggle.js';
+import { save } from '#store/commands/save.js';
+import { makeStyles } from '#theme/index.js';
 
 const KEYBOARDS = {
   name: { ...PROPER_NAME, autoComplete: 'name' },

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { COMMON_TAGS, sizeOnTag } from '../../../../common/card.js';
-import { Badge } from '../../components/Badge.js';
-import { Button } from '../../components/Button.js';
-import { NfcDialog } from '../../components/NfcDialog.js';
-import { Section } from '../../components/Page.js';
-import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { writeTag } from '../../services/nfc';
+import { COMMON_TAGS, sizeOnTag } from '#common/cards/publicCard.js';
+import { Badge } from '#components/Badge.js';
+import { Button } from '#components/Button.js';
+import { NfcDialog } from '#components/publicCard/NfcDialog.js';
+import { Section } from '#components/Page.js';
+import { Row } from '#components/Row.js';
+import { Text } from '#components/Text.js';
+import { writeTag } from '#services/nfc';
 
 const WRITE = 'Write to NFC tag';
 const FITS = { tone: 'success', icon: 'check', verdict: 'fits' };

@@ -1,11 +1,11 @@
-import { MissingRecord } from '../../components/EmptyState.js';
-import { LinkedRecords } from '../../components/LinkedRecords.js';
-import { Detail, Page, Section } from '../../components/Page.js';
-import { RelatedRecords } from '../../components/RelatedRecords.js';
-import { SyncNotice } from '../../components/SyncNotice.js';
-import { formatPrice, formatQuantity } from '../../data/format.js';
-import { useRecordHeader } from '../../navigation/useRecordHeader.js';
-import { useRecord } from '../../store/records.js';
+import { MissingRecord } from '#components/EmptyState.js';
+import { LinkedRecords } from '#components/records/LinkedRecords.js';
+import { Detail, Page, Section } from '#components/Page.js';
+import { RelatedRecords } from '#components/records/RelatedRecords.js';
+import { SyncNotice } from '#components/sync/SyncNotice.js';
+import { formatPrice, formatQuantity } from '#words/format.js';
+import { useRecordHeader } from '#components/records/useRecordHeader.js';
+import { useRecord } from '#store/records/selectors.js';
 
 export function ProductDetailScreen({
   route: {

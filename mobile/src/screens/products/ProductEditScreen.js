@@ -1,14 +1,14 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { linkEdit } from '../../../../common/entities.js';
-import { FormPage, SideBySide } from '../../components/form/FormPage.js';
-import { FormExhibitor } from '../../components/form/FormRelations.js';
-import { FormCode, FormText, Suggestions, VERBATIM } from '../../components/form/inputs.js';
-import { useRecordForm } from '../../components/form/useRecordForm.js';
-import { Section } from '../../components/Page.js';
-import { CURRENCY_OPTIONS } from '../../data/isoLists.js';
-import { useBoothFlow } from '../../navigation/useBoothFlow.js';
-import { rememberChoices, selectRecent } from '../../store/preferences.js';
-import { selectContactsByExhibitor } from '../../store/records.js';
+import { linkEdit } from '#common/records/entities.js';
+import { FormPage, SideBySide } from '#components/form/FormPage.js';
+import { FormExhibitor } from '#components/form/FormRelations.js';
+import { FormCode, FormText, Suggestions, VERBATIM } from '#components/form/inputs.js';
+import { useRecordForm } from '#components/form/useRecordForm.js';
+import { Section } from '#components/Page.js';
+import { CURRENCY_OPTIONS } from '#words/isoLists.js';
+import { useBoothFlow } from '#components/form/useBoothFlow.js';
+import { rememberChoices, selectRecent } from '#store/session/preferences.js';
+import { selectContactsByExhibitor } from '#store/records/selectors.js';
 import { InterestLevel, PeopleToLink, PriceReading } from './ProductInputs.js';
 
 const USUAL_CURRENCY = 'USD';

@@ -1,13 +1,13 @@
 import { useController, useWatch } from 'react-hook-form';
-import { readPrice } from '../../../../common/numbers.js';
-import { Button } from '../../components/Button.js';
-import { Chip } from '../../components/Chip.js';
-import { useField } from '../../components/form/useField.js';
-import { Notice } from '../../components/Notice.js';
-import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { selectContactsByExhibitor, useGroup, useRecord } from '../../store/records.js';
-import { makeStyles } from '../../theme/index.js';
+import { readPrice } from '#common/input/numbers.js';
+import { Button } from '#components/Button.js';
+import { Chip } from '#components/Chip.js';
+import { useField } from '#components/form/useField.js';
+import { Notice } from '#components/Notice.js';
+import { Row } from '#components/Row.js';
+import { Text } from '#components/Text.js';
+import { selectContactsByExhibitor, useGroup, useRecord } from '#store/records/selectors.js';
+import { makeStyles } from '#theme/index.js';
 
 const LEVELS = [1, 2, 3, 4, 5];
 

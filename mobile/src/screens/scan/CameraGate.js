@@ -1,10 +1,10 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
-import { Button } from '../../components/Button.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { Notice } from '../../components/Notice.js';
-import { openCameraSettings } from '../../services/camera';
-import { onForeground } from '../../services/connectivity.js';
+import { Button } from '#components/Button.js';
+import { EmptyState } from '#components/EmptyState.js';
+import { Notice } from '#components/Notice.js';
+import { openCameraSettings } from '#services/camera';
+import { onForeground } from '#services/connectivity.js';
 
 /** Shows its children once the camera is allowed. It asks once by itself, when it `mayAsk`, and then explains. */
 export function CameraGate({ mayAsk, children }) {

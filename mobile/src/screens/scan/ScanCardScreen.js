@@ -1,14 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { exhibitionOn } from '../../../../common/scannedCard.js';
-import { Button } from '../../components/Button.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { Notice } from '../../components/Notice.js';
-import { Page } from '../../components/Page.js';
-import { selectToday } from '../../store/calendar.js';
-import { lookUpCard } from '../../store/cards.js';
-import { selectExhibitionList } from '../../store/records.js';
+import { exhibitionOn } from '#common/cards/scannedCard.js';
+import { Button } from '#components/Button.js';
+import { EmptyState } from '#components/EmptyState.js';
+import { Notice } from '#components/Notice.js';
+import { Page } from '#components/Page.js';
+import { selectToday } from '#store/session/calendar.js';
+import { lookUpCard } from '#store/records/ownCard.js';
+import { selectExhibitionList } from '#store/records/selectors.js';
 import { Scanner } from './Scanner.js';
 import { ScanPreview } from './ScanPreview.js';
 

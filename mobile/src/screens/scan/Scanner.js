@@ -1,14 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { decodeCard } from '../../../../common/scannedCard.js';
-import { Button } from '../../components/Button.js';
-import { NfcDialog } from '../../components/NfcDialog.js';
-import { Notice } from '../../components/Notice.js';
-import { Page } from '../../components/Page.js';
-import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { readTag } from '../../services/nfc';
-import { makeStyles } from '../../theme/index.js';
+import { decodeCard } from '#common/cards/scannedCard.js';
+import { Button } from '#components/Button.js';
+import { NfcDialog } from '#components/publicCard/NfcDialog.js';
+import { Notice } from '#components/Notice.js';
+import { Page } from '#components/Page.js';
+import { Row } from '#components/Row.js';
+import { Text } from '#components/Text.js';
+import { readTag } from '#services/nfc';
+import { makeStyles } from '#theme/index.js';
 import { CameraGate } from './CameraGate.js';
 import { Viewfinder } from './Viewfinder.js';
 

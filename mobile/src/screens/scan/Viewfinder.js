@@ -1,10 +1,10 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { prepareQrDecoder } from '../../services/camera';
-import { makeStyles } from '../../theme/index.js';
+import { Button } from '#components/Button.js';
+import { EmptyState } from '#components/EmptyState.js';
+import { prepareQrDecoder } from '#services/camera';
+import { makeStyles } from '#theme/index.js';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
 

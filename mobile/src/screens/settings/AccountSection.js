@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Button } from '../../components/Button.js';
-import { Detail, Section } from '../../components/Page.js';
-import { Row } from '../../components/Row.js';
+import { Button } from '#components/Button.js';
+import { Detail, Section } from '#components/Page.js';
+import { Row } from '#components/Row.js';
 import { ChangePasswordDialog } from './ChangePasswordDialog.js';
 import { SignOutDialog } from './SignOutDialog.js';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { ConfirmDialog } from '../../components/Dialog.js';
-import { Notice } from '../../components/Notice.js';
-import { PasswordField } from '../../components/PasswordField.js';
-import { showToast } from '../../store/feedback.js';
-import { changePassword } from '../../store/password.js';
+import { ConfirmDialog } from '#components/Dialog.js';
+import { Notice } from '#components/Notice.js';
+import { PasswordField } from '#components/fields/PasswordField.js';
+import { showToast } from '#store/session/feedback.js';
+import { changePassword } from '#store/session/password.js';
 
 function explain({ code, message }) {
   if (code === 'wrong_password') return { currentPassword: 'This is not your current password.' };

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button.js';
-import { ConfirmDialog } from '../../components/Dialog.js';
-import { TextField } from '../../components/Field.js';
-import { Notice } from '../../components/Notice.js';
-import { Row } from '../../components/Row.js';
-import { deleteAccount, DELETION_UNCONFIRMED, selectIsDeletionUnconfirmed, settleDeletion } from '../../store/deletion.js';
+import { Button } from '#components/Button.js';
+import { ConfirmDialog } from '#components/Dialog.js';
+import { TextField } from '#components/fields/Field.js';
+import { Notice } from '#components/Notice.js';
+import { Row } from '#components/Row.js';
+import { deleteAccount, DELETION_UNCONFIRMED, selectIsDeletionUnconfirmed, settleDeletion } from '#store/session/deletion.js';
 
 const CONFIRMATION = 'DELETE';
 

@@ -1,13 +1,13 @@
 import { useSelector } from 'react-redux';
-import { ENTITIES } from '../../../../common/entities.js';
-import { LIMITED_ENTITIES } from '../../../../common/plans.js';
-import { Badge } from '../../components/Badge.js';
-import { Section } from '../../components/Page.js';
-import { useUsage } from '../../components/PlanUsage.js';
-import { Fill, Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { capitalise } from '../../data/labels.js';
-import { selectUser } from '../../store/session.js';
+import { ENTITIES } from '#common/records/entities.js';
+import { LIMITED_ENTITIES } from '#common/plans.js';
+import { Badge } from '#components/Badge.js';
+import { Section } from '#components/Page.js';
+import { useUsage } from '#components/records/PlanUsage.js';
+import { Fill, Row } from '#components/Row.js';
+import { Text } from '#components/Text.js';
+import { capitalise } from '#words/labels.js';
+import { selectUser } from '#store/session/slice.js';
 
 function Usage({ entity }) {
   const { used, allowed, isFull } = useUsage(entity);

@@ -1,10 +1,10 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button.js';
-import { Chip } from '../../components/Chip.js';
-import { Page, Section } from '../../components/Page.js';
-import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { setDevicePreferences } from '../../store/preferences.js';
+import { Button } from '#components/Button.js';
+import { Chip } from '#components/Chip.js';
+import { Page, Section } from '#components/Page.js';
+import { Row } from '#components/Row.js';
+import { Text } from '#components/Text.js';
+import { setDevicePreferences } from '#store/session/preferences.js';
 import { SyncStatus } from '../sync/SyncStatus.js';
 import { AccountSection } from './AccountSection.js';
 import { DeleteAccount, UnconfirmedDeletion } from './DeleteAccount.js';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmDialog } from '../../components/Dialog.js';
-import { Notice } from '../../components/Notice.js';
-import { Toggle } from '../../components/Toggle.js';
-import { countOf } from '../../data/format.js';
-import { signOut } from '../../store/auth.js';
-import { selectIsDeletionUnconfirmed } from '../../store/deletion.js';
+import { ConfirmDialog } from '#components/Dialog.js';
+import { Notice } from '#components/Notice.js';
+import { Toggle } from '#components/fields/Toggle.js';
+import { countOf } from '#words/format.js';
+import { signOut } from '#store/session/auth.js';
+import { selectIsDeletionUnconfirmed } from '#store/session/deletion.js';
 
 const KEEPS = 'Your data stays on this device for the next time you sign in.';
 const REMOVES =

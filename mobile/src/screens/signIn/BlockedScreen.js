@@ -1,6 +1,6 @@
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { EmptyState } from '../../components/EmptyState.js';
+import { EmptyState } from '#components/EmptyState.js';
 
 /** Shown in place of the app when its database cannot be opened. */
 export function BlockedScreen() {

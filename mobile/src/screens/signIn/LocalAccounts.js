@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Button } from '../../components/Button.js';
-import { ConfirmDialog } from '../../components/Dialog.js';
-import { Section } from '../../components/Page.js';
-import { Fill, Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
-import { countOf, joinParts } from '../../data/format.js';
-import { removeLocalAccount } from '../../store/accountLifecycle.js';
-import { listLocalAccounts } from '../../store/auth.js';
-import { showError } from '../../store/feedback.js';
+import { Button } from '#components/Button.js';
+import { ConfirmDialog } from '#components/Dialog.js';
+import { Section } from '#components/Page.js';
+import { Fill, Row } from '#components/Row.js';
+import { Text } from '#components/Text.js';
+import { Touchable } from '#components/Touchable.js';
+import { countOf, joinParts } from '#words/format.js';
+import { removeLocalAccount } from '#store/session/accountLifecycle.js';
+import { listLocalAccounts } from '#store/session/auth.js';
+import { showError } from '#store/session/feedback.js';
 
 const warningFor = ({ unsent }) =>
   unsent

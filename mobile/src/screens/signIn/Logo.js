@@ -1,6 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from '../../theme/index.js';
-import { LOGO } from '../../theme/logo.js';
+import { useTheme } from '#theme/index.js';
+import { LOGO } from '#theme/logo.js';
 
 export function Logo() {
   const { colors, size } = useTheme();

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { ENTITIES } from '../../../../common/entities.js';
-import { Button } from '../../components/Button.js';
-import { DeleteRecord } from '../../components/form/DeleteRecord.js';
-import { Section } from '../../components/Page.js';
-import { ParentPicker } from '../../components/RecordPicker.js';
-import { Row } from '../../components/Row.js';
-import { StoredRecordCard } from '../../components/StoredRecordCard.js';
-import { Text } from '../../components/Text.js';
-import { save } from '../../store/edits.js';
+import { ENTITIES } from '#common/records/entities.js';
+import { Button } from '#components/Button.js';
+import { DeleteRecord } from '#components/form/DeleteRecord.js';
+import { Section } from '#components/Page.js';
+import { ParentPicker } from '#components/records/RecordPicker.js';
+import { Row } from '#components/Row.js';
+import { StoredRecordCard } from '#components/records/StoredRecordCard.js';
+import { Text } from '#components/Text.js';
+import { save } from '#store/commands/save.js';
 
 const NOUNS = { exhibition: 'show', contact: 'contact' };
 

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { ENTITIES } from '../../../../common/entities.js';
-import { Button } from '../../components/Button.js';
-import { Chip } from '../../components/Chip.js';
-import { ConfirmDialog } from '../../components/Dialog.js';
-import { DeleteRecord } from '../../components/form/DeleteRecord.js';
-import { Detail, Section } from '../../components/Page.js';
-import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { describeRecord } from '../../data/describe.js';
-import { formatInstant } from '../../data/format.js';
-import { save } from '../../store/edits.js';
-import { makeStyles } from '../../theme/index.js';
+import { ENTITIES } from '#common/records/entities.js';
+import { Button } from '#components/Button.js';
+import { Chip } from '#components/Chip.js';
+import { ConfirmDialog } from '#components/Dialog.js';
+import { DeleteRecord } from '#components/form/DeleteRecord.js';
+import { Detail, Section } from '#components/Page.js';
+import { Row } from '#components/Row.js';
+import { Text } from '#components/Text.js';
+import { describeRecord } from '#words/describe.js';
+import { formatInstant } from '#words/format.js';
+import { save } from '#store/commands/save.js';
+import { makeStyles } from '#theme/index.js';
 import { chosenFields, findDifferences } from './differences.js';
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { CardList } from '../../components/CardList.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { selectAll } from '../../store/records.js';
-import { selectOrphans } from '../../store/review.js';
+import { CardList } from '#components/CardList.js';
+import { EmptyState } from '#components/EmptyState.js';
+import { selectAll } from '#store/records/selectors.js';
+import { selectOrphans } from '#store/indexes/review.js';
 import { OrphanedRecord } from './OrphanedRecord.js';
 import { ReplacedEdit } from './ReplacedEdit.js';
 

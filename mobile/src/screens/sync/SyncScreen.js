@@ -1,17 +1,17 @@
 import { useCallback, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { ENTITIES, recordKey } from '../../../../common/entities.js';
-import { Button } from '../../components/Button.js';
-import { CardList } from '../../components/CardList.js';
-import { Notice } from '../../components/Notice.js';
-import { Section } from '../../components/Page.js';
-import { RecordCard } from '../../components/RecordCard.js';
-import { explainChange } from '../../components/SyncNotice.js';
-import { Text } from '../../components/Text.js';
-import { describeRecord } from '../../data/describe.js';
-import { countOf, joinParts } from '../../data/format.js';
-import { RECORD_SCREENS } from '../../navigation/recordScreens.js';
-import { selectReviewCount } from '../../store/review.js';
+import { ENTITIES, recordKey } from '#common/records/entities.js';
+import { Button } from '#components/Button.js';
+import { CardList } from '#components/CardList.js';
+import { Notice } from '#components/Notice.js';
+import { Section } from '#components/Page.js';
+import { RecordCard } from '#components/records/RecordCard.js';
+import { explainChange } from '#components/sync/SyncNotice.js';
+import { Text } from '#components/Text.js';
+import { describeRecord } from '#words/describe.js';
+import { countOf, joinParts } from '#words/format.js';
+import { RECORD_SCREENS } from '#components/records/recordScreens.js';
+import { selectReviewCount } from '#store/indexes/review.js';
 import { SyncStatus } from './SyncStatus.js';
 
 // What needs the user comes first.

@@ -1,13 +1,13 @@
 import { ProgressBar } from 'react-native-paper';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Badge } from '../../components/Badge.js';
-import { Button } from '../../components/Button.js';
-import { Row } from '../../components/Row.js';
-import { SYNC_LOOKS } from '../../components/SyncBadge.js';
-import { Text } from '../../components/Text.js';
-import { countOf, formatInstant, formatTime } from '../../data/format.js';
-import { selectQueueCounts, selectSyncSummary, syncNow } from '../../store/sync.js';
+import { Badge } from '#components/Badge.js';
+import { Button } from '#components/Button.js';
+import { Row } from '#components/Row.js';
+import { SYNC_LOOKS } from '#components/sync/SyncBadge.js';
+import { Text } from '#components/Text.js';
+import { countOf, formatInstant, formatTime } from '#words/format.js';
+import { selectQueueCounts, selectSyncSummary, syncNow } from '#store/session/sync.js';
 
 const SAFE = 'Everything you save is kept on this device.';
 

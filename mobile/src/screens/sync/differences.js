@@ -1,9 +1,9 @@
 // Compares an edit that lost a conflict with the record that stands.
-import { ENTITIES } from '../../../../common/entities.js';
-import { sameContent } from '../../../../common/validation.js';
-import { describeRecord } from '../../data/describe.js';
-import { formatDay, formatInstant } from '../../data/format.js';
-import { STATES } from '../../data/labels.js';
+import { ENTITIES } from '#common/records/entities.js';
+import { sameContent } from '#common/records/validation.js';
+import { describeRecord } from '#words/describe.js';
+import { formatDay, formatInstant } from '#words/format.js';
+import { STATES } from '#words/labels.js';
 
 function inWords({ kind, entity }, value, records) {
   if (value == null) return '';

@@ -1,0 +1,51 @@
+// From a stranger's QR code or NFC tag to a contact.
+import { Base64 } from 'js-base64';
+import { approvedFields, CARD_KEYS, CARD_PREFIX, CARD_TOKEN, cardFieldsSchema, cardLine } from './publicCard.js';
+import { emailSchema } from '../records/fieldKinds.js';
+import { LIMITS } from '../limits.js';
+
+const BASE64_URL = /^[A-Za-z0-9_-]+={0,2}$/;
+
+/** The filled-in known keys, each as one line, or null if a value is not text of a fit length. */
+function readFields(input) {
+  const { data } = cardFieldsSchema.safeParse(input);
+  if (!data) return null;
+  return approvedFields(Object.fromEntries(CARD_KEYS.map((key) => [key, cardLine(data[key] ?? '')])), CARD_KEYS);
+}
+
+/** Gives `{ cardToken, fields }`, or null for anything that is not a contact card. It never throws. */
+export function decodeCard(text) {
+  // A card is ASCII, so its length is its size.
+  if (typeof text !== 'string' || text.length > LIMITS.scannedBytes) return null;
+  const [prefix, cardToken = '', body = '', ...rest] = text.trim().split('|');
+  if (prefix !== CARD_PREFIX || !CARD_TOKEN.test(cardToken) || !BASE64_URL.test(body) || rest.length) return null;
+  try {
+    const fields = readFields(JSON.parse(Base64.decode(body)));
+    return fields && { cardToken, fields };
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * The fields to keep, given the server's copy of the card or null. Either one may be the older, so a key must be on in both.
+ * The server's value is preferred.
+ */
+export function fieldsToKeep(scanned, serverCard) {
+  if (!serverCard) return scanned;
+  const onInBoth = serverCard.visibleKeys.filter((key) => Object.hasOwn(scanned, key));
+  return approvedFields({ ...scanned, ...readFields(serverCard.fields) }, onInBoth);
+}
+
+export const isEmail = (text) => emailSchema.safeParse(text).success;
+
+/** A new contact's fields. What a contact has no place for, a malformed email included, goes into its notes. */
+export function contactFromCard({ name, company, role, email, phone, handle, website }) {
+  const emails = isEmail(email) ? [email] : [];
+  const notes = [website && `Website: ${website}`, email && !emails.length && `Email: ${email}`].filter(Boolean).join('\n');
+  return { name, company, role, emails, phones: phone ? [phone] : [], handle, notes: notes || null, source: 'scan' };
+}
+
+/** The first of these exhibitions that is on that day. */
+export const exhibitionOn = (day, exhibitions) =>
+  exhibitions.find(({ startDate, endDate }) => startDate <= day && day <= endDate);

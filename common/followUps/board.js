@@ -1,0 +1,72 @@
+// The follow-up board as data: for each state, its cards in order. A card is `{ id, contact, action, due, metAt }`.
+import { FOLLOW_UP_STATES } from '../records/entities.js';
+import { compareDue, isOverdue, lastMetAt, nextActionOf } from './rules.js';
+import { compareText, tagKey } from '../text.js';
+
+export const byState = (valueOf) => Object.fromEntries(FOLLOW_UP_STATES.map((state) => [state, valueOf(state)]));
+
+export const EMPTY_COLUMNS = byState(() => []);
+
+export function toCard(contact, meetings) {
+  const action = nextActionOf(meetings);
+  return { id: contact.id, contact, action, due: action?.nextActionDue ?? null, metAt: lastMetAt(contact, meetings) };
+}
+
+/** Earliest due first, which puts the overdue on top whatever the day, then the most recently met. No edit time counts. */
+export const compareCards = (a, b) => compareDue(a.due, b.due) || compareText(b.metAt, a.metAt) || compareText(a.id, b.id);
+
+/** The length of the leading run of `cards` that pass `test`. */
+function countLeading(cards, test) {
+  let [low, high] = [0, cards.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (test(cards[middle])) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Where `card` stands in a column, or would stand. */
+export const placeOf = (cards, card) => countLeading(cards, (other) => compareCards(other, card) < 0);
+
+export const countOverdue = (cards, today) => countLeading(cards, ({ contact, action }) => isOverdue(contact, action, today));
+
+const FEW = 20;
+
+function updateColumn(cards, leaving, arriving) {
+  if (!leaving.length && !arriving.length) return cards;
+  if (leaving.length + arriving.length > FEW) {
+    const gone = new Set(leaving.map(({ id }) => id));
+    return [...cards.filter(({ id }) => !gone.has(id)), ...arriving].sort(compareCards);
+  }
+  const next = cards.slice();
+  for (const card of leaving) next.splice(placeOf(next, card), 1);
+  for (const card of arriving) next.splice(placeOf(next, card), 0, card);
+  return next;
+}
+
+/** The columns without the `leaving` cards and with the `arriving` ones. An untouched column stays the same array. */
+export function updateColumns(columns, leaving, arriving) {
+  const within = (cards, state) => cards.filter(({ contact }) => contact.followUpState === state);
+  return byState((state) => updateColumn(columns[state], within(leaving, state), within(arriving, state)));
+}
+
+export const DUE_FILTERS = {
+  overdue: ({ contact, action }, today) => isOverdue(contact, action, today),
+  today: ({ due }, today) => due === today,
+  none: ({ action }) => !action,
+};
+
+/** A test of whether a card has any of `tags`, however they are spelled. */
+export function hasAnyTag(tags) {
+  const wanted = new Set(tags.map(tagKey));
+  const verdicts = new Map();
+  const isWanted = (tag) => verdicts.get(tag) ?? verdicts.set(tag, wanted.has(tagKey(tag))).get(tag);
+  return ({ contact }) => contact.tags.some(isWanted);
+}
+
+/** A test of whether a card passes any of the named `DUE_FILTERS`. */
+export function isAnyDue(names, today) {
+  const tests = names.map((name) => DUE_FILTERS[name]);
+  return (card) => tests.some((test) => test(card, today));
+}

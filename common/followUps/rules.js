@@ -1,0 +1,75 @@
+// The rules of following up. Days are `YYYY-MM-DD` text on the device's calendar, so they compare as text.
+import { compareText, uniqueTags } from '../text.js';
+
+const AFTER_EVERY_DAY = '~';
+
+export const hasAction = (meeting) => Boolean(meeting.nextAction || meeting.nextActionDue);
+const isOpen = (meeting) => hasAction(meeting) && !meeting.nextActionDoneAt;
+
+/** An action may have a date and no words. */
+export const actionText = (action) => action.nextAction ?? 'Follow up';
+
+/** Earliest first, and no date last. */
+export const compareDue = (a, b) => compareText(a ?? AFTER_EVERY_DAY, b ?? AFTER_EVERY_DAY);
+
+// The id settles ties, so that every device picks the same meeting.
+const compareAge = (a, b) => compareText(a.createdAt ?? '', b.createdAt ?? '') || compareText(a.id, b.id);
+const compareActions = (a, b) => compareDue(a.nextActionDue, b.nextActionDue) || compareAge(a, b);
+
+export const newestFirst = (meetings) => [...meetings].sort((a, b) => compareAge(b, a));
+
+/** The meeting whose open action is due earliest, or null. An action without a date comes after those with one. */
+export function nextActionOf(meetings) {
+  let next = null;
+  for (const meeting of meetings) if (isOpen(meeting) && (!next || compareActions(meeting, next) < 0)) next = meeting;
+  return next;
+}
+
+/** `action` is what `nextActionOf` gave. Due today is not overdue, and a Won contact never is. */
+export const isOverdue = (contact, action, today) =>
+  contact.followUpState !== 'Won' && Boolean(action?.nextActionDue) && action.nextActionDue < today;
+
+/** A meeting that only carries an action was planned at a desk: nobody was met. */
+export const wasMet = (meeting) => Boolean(meeting.place || meeting.discussion || meeting.exhibitionId);
+
+export function lastMetAt(contact, meetings) {
+  let latest = contact.createdAt ?? '';
+  for (const meeting of meetings) if (wasMet(meeting) && meeting.createdAt > latest) latest = meeting.createdAt;
+  return latest;
+}
+
+/** What to remind the user of, as `{ dueDate, text }`, or null. */
+export function reminderOf(contact, meetings) {
+  const action = nextActionOf(meetings);
+  if (!action?.nextActionDue || contact.followUpState === 'Won') return null;
+  return { dueDate: action.nextActionDue, text: `${contact.name}: ${actionText(action)}` };
+}
+
+export const moveEdit = (id, followUpState) => ({ entity: 'contact', id, fields: { followUpState } });
+
+/** "Log contact" moves New to Contacted, and leaves other states alone. */
+export const logContactEdit = (id, now) => ({
+  entity: 'contact',
+  id,
+  fields: ({ followUpState }) => ({ lastContactedAt: now, ...(followUpState === 'New' && { followUpState: 'Contacted' }) }),
+});
+
+export const doneEdit = (action, now) => ({ entity: 'meeting', id: action.id, fields: { nextActionDoneAt: now } });
+
+export const tagEdit = (id, added) => ({
+  entity: 'contact',
+  id,
+  fields: ({ tags = [] }) => ({ tags: uniqueTags([...tags, ...added]) }),
+});
+
+/**
+ * Lays `fields` (`nextAction`, `nextActionDue` or both) over a contact's next action. If there is none, they go on the
+ * latest meeting, or on a new one when that would overwrite an action that was done.
+ */
+export function planEdit(contactId, meetings, fields, newId) {
+  const open = nextActionOf(meetings);
+  if (open) return { entity: 'meeting', id: open.id, fields };
+  const [latest] = newestFirst(meetings);
+  if (latest && !hasAction(latest)) return { entity: 'meeting', id: latest.id, fields: { ...fields, nextActionDoneAt: null } };
+  return { entity: 'meeting', id: newId(), fields: { ...fields, contactId } };
+}

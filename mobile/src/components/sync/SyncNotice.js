@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { selectReplacedByRecord, useGroup } from '#store/records/selectors.js';
+import { selectChange } from '#store/session/sync.js';
+import { Button } from '../Button.js';
+import { Notice } from '../Notice.js';
+import { CHANGE_MARKS } from './SyncMark.js';
+import { Badge } from '../Badge.js';
+
+/** Why a change is set aside, in plain words. */
+export const explainChange = ({ status, lastError }) =>
+  ({
+    over_limit: 'It is safe on this device, and goes up by itself once your plan has room.',
+    rejected: `${lastError} Edit it and save to send it again.`,
+  })[status];
+
+/** For the top of a record's own screen: what is holding it back, and any edit of it that waits in Review. */
+export function SyncNotice({ entity, id }) {
+  const navigation = useNavigation();
+  const change = useSelector((state) => selectChange(state, entity, id));
+  const replaced = useGroup(selectReplacedByRecord, id);
+  const mark = CHANGE_MARKS[change?.status];
+  return (
+    <>
+      {change?.status === 'queued' && <Badge {...mark} />}
+      {change && change.status !== 'queued' && (
+        <Notice tone={mark.tone} icon={mark.icon} message={`${mark.label}. ${explainChange(change)}`} />
+      )}
+      {replaced.length > 0 && (
+        <Notice tone="warning" icon="history" message="This was edited on two devices. The edit that was replaced has been kept.">
+          <Button mode="text" label="Review" onPress={() => navigation.navigate('Review')} />
+        </Notice>
+      )}
+    </>
+  );
+}

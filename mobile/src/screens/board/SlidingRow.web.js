@@ -1,0 +1,17 @@
+import { StyleSheet, View } from 'react-native';
+import { board } from '#theme/board.js';
+
+const prefersStillness = window.matchMedia('(prefers-reduced-motion: reduce)').matches;
+
+const styles = StyleSheet.create({
+  row: {
+    position: 'absolute',
+    top: 0,
+    transitionProperty: 'transform',
+    transitionDuration: `${prefersStillness ? 0 : board.slideMs}ms`,
+  },
+});
+
+export const SlidingRow = ({ top, style, children }) => (
+  <View style={[style, styles.row, { transform: `translateY(${top}px)` }]}>{children}</View>
+);

@@ -1,0 +1,42 @@
+import JSZip from 'jszip';
+import { approvedFields } from '#common/cards/publicCard.js';
+import { ENTITY_NAMES } from '#common/records/entities.js';
+import { exportData } from '#common/records/exportData.js';
+import { contactsCsv } from './contactsCsv.js';
+
+const PROGRESS_STEP = 5;
+
+const nextTask = () => new Promise((resolve) => setTimeout(resolve));
+
+function compress(zip, onProgress) {
+  const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'DEFLATE' });
+  let reported = 0;
+  return stream.accumulate(({ percent }) => {
+    if (percent < reported + PROGRESS_STEP) return;
+    reported = percent;
+    onProgress(percent / 100);
+    // JSZip waits with setImmediate, which on a phone does not let the screen draw.
+    stream.pause();
+    nextTask().then(() => stream.resume());
+  });
+}
+
+/**
+ * Resolves with the bytes of a ZIP: a JSON file for each entity, the user and the public card, and contacts.csv.
+ * `records` is `state.records`. The ZIP leaves the device, so it holds only the card's approved fields.
+ */
+export async function buildArchive({ user, card: { values, visibleKeys, updatedAt = null }, records }, onProgress = () => {}) {
+  await nextTask();
+  const data = exportData(Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, [...records[entity].values()]])));
+  const publicCard = updatedAt && { fields: approvedFields(values, visibleKeys), visibleKeys, updatedAt };
+  const zip = new JSZip();
+
+  // As bytes, since JSZip encodes text in pieces and can cut an emoji in two.
+  const add = (name, text) => zip.file(name, new TextEncoder().encode(text));
+  add('contacts.csv', contactsCsv(data));
+  for (const [name, content] of Object.entries({ user, publicCard, ...data })) {
+    await nextTask();
+    add(`${name}.json`, JSON.stringify(content, null, 2));
+  }
+  return compress(zip, onProgress);
+}

@@ -1,0 +1,26 @@
+import { offerExport } from '#services/export/file';
+import { selectOwnCard } from '../records/ownCard.js';
+import { syncNow } from '../session/sync.js';
+
+// A hall's network can keep a sync waiting for much longer, and the export does not need it.
+const SYNC_PATIENCE_MS = 8000;
+
+/** Tries a sync. Resolves with the count of changes still `pending`, and with `isCurrent` if all of the server's records are here. */
+export const syncBeforeExport = () => async (dispatch, getState) => {
+  let timer;
+  const patience = new Promise((resolve) => (timer = setTimeout(resolve, SYNC_PATIENCE_MS)));
+  const status = await Promise.race([dispatch(syncNow()), patience]);
+  clearTimeout(timer);
+  return { pending: getState().queue.size, isCurrent: Boolean(status) && !status.error };
+};
+
+/** Builds the ZIP from this device's records and offers it. `onProgress` hears numbers from 0 to 1. */
+export const exportAccount = (onProgress) => async (_dispatch, getState, runtime) => {
+  const { account } = runtime;
+  if (!account) return;
+  // Required here, so that the ZIP and CSV libraries cost nothing at start-up.
+  const { buildArchive } = require('#services/export/archive.js');
+  const state = getState();
+  const bytes = await buildArchive({ user: state.session.user, card: selectOwnCard(state), records: state.records }, onProgress);
+  if (runtime.account === account) await offerExport(`trade-show-contacts-${state.today}.zip`, bytes);
+};

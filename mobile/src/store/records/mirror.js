@@ -1,0 +1,51 @@
+// The open account's database, mirrored in Maps. These reducers bypass Immer, whose drafting and freezing
+// would cost more than all the rest of a save at 10,000 records.
+import { OWN_CARD } from '#common/cards/publicCard.js';
+import { ENTITY_NAMES, recordKey } from '#common/records/entities.js';
+import { accountClosed, committed, entitiesLoaded } from '../actions.js';
+import { nextVersion } from './versions.js';
+
+export const MIRRORED_ENTITIES = [...ENTITY_NAMES, OWN_CARD.entity];
+
+const put = (map, key, value) => (value ? map.set(key, value) : map.delete(key));
+
+export const NO_RECORDS = Object.fromEntries(MIRRORED_ENTITIES.map((entity) => [entity, new Map()]));
+
+/** `state.records[entity]` maps id to live record, oldest first. */
+export function records(state = NO_RECORDS, action) {
+  if (accountClosed.match(action)) return NO_RECORDS;
+  if (!committed.match(action) || !action.payload.records) return state;
+  const next = { ...state };
+  const versions = {};
+  for (const { entity, id, record } of action.payload.records) {
+    // A newer release's entity stays in the database, unseen.
+    if (!state[entity]) continue;
+    const { copy, ids } = (versions[entity] ??= nextVersion(state[entity]));
+    put(copy, id, record);
+    ids.push(id);
+    next[entity] = copy;
+  }
+  return next;
+}
+
+const mapOf =
+  (event, toEntry) =>
+  (state = new Map(), action) => {
+    if (accountClosed.match(action)) return new Map();
+    if (!committed.match(action) || !action.payload[event]?.length) return state;
+    const next = new Map(state);
+    for (const item of action.payload[event]) put(next, ...toEntry(item));
+    return next;
+  };
+
+/** `state.queue` maps record key to its waiting change. */
+export const queue = mapOf('pending', ({ entity, id, change }) => [recordKey(entity, id), change]);
+
+/** `state.drafts` maps a form's key to what was typed into it. */
+export const drafts = mapOf('drafts', ({ key, content }) => [key, content]);
+
+/** `state.loaded` is `none`, then `exhibitions`, which is enough for the first screen, then `all`. */
+export function loaded(state = 'none', action) {
+  if (accountClosed.match(action)) return 'none';
+  return entitiesLoaded.match(action) ? action.payload : state;
+}
