@@ -2,13 +2,19 @@
 import { z } from 'zod';
 import { ENTITIES, ENTITY_NAMES, parentKeys, recordKey } from '../records/entities.js';
 import { idSchema, instantSchema } from '../records/fieldKinds.js';
-import { fingerprint, FINGERPRINTS_KEPT } from './fingerprint.js';
 import { hasRoom } from '../plans.js';
 import { describeErrors, sameContent, validate } from '../records/validation.js';
+import {
+  hasSeenOwnWrite,
+  isBaseInDoubt,
+  isLoserAccountedFor,
+  isRecovery,
+  lineageAfter,
+  RESTORE_FIELDS,
+  reusesNumber,
+} from './restore.js';
 
 const iso = (stamp) => new Date(stamp).toISOString();
-
-const isFingerprintList = (list) => Array.isArray(list) && list.length <= FINGERPRINTS_KEPT && list.every(Number.isSafeInteger);
 
 const changeSchema = z.object(
   {
@@ -18,8 +24,7 @@ const changeSchema = z.object(
     updatedAt: instantSchema,
     seq: z.int('This must be a whole number.').nonnegative().nullish(),
     baseUpdatedAt: instantSchema.nullish(),
-    lostSince: instantSchema.nullish(),
-    replaces: z.custom(isFingerprintList, `This must be a list of at most ${FINGERPRINTS_KEPT} whole numbers.`).nullish(),
+    ...RESTORE_FIELDS,
   },
   'This must be an object.',
 );
@@ -56,32 +61,16 @@ export const toPulled = ({ entity, entityId, stamp, payload }) => ({
   ...(payload && { payload }),
 });
 
-/** A version that the server once acknowledged, sent back unchanged after a restore. */
-const isRecovery = (change) => Boolean(change.lostSince) && change.base === change.stamp;
-
-const overwritesKnowingly = (change, stored) => Boolean(change.replaces?.includes(fingerprint(stored.payload)));
-
 /**
  * How a change stands to the stored version: it `follows` it, is in `conflict` with it,
  * or is `plain`: the later stamp wins and the loser is not worth keeping.
  */
 function relate(change, stored, deviceId) {
   if (change.base === undefined) return 'plain';
-  // A restored server may have given the same stamp to another version.
-  if (change.base === stored.stamp && !change.lostSince) return 'follows';
-  // A phone restored from its own backup has not seen its own later writes.
-  if (deviceId && stored.writer === deviceId && (!change.replaces || overwritesKnowingly(change, stored))) return 'follows';
+  if (change.base === stored.stamp && !isBaseInDoubt(change)) return 'follows';
+  if (deviceId && stored.writer === deviceId && hasSeenOwnWrite(change, stored)) return 'follows';
   const isSameVersion = isRecovery(change) && sameContent(change.payload, stored.payload);
   return change.entity === 'replacedVersion' || isSameVersion ? 'plain' : 'conflict';
-}
-
-/** A restore brings old versions together again. One that was already overwritten or put in Review is no news. */
-const isLoserAccountedFor = (change, stored, wins) =>
-  wins ? overwritesKnowingly(change, stored) : isRecovery(change) && stored.edits.includes(fingerprint(change.payload));
-
-function editsAfter(change, stored, wins) {
-  const loser = stored ? [fingerprint(wins ? stored.payload : change.payload)] : [];
-  return [...new Set([...(stored?.edits ?? []), ...(change.replaces ?? []), ...loser])].slice(-FINGERPRINTS_KEPT);
 }
 
 /** A creation time that the sender left out is the record's first stamp. */
@@ -97,15 +86,15 @@ const replacedVersion = ({ entity, entityId, payload, stamp }, id, now) => ({
   stamp: now,
   writer: '',
   settled: {},
-  edits: [],
+  lineage: [],
 });
 
 /**
  * Applies changes from `readChange`, in order.
  *
  * `stored` maps each change's key to the server's record, if it has one:
- * `{ entity, entityId, payload (null once deleted), stamp, writer, settled: { deviceId: seq }, edits }`.
- * `edits` holds the fingerprints of its versions that were overwritten or put in Review.
+ * `{ entity, entityId, payload (null once deleted), stamp, writer, settled: { deviceId: seq }, lineage }`.
+ * `lineage` holds the fingerprints of its versions that were overwritten or put in Review.
  * `liveCounts` holds the number of live records of each limited entity.
  *
  * Gives the HTTP `results`, the new `liveCounts`, and `writes`: a map from key to the record to store. A record with
@@ -145,7 +134,7 @@ export function applyChanges(changes, { stored: before, liveCounts: countsBefore
     }
 
     const settled = numbered ? { ...stored?.settled, [deviceId]: seq } : (stored?.settled ?? {});
-    const edits = editsAfter(change, stored, wins);
+    const lineage = lineageAfter(change, stored, wins);
     if (wins) {
       writes.set(key, {
         entity,
@@ -154,10 +143,10 @@ export function applyChanges(changes, { stored: before, liveCounts: countsBefore
         stamp: stored ? Math.max(stamp, stored.stamp + 1) : stamp,
         writer: deviceId,
         settled,
-        edits,
+        lineage,
       });
     } else if (numbered || isRecovery(change)) {
-      writes.set(key, { ...stored, settled, edits, unchanged: writes.get(key)?.unchanged ?? !writes.has(key) });
+      writes.set(key, { ...stored, settled, lineage, unchanged: writes.get(key)?.unchanged ?? !writes.has(key) });
     }
     return wins || isEcho ? 'applied' : 'superseded';
   }
@@ -166,9 +155,8 @@ export function applyChanges(changes, { stored: before, liveCounts: countsBefore
     if (change.rejected) return { status: 'rejected', message: change.rejected };
     if (status === 'over_limit') return { status };
     const record = current(change.key);
-    // Only a restored phone still waits for the answer to an outdated number. It sends the change again above `lastSeq`.
     const lastSeq = before.get(change.key)?.settled[deviceId];
-    if (change.replaces && change.seq != null && change.seq < lastSeq) return { status, record: toPulled(record), lastSeq };
+    if (reusesNumber(change, lastSeq)) return { status, record: toPulled(record), lastSeq };
     const holdsWhatWasSent = record.stamp === change.stamp && sameContent(record.payload, change.sent);
     return holdsWhatWasSent ? { status } : { status, record: toPulled(record) };
   }

@@ -12,7 +12,7 @@ function contentOf({ key, stamp, payload }) {
   return { entity, entityId, stamp, payload: JSON.parse(payload) };
 }
 
-function toRow(account, { entity, entityId, version, stamp, writer, settled, edits, payload }) {
+function toRow(account, { entity, entityId, version, stamp, writer, settled, lineage, payload }) {
   const text = payload && JSON.stringify(payload);
   return {
     key: rowKey(account, recordKey(entity, entityId)),
@@ -22,7 +22,7 @@ function toRow(account, { entity, entityId, version, stamp, writer, settled, edi
     stamp,
     writer,
     settled: JSON.stringify(settled),
-    edits: JSON.stringify(edits),
+    edits: JSON.stringify(lineage),
     payload: text,
   };
 }
@@ -46,7 +46,7 @@ export async function readRecords(query, account, keys) {
         version: row.version,
         writer: row.writer,
         settled: JSON.parse(row.settled),
-        edits: JSON.parse(row.edits),
+        lineage: JSON.parse(row.edits),
       };
       return [recordKey(record.entity, record.entityId), record];
     }),

@@ -1,10 +1,7 @@
-import { createAccount } from './account.js';
+import { ACCOUNT_COLUMNS, createAccount, parseAccount } from './account.js';
 import { createConnection } from './connection.js';
 import { migrate } from './migrations.js';
 import { openSaveNumbers } from './saveNumbers.js';
-
-const ACCOUNT_COLUMNS = 'id, server, user, seen, seen_at AS seenAt, clock_offset AS clockOffset, deleting';
-const parseAccount = (row) => ({ ...row, user: JSON.parse(row.user), deleting: Boolean(row.deleting) });
 
 /**
  * Opens the device's one database, which keeps each server's accounts apart.
@@ -35,7 +32,7 @@ export async function openLocalDatabase(sqlite, { clock, newId }) {
           JSON.stringify(user),
         );
         const [row] = await sql.all(`SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE server = ? AND user_id = ?`, server, user.id);
-        return createAccount(parseAccount(row), { connection, deviceId, saveNumbers, clock });
+        return createAccount(parseAccount(row), { connection, deviceId, saveNumbers, clock, newId });
       }),
 
     /** The accounts with data on this device, each with its count of `unsent` changes. */
@@ -46,9 +43,6 @@ export async function openLocalDatabase(sqlite, { clock, newId }) {
         );
         return rows.map(parseAccount);
       }),
-
-    setDeleting: (id, deleting) =>
-      connection.write((sql) => sql.run('UPDATE accounts SET deleting = ? WHERE id = ?', Number(deleting), id)),
 
     async removeAccount(id) {
       await connection.write(async (sql) => {

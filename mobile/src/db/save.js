@@ -3,7 +3,7 @@ import { OWN_CARD, validateOwnCard } from '#common/cards/publicCard.js';
 import { ENTITIES, recordKey } from '#common/records/entities.js';
 import { allowance, upgradeNote } from '#common/plans.js';
 import { describeErrors, sameContent, validate } from '#common/records/validation.js';
-import { forgetReplaced, rememberReplaced } from '#sync/lineage.js';
+import { forgetReplaced, rememberReplaced } from './restore/lineage.js';
 import { findDependents } from './dependents.js';
 import { deleteDraft } from './drafts.js';
 import { enqueue } from './pendingChanges.js';

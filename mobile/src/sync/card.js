@@ -1,49 +1,9 @@
 // The owner's card goes up by its own call, and only its approved fields ever leave the device.
-import { approvedFields, OWN_CARD } from '#common/cards/publicCard.js';
-import { sameContent } from '#common/records/validation.js';
-import { acknowledge, readChanges } from '#db/pendingChanges.js';
-import { readRows } from '#db/rows.js';
-import { adoptRecords } from './adopt.js';
-
-// In `lost_since`: the card was acknowledged, and no pull has shown it or a later one yet.
-const UNTIL_PULLED = 'until pulled';
-
-export const queuedCard = (account) =>
-  account.connection.read((sql) => readChanges(sql, account, { status: 'queued', cards: true }));
-
-const setColumn = (sql, account, column, value) =>
-  sql.run(
-    `UPDATE records SET ${column} = ? WHERE account = ? AND entity = ? AND id = ?`,
-    value,
-    account.id,
-    OWN_CARD.entity,
-    OWN_CARD.id,
-  );
-
-/** Keeps this device's values for the fields that are off, which the server never has. */
-export async function adoptCard(sql, account, { fields, visibleKeys, updatedAt }) {
-  const [row] = (await readRows(sql, account, [OWN_CARD])).values();
-  if (row?.lostSince === UNTIL_PULLED && updatedAt > row.updatedAt) await setColumn(sql, account, 'lost_since', null);
-  const hidden = Object.entries(row?.payload.values ?? {}).filter(([key]) => !visibleKeys.includes(key));
-  const payload = { values: { ...Object.fromEntries(hidden), ...fields }, visibleKeys };
-  await adoptRecords(sql, account, [{ entity: OWN_CARD.entity, entityId: OWN_CARD.id, updatedAt, deleted: false, payload }]);
-}
+import { approvedFields } from '#common/cards/publicCard.js';
+import { storeCardAnswer } from '#db/ownCard.js';
 
 export async function sendCard(account, api, change) {
-  const {
-    payload: { values, visibleKeys },
-    updatedAt,
-    baseUpdatedAt,
-  } = change;
-  const fields = approvedFields(values, visibleKeys);
-  const stored = await api.cards.putMine({ fields, visibleKeys, updatedAt, baseUpdatedAt });
-  await account.connection.write(async (sql) => {
-    await acknowledge(sql, account, [change]);
-    await adoptCard(sql, account, stored);
-    // An edit made meanwhile follows this one, and must not meet it as a conflict that switches its fields off.
-    if (sameContent([stored.fields, stored.visibleKeys], [fields, visibleKeys]))
-      await setColumn(sql, account, 'base_updated_at', stored.updatedAt);
-    // This answer has no cursor, so only the pull that follows shows that no restore came in between.
-    if (stored.updatedAt !== baseUpdatedAt) await setColumn(sql, account, 'lost_since', UNTIL_PULLED);
-  });
+  const { payload, updatedAt, baseUpdatedAt } = change;
+  const sent = { fields: approvedFields(payload.values, payload.visibleKeys), visibleKeys: payload.visibleKeys };
+  await storeCardAnswer(account, change, sent, await api.cards.putMine({ ...sent, updatedAt, baseUpdatedAt }));
 }

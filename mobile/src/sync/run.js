@@ -1,11 +1,9 @@
-// One sync: round trips until nothing is queued and nothing is left to pull.
-import { countFailure, setStatus } from '#db/pendingChanges.js';
-import { storeAnswer } from './answer.js';
-import { nextBatch, sizeOf, toPushed } from './batch.js';
-import { queuedCard, sendCard } from './card.js';
-import { createCursor } from './cursor.js';
-import { releaseOverLimit } from './planLimits.js';
-import { doubtEverything, queueLost } from './recovery.js';
+// One sync: its phases, over and over, until none has anything left to do.
+import { nextBatch, noteFailure, requeue, setAside, sizeOf } from '#db/outbox.js';
+import { queuedCard } from '#db/ownCard.js';
+import { doubtEverything } from '#db/restore/doubt.js';
+import { sendCard } from './card.js';
+import { createExchange } from './exchange.js';
 
 const MOST_BYTES = 1_000_000;
 const LEAST_BYTES = 2000;
@@ -15,38 +13,12 @@ const LEAST_BYTES = 2000;
  * `storage` is AsyncStorage, or anything with its `getItem` and `setItem`.
  */
 export function createRunner({ account, api, storage, clock }) {
-  const cursor = createCursor(account, storage);
-  const write = account.connection.write;
+  const exchange = createExchange({ account, api, storage, clock });
   let maxBytes = MOST_BYTES;
-
-  async function exchange(batch) {
-    const since = await cursor.read();
-    const position = { since, ...(account.seen !== since && { seen: account.seen }), ...(maxBytes < MOST_BYTES && { maxBytes }) };
-    const answer = await (batch.length
-      ? api.sync.push({ deviceId: account.deviceId, ...position, changes: batch.map(toPushed) })
-      : api.sync.pull(position));
-    await storeAnswer(account, batch, answer, clock.now());
-    await cursor.write(answer.cursor);
-    return answer;
-  }
 
   function halve(batch) {
     const sentBytes = batch.reduce((sum, change) => sum + sizeOf(change), 0);
     maxBytes = Math.floor(Math.min(maxBytes, batch.length > 1 ? sentBytes : maxBytes) / 2);
-  }
-
-  /** Deals with an error if the sync can go straight on, and says whether it did. */
-  async function overcome(error, changes, isCard) {
-    if (error.code === 'cursor_unknown' && account.seen) {
-      await doubtEverything(account);
-    } else if (error.code === 'too_large' && changes.length > 1) {
-      halve(changes);
-    } else if (changes.length === 1 && (error.code === 'too_large' || (isCard && error.code === 'invalid'))) {
-      await write((sql) => setStatus(sql, account, changes, 'rejected', error.message));
-    } else {
-      return false;
-    }
-    return true;
   }
 
   return async function run({ onProgress = () => {}, isStopped = () => false, countsAsFailure = () => true } = {}) {
@@ -54,45 +26,52 @@ export function createRunner({ account, api, storage, clock }) {
     let isPulled = false;
     let hasRequeued = false;
 
-    while (!isStopped()) {
-      const [card] = await queuedCard(account);
-      const changes = card ? [card] : await nextBatch(account, maxBytes);
-      if (isPulled && !changes.length) {
-        // Once a run, so that a server that counts differently cannot keep it going.
-        if (
-          hasRequeued ||
-          !(await write(async (sql) => (await queueLost(sql, account)) + (await releaseOverLimit(sql, account))))
-        )
-          break;
-        hasRequeued = true;
-        continue;
+    /** Deals with an error if the sync can go straight on, and throws it if not. `refusals` blame the one change sent. */
+    async function overcome(error, changes, refusals) {
+      if (error.code === 'cursor_unknown' && account.seen) {
+        hasRequeued = false;
+        return doubtEverything(account);
       }
+      if (error.code === 'too_large' && changes.length > 1) return halve(changes);
+      if (changes.length === 1 && refusals.includes(error.code)) return setAside(account, changes, error.message);
+      if (error.code === 'timeout') {
+        halve(changes);
+        maxBytes = Math.max(maxBytes, LEAST_BYTES);
+      }
+      if (error.code !== 'unauthorized' && countsAsFailure()) await noteFailure(account, changes, error.message);
+      throw error;
+    }
 
+    // Each phase resolves with whether it had work.
+
+    async function pushCard() {
+      const [card] = await queuedCard(account);
+      if (!card) return false;
+      isPulled = false;
+      await sendCard(account, api, card).catch((error) => overcome(error, [card], ['too_large', 'invalid']));
+      return true;
+    }
+
+    async function pushAndPull() {
+      const batch = await nextBatch(account, maxBytes);
+      if (isPulled && !batch.length) return false;
       isPulled = false;
       try {
-        if (card) {
-          await sendCard(account, api, card);
-          continue;
-        }
-        const { records, hasMore } = await exchange(changes);
+        const { records, hasMore } = await exchange(batch, maxBytes < MOST_BYTES && maxBytes);
         isPulled = !hasMore;
-        progress.sent += changes.length;
+        progress.sent += batch.length;
         progress.received += records.length;
         onProgress({ ...progress, hasMore });
       } catch (error) {
-        if (await overcome(error, changes, Boolean(card))) {
-          hasRequeued &&= error.code !== 'cursor_unknown';
-          continue;
-        }
-        if (error.code === 'timeout') {
-          halve(changes);
-          maxBytes = Math.max(maxBytes, LEAST_BYTES);
-        }
-        if (error.code !== 'unauthorized' && countsAsFailure())
-          await write((sql) => countFailure(sql, account, changes, error.message));
-        throw error;
+        await overcome(error, batch, ['too_large']);
       }
+      return true;
     }
+
+    // Once a run, so that a server that counts differently cannot keep it going.
+    const requeueOnce = async () => !hasRequeued && (hasRequeued = (await requeue(account)) > 0);
+
+    while (!isStopped() && ((await pushCard()) || (await pushAndPull()) || (await requeueOnce())));
     maxBytes = MOST_BYTES;
   };
 }

@@ -9,21 +9,26 @@ const RULES = 'common/sync/pushRules.js';
 
 const MUTANTS = [
   ['a repeat writes nothing', RULES, 'numbered && seq <= stored?.settled[deviceId]', 'false'],
-  ['an edit of the stored version is no conflict', RULES, 'change.base === stored.stamp && !change.lostSince', 'false'],
+  ['an edit of the stored version is no conflict', RULES, 'change.base === stored.stamp && !isBaseInDoubt(change)', 'false'],
   ['a device does not conflict with itself', RULES, 'deviceId && stored.writer === deviceId &&', 'false &&'],
   ['the loser is kept', RULES, "relation === 'conflict'", 'false'],
   ['a stamp always rises', RULES, 'Math.max(stamp, stored.stamp + 1)', 'stamp'],
   ['a result carries the standing record', RULES, 'holdsWhatWasSent ?', 'true ?'],
-  ['a restored phone has not seen its later writes', RULES, '!change.replaces || overwritesKnowingly(change, stored)', 'true'],
-  ['a reused number is sent again', 'mobile/src/sync/answer.js', 'results[index].lastSeq', 'false'],
-  ['a pull leaves a queued edit alone', 'mobile/src/sync/adopt.js', 'row.seq !== null', 'false'],
+  [
+    'a restored phone has not seen its later writes',
+    'common/sync/restore.js',
+    '!change.replaces || overwritesKnowingly(change, stored)',
+    'true',
+  ],
+  ['a reused number is sent again', 'mobile/src/db/restore/renumber.js', 'results[index].lastSeq', 'false'],
+  ['a pull leaves a queued edit alone', 'mobile/src/db/adopt.js', 'row.seq !== null', 'false'],
   [
     'an acknowledgement leaves a newer edit queued',
     'mobile/src/db/pendingChanges.js',
     '(position, seq) IN (SELECT value ->> 0, value ->> 1 FROM',
     'position IN (SELECT value ->> 0 FROM',
   ],
-  ['a restored server is healed', 'mobile/src/sync/recovery.js', 'await enqueue(sql, account, lost);', ''],
+  ['a restored server is healed', 'mobile/src/db/restore/doubt.js', 'await enqueue(sql, account, lost);', ''],
   [
     'a save is one transaction',
     'mobile/src/db/save.js',

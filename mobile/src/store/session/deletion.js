@@ -17,18 +17,13 @@ const { doubtChanged } = deletionSlice.actions;
 
 export const selectIsDeletionUnconfirmed = (state) => state.isDeletionUnconfirmed;
 
-async function noteDeleting(database, account, deleting) {
-  await database.setDeleting(account.id, deleting);
-  account.deleting = deleting;
-}
-
 /** Asks whether the account still exists, and if so withdraws the note. If it is gone, the server's 401 wipes the device. */
 export const settleDeletion = () => async (dispatch, _getState, runtime) => {
-  const { account, api, database } = runtime;
+  const { account, api } = runtime;
   if (!account) return;
   try {
     await api.account.me();
-    await noteDeleting(database, account, false);
+    await account.setDeleting(false);
   } catch {
     // The doubt stands, and shows in Settings.
   }
@@ -37,11 +32,11 @@ export const settleDeletion = () => async (dispatch, _getState, runtime) => {
 
 /** Resolves with a plain message if the account was not deleted, or may not have been. */
 export const deleteAccount = () => async (dispatch, _getState, runtime) => {
-  const { account, api, database } = runtime;
+  const { account, api } = runtime;
   try {
     // Without a connection this fails first, when it is still certain that nothing was sent.
     await api.account.me();
-    await noteDeleting(database, account, true);
+    await account.setDeleting(true);
   } catch (error) {
     return account.deleting ? DELETION_UNCONFIRMED : `Nothing was deleted. ${error.message}`;
   }

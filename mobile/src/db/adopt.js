@@ -1,8 +1,8 @@
 // Takes the server's versions into the local database.
 import { recordKey } from '#common/records/entities.js';
 import { sameContent } from '#common/records/validation.js';
-import { readRows, writeRows } from '#db/rows.js';
-import { rememberReplaced } from './lineage.js';
+import { readRows, writeRows } from './rows.js';
+import { rememberReplaced } from './restore/lineage.js';
 
 const holdsSame = (row, version) => row.updatedAt === version.updatedAt && sameContent(row.payload, version.payload);
 

@@ -2,7 +2,7 @@
 // server can tell a version that was knowingly overwritten from one that must be kept for Review.
 import { recordKey } from '#common/records/entities.js';
 import { fingerprint, FINGERPRINTS_KEPT } from '#common/sync/fingerprint.js';
-import { keyList } from '#db/rows.js';
+import { keyList } from '../rows.js';
 
 const LISTED = 'json_each(?) k CROSS JOIN lineage l ON l.account = ? AND l.entity = k.value ->> 0 AND l.id = k.value ->> 1';
 

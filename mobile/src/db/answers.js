@@ -1,14 +1,8 @@
-import { acknowledge, enqueue, setStatus } from '#db/pendingChanges.js';
+// Stores what the server answered.
 import { adoptRecords } from './adopt.js';
-import { adoptCard } from './card.js';
-
-/** A phone restored from its own backup can reuse numbers, which the server takes for repeats. Those changes go again. */
-async function renumber(sql, account, batch, results) {
-  const outdated = batch.filter((_change, index) => results[index].lastSeq);
-  if (!outdated.length) return;
-  account.saveNumbers.skipPast(Math.max(...results.map(({ lastSeq = 0 }) => lastSeq)));
-  await enqueue(sql, account, outdated);
-}
+import { adoptCard } from './ownCard.js';
+import { acknowledge, setStatus } from './pendingChanges.js';
+import { renumber } from './restore/renumber.js';
 
 async function settle(sql, account, batch, { results = [], hasMore }) {
   await renumber(sql, account, batch, results);
@@ -33,24 +27,10 @@ export const storeAnswer = (account, batch, answer, receivedAt) =>
       results.flatMap(({ record }) => record ?? []),
     );
     if (card) await adoptCard(sql, account, card);
-
-    const state = {
-      user: { ...account.user, plan },
+    await account.update(sql, {
+      ...(plan !== account.user.plan && { user: { ...account.user, plan } }),
       seen: cursor,
       seenAt: serverTime,
       clockOffset: Date.parse(serverTime) - receivedAt,
-    };
-    await sql.run(
-      'UPDATE accounts SET user = ?, seen = ?, seen_at = ?, clock_offset = ? WHERE id = ?',
-      JSON.stringify(state.user),
-      state.seen,
-      state.seenAt,
-      state.clockOffset,
-      account.id,
-    );
-    sql.afterCommit(() => {
-      const planChanged = plan !== account.user.plan;
-      Object.assign(account, state);
-      if (planChanged) account.emit({ user: account.user });
     });
   });

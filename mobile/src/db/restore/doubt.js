@@ -1,13 +1,12 @@
 // Heals a server that was restored from a backup, from what this device holds.
-import { enqueue } from '#db/pendingChanges.js';
-import { ITS_CHANGE } from '#db/rows.js';
+import { enqueue } from '../pendingChanges.js';
+import { ITS_CHANGE } from '../rows.js';
 
 /** Marks every version that the server once acknowledged as in doubt. The pull from the start clears those that it still has. */
 export const doubtEverything = (account) =>
   account.connection.write(async (sql) => {
     await sql.run('UPDATE records SET lost_since = ? WHERE account = ?', account.seenAt, account.id);
-    await sql.run('UPDATE accounts SET seen = NULL WHERE id = ?', account.id);
-    sql.afterCommit(() => Object.assign(account, { seen: null }));
+    await account.update(sql, { seen: null });
   });
 
 /** After a complete pull, queues what the server turned out to lack. Gives how many. */

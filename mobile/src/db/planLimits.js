@@ -1,8 +1,8 @@
 // Changes that wait for room in the plan, and their children that wait with them.
 import { parentKeys, recordKey } from '#common/records/entities.js';
 import { allowance, LIMITED_ENTITIES } from '#common/plans.js';
-import { readChanges, setStatus } from '#db/pendingChanges.js';
-import { ITS_CHANGE } from '#db/rows.js';
+import { readChanges, setStatus } from './pendingChanges.js';
+import { ITS_CHANGE } from './rows.js';
 
 const keyOf = ({ entity, id }) => recordKey(entity, id);
 

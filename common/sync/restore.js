@@ -1,0 +1,36 @@
+// What a restore from a backup adds to the rules of a push. It forks history, so stamps and numbers repeat, and a
+// version is known only by the fingerprint of its content. docs/sync.md has the reasons and a glossary.
+import { z } from 'zod';
+import { instantSchema } from '../records/fieldKinds.js';
+import { fingerprint, FINGERPRINTS_KEPT } from './fingerprint.js';
+
+const isFingerprintList = (list) => Array.isArray(list) && list.length <= FINGERPRINTS_KEPT && list.every(Number.isSafeInteger);
+
+export const RESTORE_FIELDS = {
+  lostSince: instantSchema.nullish(),
+  replaces: z.custom(isFingerprintList, `This must be a list of at most ${FINGERPRINTS_KEPT} whole numbers.`).nullish(),
+};
+
+/** A restored server may have given the stamp of this change's base to another version. */
+export const isBaseInDoubt = (change) => Boolean(change.lostSince);
+
+/** A version that the server once acknowledged, sent back unchanged after a restore. */
+export const isRecovery = (change) => isBaseInDoubt(change) && change.base === change.stamp;
+
+const overwritesKnowingly = (change, stored) => Boolean(change.replaces?.includes(fingerprint(stored.payload)));
+
+/** A phone restored from its own backup has not seen its own later writes. */
+export const hasSeenOwnWrite = (change, stored) => !change.replaces || overwritesKnowingly(change, stored);
+
+/** A restore brings old versions together again. One that was already overwritten or put in Review is no news. */
+export const isLoserAccountedFor = (change, stored, wins) =>
+  wins ? overwritesKnowingly(change, stored) : isRecovery(change) && stored.lineage.includes(fingerprint(change.payload));
+
+/** The fingerprints of a record's versions that have been overwritten or put in Review, once this change is settled. */
+export function lineageAfter(change, stored, wins) {
+  const loser = stored ? [fingerprint(wins ? stored.payload : change.payload)] : [];
+  return [...new Set([...(stored?.lineage ?? []), ...(change.replaces ?? []), ...loser])].slice(-FINGERPRINTS_KEPT);
+}
+
+/** Only a restored phone still waits for the answer to an outdated number. It sends the change again above `lastSeq`. */
+export const reusesNumber = (change, lastSeq) => Boolean(change.replaces) && change.seq != null && change.seq < lastSeq;

@@ -1,0 +1,9 @@
+import { enqueue } from '../pendingChanges.js';
+
+/** A phone restored from its own backup can reuse numbers, which the server takes for repeats. Those changes go again. */
+export async function renumber(sql, account, batch, results) {
+  const outdated = batch.filter((_change, index) => results[index].lastSeq);
+  if (!outdated.length) return;
+  account.saveNumbers.skipPast(Math.max(...results.map(({ lastSeq = 0 }) => lastSeq)));
+  await enqueue(sql, account, outdated);
+}

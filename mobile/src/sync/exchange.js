@@ -1,0 +1,33 @@
+// One round trip: a batch goes up, and a page comes down with its results.
+import { storeAnswer } from '#db/answers.js';
+import { createCursor } from './cursor.js';
+
+/** A Change in the shape of a push. */
+const toPushed = ({ entity, id, payload, deleted, updatedAt, seq, baseUpdatedAt, replaces, lostSince }) => ({
+  entity,
+  entityId: id,
+  op: deleted ? 'delete' : 'upsert',
+  updatedAt,
+  ...(!deleted && { payload }),
+  seq,
+  baseUpdatedAt,
+  replaces,
+  // The server takes a replaced version only as one that it has lost, which Undo of a delete also brings back.
+  ...(entity === 'replacedVersion' && !deleted && { lostSince: updatedAt }),
+  ...(lostSince && { lostSince }),
+});
+
+/** Gives `exchange(batch, maxBytes)`, which resolves with the answer once it is stored. */
+export function createExchange({ account, api, storage, clock }) {
+  const cursor = createCursor(account, storage);
+  return async function exchange(batch, maxBytes) {
+    const since = await cursor.read();
+    const position = { since, ...(account.seen !== since && { seen: account.seen }), ...(maxBytes && { maxBytes }) };
+    const answer = await (batch.length
+      ? api.sync.push({ deviceId: account.deviceId, ...position, changes: batch.map(toPushed) })
+      : api.sync.pull(position));
+    await storeAnswer(account, batch, answer, clock.now());
+    await cursor.write(answer.cursor);
+    return answer;
+  };
+}
