@@ -9,6 +9,7 @@ const KINDS = {
   over_limit: [409, 'Some records are over the limit of the free plan.'],
   cursor_unknown: [410, 'The server does not know where this device left off. Sync again from the beginning.'],
   too_large: [413, 'This is too large for the server.'],
+  update_needed: [426, 'This app is too old for the server. Update the app: what you saved is kept, and goes up afterwards.'],
   rate_limited: [429, 'Too many attempts. Try again in a minute.'],
   server_error: [500, 'The server is having trouble. Try again in a moment.'],
   unavailable: [503, 'The server cannot reach its database. Try again in a moment.'],

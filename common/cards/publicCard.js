@@ -50,6 +50,7 @@ export const cardLine = (text) => text.replace(UNPRINTABLE, ' ').trim();
 // Each edit is laid over the card as it is at the commit, so that it changes its own key and no other.
 const cardEdit = (change) => ({
   ...OWN_CARD,
+  original: null,
   fields: ({ values = NEW_CARD.values, visibleKeys = NEW_CARD.visibleKeys }) => change({ values, visibleKeys }),
 });
 

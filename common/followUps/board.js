@@ -1,6 +1,6 @@
-// The follow-up board as data: for each state, its cards in order. A card is `{ id, contact, action, due, metAt }`.
+// The follow-up board as data: for each state, its cards in order. A card is `{ id, contact, column, action, due, metAt }`.
 import { FOLLOW_UP_STATES } from '../records/entities.js';
-import { compareDue, isOverdue, lastMetAt, nextActionOf } from './rules.js';
+import { columnOf, compareDue, isOverdue, lastMetAt, nextActionOf } from './rules.js';
 import { compareText, tagKey } from '../text.js';
 
 export const byState = (valueOf) => Object.fromEntries(FOLLOW_UP_STATES.map((state) => [state, valueOf(state)]));
@@ -9,7 +9,14 @@ export const EMPTY_COLUMNS = byState(() => []);
 
 export function toCard(contact, meetings) {
   const action = nextActionOf(meetings);
-  return { id: contact.id, contact, action, due: action?.nextActionDue ?? null, metAt: lastMetAt(contact, meetings) };
+  return {
+    id: contact.id,
+    contact,
+    column: columnOf(contact),
+    action,
+    due: action?.nextActionDue ?? null,
+    metAt: lastMetAt(contact, meetings),
+  };
 }
 
 /** Earliest due first, which puts the overdue on top whatever the day, then the most recently met. No edit time counts. */
@@ -47,7 +54,7 @@ function updateColumn(cards, leaving, arriving) {
 
 /** The columns without the `leaving` cards and with the `arriving` ones. An untouched column stays the same array. */
 export function updateColumns(columns, leaving, arriving) {
-  const within = (cards, state) => cards.filter(({ contact }) => contact.followUpState === state);
+  const within = (cards, state) => cards.filter(({ column }) => column === state);
   return byState((state) => updateColumn(columns[state], within(leaving, state), within(arriving, state)));
 }
 

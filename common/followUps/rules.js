@@ -1,7 +1,12 @@
 // The rules of following up. Days are `YYYY-MM-DD` text on the device's calendar, so they compare as text.
+import { adding, changing } from '../records/edits.js';
+import { FOLLOW_UP_STATES } from '../records/entities.js';
 import { compareText, uniqueTags } from '../text.js';
 
 const AFTER_EVERY_DAY = '~';
+
+/** The column of a contact. A state of a later release stands in the first, under its own name. */
+export const columnOf = ({ followUpState }) => (FOLLOW_UP_STATES.includes(followUpState) ? followUpState : FOLLOW_UP_STATES[0]);
 
 export const hasAction = (meeting) => Boolean(meeting.nextAction || meeting.nextActionDue);
 const isOpen = (meeting) => hasAction(meeting) && !meeting.nextActionDoneAt;
@@ -45,22 +50,19 @@ export function reminderOf(contact, meetings) {
   return { dueDate: action.nextActionDue, text: `${contact.name}: ${actionText(action)}` };
 }
 
-export const moveEdit = (id, followUpState) => ({ entity: 'contact', id, fields: { followUpState } });
+export const moveEdit = (contact, followUpState) => changing('contact', contact, { followUpState });
 
 /** "Log contact" moves New to Contacted, and leaves other states alone. */
-export const logContactEdit = (id, now) => ({
-  entity: 'contact',
-  id,
-  fields: ({ followUpState }) => ({ lastContactedAt: now, ...(followUpState === 'New' && { followUpState: 'Contacted' }) }),
-});
+export const logContactEdit = (contact, now) =>
+  changing('contact', contact, ({ followUpState }) => ({
+    lastContactedAt: now,
+    ...(followUpState === 'New' && { followUpState: 'Contacted' }),
+  }));
 
-export const doneEdit = (action, now) => ({ entity: 'meeting', id: action.id, fields: { nextActionDoneAt: now } });
+export const doneEdit = (action, now) => changing('meeting', action, { nextActionDoneAt: now });
 
-export const tagEdit = (id, added) => ({
-  entity: 'contact',
-  id,
-  fields: ({ tags = [] }) => ({ tags: uniqueTags([...tags, ...added]) }),
-});
+export const tagEdit = (contact, added) =>
+  changing('contact', contact, ({ tags }) => ({ tags: uniqueTags([...tags, ...added]) }));
 
 /**
  * Lays `fields` (`nextAction`, `nextActionDue` or both) over a contact's next action. If there is none, they go on the
@@ -68,8 +70,8 @@ export const tagEdit = (id, added) => ({
  */
 export function planEdit(contactId, meetings, fields, newId) {
   const open = nextActionOf(meetings);
-  if (open) return { entity: 'meeting', id: open.id, fields };
+  if (open) return changing('meeting', open, fields);
   const [latest] = newestFirst(meetings);
-  if (latest && !hasAction(latest)) return { entity: 'meeting', id: latest.id, fields: { ...fields, nextActionDoneAt: null } };
-  return { entity: 'meeting', id: newId(), fields: { ...fields, contactId } };
+  if (latest && !hasAction(latest)) return changing('meeting', latest, { ...fields, nextActionDoneAt: null });
+  return adding('meeting', newId(), { ...fields, contactId });
 }

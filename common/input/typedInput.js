@@ -40,9 +40,9 @@ function readField(field, typed, allTyped, stored) {
 /** A record's fields as a form shows them. */
 export const toTyped = (entity, record) =>
   Object.fromEntries(
-    Object.entries(ENTITIES[entity].fields).map(([name, { kind }]) => {
+    Object.entries(ENTITIES[entity].fields).map(([name, { kind, fallback }]) => {
       if (kind === 'list') return [name, record[name] ?? []];
-      return [name, kind === 'quantity' ? String(record[name] ?? '') : (record[name] ?? '')];
+      return [name, kind === 'quantity' ? String(record[name] ?? '') : (record[name] ?? fallback ?? '')];
     }),
   );
 
@@ -57,6 +57,6 @@ export function fromTyped(entity, typed, stored) {
   ]);
   const fields = Object.fromEntries(readings.map(([name, { value = null }]) => [name, value]));
   const unreadable = readings.filter(([, { error }]) => error).map(([name, { error }]) => [name, error]);
-  const errors = { ...validate(entity, fields).errors, ...Object.fromEntries(unreadable) };
+  const errors = { ...validate(entity, fields, stored).errors, ...Object.fromEntries(unreadable) };
   return { fields, errors: Object.keys(errors).length ? errors : null };
 }

@@ -4,7 +4,8 @@ import { ENTITIES, ENTITY_NAMES } from './entities.js';
 const isWhole = (link) => link.contactId && link.productId;
 
 /**
- * Takes arrays of live records, as `{ id, updatedAt, ...payload }`, by entity name, and gives one array for every entity.
+ * Takes arrays of live records, as `{ id, updatedAt, ...payload }`, by entity name, and gives one array for every entity,
+ * those of a later release included.
  * A reference to a record that is not among them reads as null, and a link with a missing end is left out.
  */
 export function exportData(recordsByEntity) {
@@ -22,5 +23,5 @@ export function exportData(recordsByEntity) {
   }
 
   const data = Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, resolved(entity)]));
-  return { ...data, contactProduct: data.contactProduct.filter(isWhole) };
+  return { ...recordsByEntity, ...data, contactProduct: data.contactProduct.filter(isWhole) };
 }

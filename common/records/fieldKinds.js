@@ -20,6 +20,7 @@ const pattern = (regex, message) => string(message).regex(regex, message);
 const optional = (kind, schema) => ({ kind, schema: schema.nullable().default(null), strict: schema });
 const withDefault = (kind, schema, fallback) => ({
   kind,
+  fallback,
   schema: schema.nullish().transform((value) => value ?? fallback),
   strict: schema,
 });
@@ -29,6 +30,13 @@ export const required = (field) => ({
   isRequired: true,
   schema: field.kind === 'line' ? filled(field.strict) : field.strict,
 });
+
+/** Kept by the app and never typed, so a difference in it is nothing to review. */
+export const bookkeeping = (field) => ({ ...field, isBookkeeping: true });
+
+/** An entity's fields from `{ name: [label, kind] }`. The label also heads the field's CSV column. */
+export const labelled = (fields) =>
+  Object.fromEntries(Object.entries(fields).map(([name, [label, field]]) => [name, { ...field, label }]));
 
 export const lineSchema = text(LIMITS.lineLength);
 export const idSchema = pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i, 'This must be a UUID.').toLowerCase();
@@ -60,10 +68,13 @@ export function rating(most, fallback) {
   return withDefault('rating', z.int(message).min(1, message).max(most, message), fallback);
 }
 
-export const choice = (options, fallback) => ({
-  ...withDefault('choice', z.enum(options, `Choose one of ${options.join(', ')}.`), fallback),
-  options,
-});
+/** `labels` gives the words for each value. */
+export function choice(labels, fallback = null) {
+  const values = Object.keys(labels);
+  return { ...withDefault('choice', z.enum(values, `Choose one of ${values.join(', ')}.`), fallback), labels };
+}
+
+const NO_ITEMS = Object.freeze([]);
 
 // The length is checked first, so that a huge list is refused without reading its items.
 function listOf(item) {
@@ -75,7 +86,12 @@ function listOf(item) {
     .nullish()
     .transform((items) => items ?? []);
 }
-export const list = (of) => ({ kind: 'list', of, schema: listOf(of === 'email' ? emailSchema : filled(lineSchema)) });
+export const list = (of) => ({
+  kind: 'list',
+  of,
+  fallback: NO_ITEMS,
+  schema: listOf(of === 'email' ? emailSchema : filled(lineSchema)),
+});
 
 /** Points at another record, and reads as empty once that record is gone. */
 export const reference = (entity) => ({ ...optional('reference', idSchema), entity });

@@ -21,13 +21,29 @@ function unknownFields(entity, input) {
   return names.length ? Object.fromEntries(names.map((name) => [name, input[name]])) : null;
 }
 
+/** The known fields that this release would refuse, though they are as `stored`: a later release wrote them. */
+function laterValues(issues, input, stored) {
+  const isAsStored = (name) => stored[name] != null && sameContent(stored[name], input[name]);
+  return Object.fromEntries(issues.flatMap(({ path: [name] }) => (isAsStored(name) ? [[name, input[name]]] : [])));
+}
+
+function parse(entity, input, stored) {
+  const schema = SCHEMAS[entity];
+  const result = schema.safeParse(input);
+  if (result.success || !stored) return result;
+  const later = laterValues(result.error.issues, input, stored);
+  const { data, error } = schema.omit(Object.fromEntries(Object.keys(later).map((name) => [name, true]))).safeParse(input);
+  return { data: data && { ...data, ...later }, error };
+}
+
 /**
- * Checks a record's fields and fills in defaults.
+ * Checks a record's fields and fills in defaults. A value that is as `stored` passes, whoever wrote it.
  * Gives `{ payload }`, or `{ errors }` with a plain message for each bad field.
  */
-export function validate(entity, input) {
+export function validate(entity, input, stored) {
   if (!isObject(input) || Array.isArray(input)) return { errors: { record: 'The record has no fields.' } };
-  const { data, error } = SCHEMAS[entity].safeParse(input);
+  if (!ENTITIES[entity]) return { payload: input };
+  const { data, error } = parse(entity, input, stored);
   const crossErrors = ENTITIES[entity].crossCheck?.(data ?? input);
   if (error || crossErrors) {
     const fieldErrors = (error?.issues ?? []).map(({ path, message }) => [path[0], message]).reverse();

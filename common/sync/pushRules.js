@@ -34,8 +34,6 @@ export function readChange(raw) {
   const { data, error } = changeSchema.safeParse(raw);
   if (error) return { rejected: `${error.issues[0].path[0] ?? 'change'}: ${error.issues[0].message}` };
   const { entity, entityId, op, seq, baseUpdatedAt, lostSince, replaces } = data;
-  if (entity === 'replacedVersion' && op === 'upsert' && !lostSince)
-    return { rejected: 'A replaced version can only be dismissed.' };
   const { payload = null, errors } = op === 'delete' ? {} : validate(entity, raw.payload);
   if (errors) return { rejected: describeErrors(entity, errors) };
   return {
@@ -82,7 +80,7 @@ function withCreationTime({ entity, payload }, stored, stamp) {
 const replacedVersion = ({ entity, entityId, payload, stamp }, id, now) => ({
   entity: 'replacedVersion',
   entityId: id,
-  payload: { entity, entityId, payload, deleted: !payload, editedAt: iso(stamp) },
+  payload: { entity, entityId, payload, base: null, deleted: !payload, editedAt: iso(stamp) },
   stamp: now,
   writer: '',
   settled: {},

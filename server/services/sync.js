@@ -3,6 +3,7 @@ import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { idSchema } from '#common/records/fieldKinds.js';
 import { LIMITS } from '#common/limits.js';
+import { OLDEST_PROTOCOL } from '#common/sync/protocol.js';
 import { applyChanges, readChange, toPulled } from '#common/sync/pushRules.js';
 import { readInput, Refusal } from '../refusal.js';
 import { cardOf, changeAccount, readAccount } from './accountRow.js';
@@ -13,6 +14,7 @@ const PAGE_BYTES = 1_000_000;
 const WHOLE = 'This must be a whole number of 1 or more.';
 
 const pullInput = z.object({
+  protocol: z.coerce.number('This must be a number.').default(1),
   since: z.unknown().optional(),
   seen: z.unknown().optional(),
   maxBytes: z
@@ -22,6 +24,12 @@ const pullInput = z.object({
     .transform((bytes) => Math.min(bytes ?? PAGE_BYTES, PAGE_BYTES)),
 });
 const pushInput = pullInput.extend({ deviceId: idSchema.nullish(), changes: z.custom(Array.isArray, 'This must be a list.') });
+
+function readRequest(schema, input) {
+  const request = readInput(schema, input);
+  if (request.protocol < OLDEST_PROTOCOL) throw new Refusal('update_needed');
+  return request;
+}
 
 /** Checks both cursors against the account's history, and gives the version to read from. */
 async function startOf(query, account, { since, seen }) {
@@ -62,7 +70,7 @@ export function createSync({ database, clock, randomBytes, randomText }) {
 
   /** `known` is the account's row as just read with its session. */
   async function pull(known, input) {
-    const request = readInput(pullInput, input);
+    const request = readRequest(pullInput, input);
     const answer = async (query, account) => ({
       serverTime: serverTime(),
       ...(await readPage(query, account, await startOf(query, account, request), account.head, request.maxBytes)),
@@ -75,7 +83,7 @@ export function createSync({ database, clock, randomBytes, randomText }) {
   }
 
   async function push(known, input) {
-    const request = readInput(pushInput, input);
+    const request = readRequest(pushInput, input);
     if (request.changes.length > LIMITS.changesPerPush)
       throw new Refusal('too_large', { message: `Send at most ${LIMITS.changesPerPush} changes at a time.` });
     const changes = request.changes.map(readChange);

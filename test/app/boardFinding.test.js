@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { linkEdit } from '#common/records/entities.js';
+import { linkEdit } from '#common/records/edits.js';
 import { contact, edited, exhibitor, meeting, product, show } from '../support/samples.js';
 import { user } from './support/app.js';
 import { launchBoard, seeColumn } from './support/board.js';

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
-import { linkEdit } from '#common/records/entities.js';
+import { linkEdit } from '#common/records/edits.js';
 import { notifier } from '#services/notifier.js';
 import { closeAccount } from '#store/session/accountLifecycle.js';
 import { contact, daysFromNow, edited, meeting, product, show } from '../support/samples.js';

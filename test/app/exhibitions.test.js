@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { linkEdit } from '#common/records/entities.js';
+import { linkEdit } from '#common/records/edits.js';
 import { formatDay } from '#words/format.js';
 import { contact, daysFromNow, exhibitor, meeting, product, show } from '../support/samples.js';
 import { launchApp, launchSignedIn, user } from './support/app.js';

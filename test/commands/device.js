@@ -18,7 +18,7 @@ export async function createDevice({ url: server }) {
       return {
         user,
         sync: engine.syncNow,
-        addContact: (name) => account.save([{ entity: 'contact', id: randomUUID(), fields: { name } }]),
+        addContact: (name) => account.save([{ entity: 'contact', id: randomUUID(), original: null, fields: { name } }]),
       };
     },
   };

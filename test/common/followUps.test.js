@@ -120,13 +120,13 @@ test('planning always leaves an open action, and never overwrites one that was d
 });
 
 test('"Log contact" moves only New', () => {
-  const logged = (followUpState) => logContactEdit('id', NOW).fields({ followUpState });
+  const logged = (followUpState) => logContactEdit({ id: 'id' }, NOW).fields({ followUpState });
   assert.deepEqual(logged('New'), { lastContactedAt: NOW, followUpState: 'Contacted' });
   for (const state of FOLLOW_UP_STATES.slice(1)) assert.deepEqual(logged(state), { lastContactedAt: NOW });
 });
 
 test('a tag is not added twice in another spelling', () => {
-  assert.deepEqual(tagEdit('id', ['led', 'OEM']).fields({ tags: ['LED'] }), { tags: ['LED', 'OEM'] });
+  assert.deepEqual(tagEdit({ id: 'id' }, ['led', 'OEM']).fields({ tags: ['LED'] }), { tags: ['LED', 'OEM'] });
 });
 
 test('planning an action at a desk is not meeting someone', () => {

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { approvedFields, encodeCard, OWN_CARD } from '#common/cards/publicCard.js';
-import { linkEdit } from '#common/records/entities.js';
+import { linkEdit } from '#common/records/edits.js';
 import { openLocalDatabase } from '#db/index.js';
 import { createSyncEngine, systemClock } from '#sync/engine.js';
 import { createFakeBackend } from '../support/fakeBackend.js';
@@ -53,18 +53,18 @@ await account.save([
   linkEdit(person.id, lamp.id),
   purged,
   leaving,
-  { ...OWN_CARD, fields: card },
+  { ...OWN_CARD, original: null, fields: card },
 ]);
 await engine.syncNow();
 
-await account.save([edited(lamp, { notes: 'The edit that loses' }), { ...purged, remove: true }]);
+await account.save([edited(lamp, { notes: 'The edit that loses' }), { ...edited(purged), remove: true }]);
 await owner.seed([edited(lamp, { notes: 'The edit that stands' })]);
 await engine.syncNow();
 
 await account.save([
   edited(person, { notes: 'Edited offline' }),
   contact(fair, { name: 'Added offline' }),
-  { ...leaving, remove: true },
+  { ...edited(leaving), remove: true },
 ]);
 const route = { name: 'ExhibitorEdit', params: { exhibitionId: fair.id } };
 await account.drafts.write(JSON.stringify([route.name, ...Object.entries(route.params)]), {

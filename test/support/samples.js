@@ -23,5 +23,9 @@ export const product = (exhibition, fields) => record('product', { exhibitionId:
 export const people = (exhibition, count) =>
   Array.from({ length: count }, (_none, index) => contact(exhibition, { name: `Person ${index + 1}` }));
 
-/** The same record with other fields, as another device would send it. */
-export const edited = (original, fields) => ({ ...original, fields: { ...original.fields, ...fields } });
+/** The same record with other fields, as another device would send it, or as the Edit that changes it. */
+export const edited = (original, fields) => ({
+  ...original,
+  original: original.fields,
+  fields: { ...original.fields, ...fields },
+});

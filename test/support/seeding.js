@@ -16,8 +16,8 @@ export function seededRandom(seed) {
   };
 }
 
-/** A record for `seed`. */
-export const record = (entity, fields, id = randomUUID()) => ({ entity, id, fields });
+/** A record for `seed`, which is also the Edit that adds it. */
+export const record = (entity, fields, id = randomUUID()) => ({ entity, id, original: null, fields });
 
 /** Makes an account on `{ server, adapter? }`. */
 export async function createAccount(connection, email = `${randomUUID().slice(0, 8)}@buyer.example`) {

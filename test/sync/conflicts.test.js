@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { linkEdit } from '#common/records/entities.js';
+import { linkEdit } from '#common/records/edits.js';
 import { FAIR, HOUR, story, timeOut } from './support/story.js';
 
 for (const first of ['phone', 'laptop']) {

@@ -127,7 +127,7 @@ it(
   story(async ({ phone, backend, time }) => {
     const backup = await backend.snapshot();
     const ids = await phone.addContacts(100);
-    await phone.account.save(ids.map((id) => ({ entity: 'contact', id, remove: true })));
+    await phone.account.save(ids.map((id) => ({ entity: 'contact', id, original: phone.get(id), remove: true })));
     await phone.sync();
     await backend.restore(backup);
     phone.link = narrowLink(timeOut);

@@ -9,7 +9,7 @@ async function saveAt(now, source) {
   const sqlite = openNodeSqlite(source);
   const database = await openLocalDatabase(sqlite, { clock: { now: () => now }, newId: randomUUID });
   const account = await database.openAccount('server', { id: 'user', plan: 'paid' });
-  await account.save([{ entity: 'contact', id: randomUUID(), fields: { name: 'Sample Person' } }]);
+  await account.save([{ entity: 'contact', id: randomUUID(), original: null, fields: { name: 'Sample Person' } }]);
   const changes = await account.connection.read((sql) => readChanges(sql, account, { status: 'queued' }));
   return { sqlite, database, account, changes, seq: changes.at(-1).seq };
 }

@@ -1,7 +1,6 @@
-import { findDependents } from './dependents.js';
 import { createDrafts } from './drafts.js';
 import { loadChanges } from './pendingChanges.js';
-import { loadRecords } from './rows.js';
+import { loadRecords, storedEntities } from './rows.js';
 import { saveEdits } from './save.js';
 
 /** The columns of an account's row that change, by the name under which the account shows them. */
@@ -52,10 +51,10 @@ export function createAccount(firstRow, { connection, deviceId, saveNumbers, clo
     },
     setDeleting: (deleting) => connection.write((sql) => account.update(sql, { deleting })),
 
+    storedEntities: () => storedEntities(account),
     loadRecords: (entity) => loadRecords(account, entity),
     loadChanges: () => loadChanges(account),
     save: (edits, options) => saveEdits(account, edits, options),
-    dependentsOf: (entity, id) => connection.read((sql) => findDependents(sql, account, { entity, id })),
   };
   for (const name of Object.keys(row)) Object.defineProperty(account, name, { get: () => row[name] });
   account.drafts = createDrafts(account);

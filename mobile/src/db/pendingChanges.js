@@ -1,6 +1,14 @@
 // The PendingChange table: one row for each record that is waiting, in the order that they were first saved.
 import { ITS_CHANGE, keyList, LISTED_RECORDS, parseRow, ROW_COLUMNS } from './rows.js';
 
+/**
+ * @typedef {object} Change a waiting Row, with its place in the queue
+ * @property {number} position its place, which later saves keep
+ * @property {number} seq the number of its latest save
+ * @property {number} bytes the size of its payload
+ * @property {number[]} [replaces] in a batch, the fingerprints of the versions that it overwrote
+ */
+
 const CHANGES = `pending_changes p CROSS JOIN records r ON ${ITS_CHANGE}`;
 // Each write returns these, to spare a second statement. `removed` is JSON for a delete, and null for any other change.
 const NOTICE_COLUMNS = `entity, entity_id AS id, status, attempts, last_error AS lastError,

@@ -1,8 +1,17 @@
 // Bulk reads and writes of one account's rows. Lists travel as one JSON value, which in a browser is 20 times faster than a call per row.
 import { recordKey } from '#common/records/entities.js';
+import { readRecord } from '#common/records/reading.js';
 
-/** A record as the app sees it: its fields, `id` and `updatedAt`. Null once deleted. */
-const toRecord = ({ id, payload, deleted, updatedAt }) => (deleted ? null : { ...payload, id, updatedAt });
+/**
+ * @typedef {object} Row a record as this device stores it
+ * @property {string} entity
+ * @property {string} id
+ * @property {object | null} payload its fields; null once its delete is acknowledged
+ * @property {boolean} deleted
+ * @property {string} updatedAt the stamp of this version
+ * @property {string | null} baseUpdatedAt the server's last stamp that this device took; null if it never had one
+ * @property {string | null} lostSince set while the server may have lost this version: see `restore/doubt.js`
+ */
 
 export const keyList = (rows) => JSON.stringify(rows.map(({ entity, id }) => [entity, id]));
 
@@ -46,9 +55,24 @@ export async function writeRows(sql, account, rows) {
     JSON.stringify(values),
   );
   sql.afterCommit(() =>
-    account.emit({ records: rows.map((row) => ({ entity: row.entity, id: row.id, record: toRecord(row) })) }),
+    account.emit({
+      records: rows.map((row) => ({ entity: row.entity, id: row.id, record: row.deleted ? null : readRecord(row.entity, row) })),
+    }),
   );
 }
+
+/** The names of the entities that have rows, a later release's included. Each costs one step in the index. */
+export const storedEntities = (account) =>
+  account.connection.read(async (sql) => {
+    const rows = await sql.all(
+      `WITH RECURSIVE names (entity) AS (
+         SELECT '' UNION ALL
+         SELECT (SELECT min(entity) FROM records WHERE account = ? AND entity > names.entity) FROM names WHERE entity IS NOT NULL
+       ) SELECT entity FROM names WHERE entity > ''`,
+      account.id,
+    );
+    return rows.map(({ entity }) => entity);
+  });
 
 const PAGE_ROWS = 2000;
 
@@ -69,7 +93,7 @@ export async function loadRecords(account, entity) {
           records: JSON.parse(page).map(([id, updatedAt, payload]) => ({
             entity,
             id,
-            record: toRecord({ id, updatedAt, payload }),
+            record: readRecord(entity, { id, updatedAt, payload }),
           })),
         });
       return count === PAGE_ROWS ? last : null;

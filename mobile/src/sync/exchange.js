@@ -1,4 +1,5 @@
 // One round trip: a batch goes up, and a page comes down with its results.
+import { PROTOCOL } from '#common/sync/protocol.js';
 import { storeAnswer } from '#db/answers.js';
 import { createCursor } from './cursor.js';
 
@@ -12,8 +13,6 @@ const toPushed = ({ entity, id, payload, deleted, updatedAt, seq, baseUpdatedAt,
   seq,
   baseUpdatedAt,
   replaces,
-  // The server takes a replaced version only as one that it has lost, which Undo of a delete also brings back.
-  ...(entity === 'replacedVersion' && !deleted && { lostSince: updatedAt }),
   ...(lostSince && { lostSince }),
 });
 
@@ -22,7 +21,12 @@ export function createExchange({ account, api, storage, clock }) {
   const cursor = createCursor(account, storage);
   return async function exchange(batch, maxBytes) {
     const since = await cursor.read();
-    const position = { since, ...(account.seen !== since && { seen: account.seen }), ...(maxBytes && { maxBytes }) };
+    const position = {
+      protocol: PROTOCOL,
+      since,
+      ...(account.seen !== since && { seen: account.seen }),
+      ...(maxBytes && { maxBytes }),
+    };
     const answer = await (batch.length
       ? api.sync.push({ deviceId: account.deviceId, ...position, changes: batch.map(toPushed) })
       : api.sync.pull(position));

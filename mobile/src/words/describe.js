@@ -1,7 +1,8 @@
 // How each kind of record is named in lists. `records` is `state.records`.
+import { descriptionOf } from '#common/records/reading.js';
 import { formatDayRange, formatMoq, formatPrice, formatStand, joinParts } from './format.js';
 import { countryName } from './isoLists.js';
-import { STATES } from './labels.js';
+import { describeState } from './labels.js';
 
 const STARS = 5;
 
@@ -17,7 +18,7 @@ const DESCRIBERS = {
   contact: ({ name, role, company, followUpState }) => ({
     title: name,
     lines: [joinParts(role, company)],
-    badge: STATES[followUpState],
+    badge: describeState(followUpState),
   }),
   meeting: ({ contactId, place, discussion, nextAction }, records) => ({
     title: `Meeting with ${records.contact.get(contactId)?.name ?? 'a deleted contact'}`,
@@ -40,5 +41,11 @@ const DESCRIBERS = {
   publicCard: () => ({ title: 'My Card' }),
 };
 
+function describeUnknown(entity, record) {
+  const { label, titleField } = descriptionOf(entity);
+  return { title: typeof record[titleField] === 'string' ? `${label}: ${record[titleField]}` : label };
+}
+
 /** `{ title, lines, badge }`, as `RecordCard` takes them. */
-export const describeRecord = (entity, record, records) => DESCRIBERS[entity](record, records);
+export const describeRecord = (entity, record, records) =>
+  DESCRIBERS[entity]?.(record, records) ?? describeUnknown(entity, record);

@@ -1,19 +1,18 @@
 // The words that screens use for stored values.
-import { FOLLOW_UP_STATES, RELATIONSHIP_TYPES } from '#common/records/entities.js';
+import { ENTITIES, FOLLOW_UP_STATES } from '#common/records/entities.js';
+import { choiceLabel } from '#common/records/reading.js';
 
-/** `tone` names a colour pair in the theme. */
-export const STATES = {
-  New: { label: 'New', tone: 'info' },
-  Contacted: { label: 'Contacted', tone: 'warning' },
-  InTalks: { label: 'In Talks', tone: 'primary' },
-  Won: { label: 'Won', tone: 'success' },
-  Dormant: { label: 'Dormant', tone: 'neutral' },
-};
+const STATE_TONES = { New: 'info', Contacted: 'warning', InTalks: 'primary', Won: 'success' };
+
+/** The props of a `Badge` for any follow-up state. `tone` names a colour pair in the theme. */
+export const describeState = (state) => ({
+  label: choiceLabel(ENTITIES.contact.fields.followUpState, state),
+  tone: STATE_TONES[state] ?? 'neutral',
+});
+
+export const STATES = Object.fromEntries(FOLLOW_UP_STATES.map((state) => [state, describeState(state)]));
 
 export const capitalise = (word) => word[0].toUpperCase() + word.slice(1);
-
-export const STATE_OPTIONS = FOLLOW_UP_STATES.map((value) => ({ value, label: STATES[value].label }));
-export const RELATIONSHIP_OPTIONS = RELATIONSHIP_TYPES.map((value) => ({ value, label: capitalise(value) }));
 
 export const ENTITY_ICONS = {
   exhibition: 'calendar-star',

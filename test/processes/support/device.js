@@ -6,7 +6,12 @@ import { createSyncEngine, systemClock } from '#sync/engine.js';
 import { openNodeSqlite } from '#test/support/nodeSqlite.js';
 
 export const newContacts = (count, fields) =>
-  Array.from({ length: count }, () => ({ entity: 'contact', id: randomUUID(), fields: { name: 'Person', ...fields } }));
+  Array.from({ length: count }, () => ({
+    entity: 'contact',
+    id: randomUUID(),
+    original: null,
+    fields: { name: 'Person', ...fields },
+  }));
 
 export async function openDevice(server, { token, user }, sqlite = openNodeSqlite()) {
   const database = await openLocalDatabase(sqlite, { clock: systemClock, newId: randomUUID });

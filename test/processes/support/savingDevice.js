@@ -22,6 +22,6 @@ const device = await openDevice(server, session, sqlite);
 for (let saves = 0; ; saves++) {
   if (saves === 2) callsLeft = fatalCall;
   const [contact] = newContacts(1);
-  await device.save([contact, { entity: 'meeting', id: randomUUID(), fields: { contactId: contact.id } }]);
+  await device.save([contact, { entity: 'meeting', id: randomUUID(), original: null, fields: { contactId: contact.id } }]);
   writeSync(process.stdout.fd, `${contact.id}\n`);
 }

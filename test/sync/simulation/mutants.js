@@ -35,6 +35,7 @@ const MUTANTS = [
     'await checkPlan(sql, account, added);',
     "await checkPlan(sql, account, added); await sql.exec('COMMIT; BEGIN');",
   ],
+  ['what a save overwrites unseen is kept', 'common/records/applyEdits.js', 'found && erasesUnseen', 'false && erasesUnseen'],
 ].map(([rule, file, from, to]) => ({ rule, file, from, to }));
 
 async function hunt(mutant) {

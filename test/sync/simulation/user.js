@@ -1,5 +1,6 @@
 // What a person does with a phone. Each action gives the edits to save, or nothing if it has nothing to work on.
-import { SaveError } from '#db/save.js';
+import { SaveError } from '#common/records/applyEdits.js';
+import { removingWithDependents } from '#common/records/edits.js';
 import { settle } from '../support/virtualTime.js';
 import { NOTE_FIELDS, noteOf } from './ledger.js';
 
@@ -20,7 +21,7 @@ export function createUser({ random, ledger, log }) {
       ...(parent?.entity === 'exhibition' ? [['exhibitor', { company: 'Lamps', exhibitionId: parent.id }]] : []),
       ...(parent?.entity === 'contact' ? [['meeting', { contactId: parent.id }]] : []),
     ]);
-    return { entity, id: random.id(), fields: withNote(entity, fields) };
+    return { entity, id: random.id(), original: null, fields: withNote(entity, fields) };
   }
 
   function choose(phone, action, rows) {
@@ -30,11 +31,12 @@ export function createUser({ random, ledger, log }) {
     if (!records.length || (action === 'create' && records.length < MOST_RECORDS)) return create(records);
     if (!target) return null;
     const { entity, id, payload } = target;
-    if (action === 'remove' || action === 'undoneRemove' || action === 'dismiss') return { entity, id, remove: true };
-    if (action === 'openForm') return void forms.set(phone, { entity, id, original: payload });
+    if (action === 'remove' || action === 'undoneRemove' || action === 'dismiss')
+      return { entity, id, original: payload, remove: true };
+    if (action === 'openForm') return void forms.set(phone, { entity, id, original: payload, revives: true });
     const form = action === 'saveForm' && forms.get(phone);
     if (form) forms.delete(phone);
-    const edit = form || { entity, id };
+    const edit = form || { entity, id, original: payload };
     return { ...edit, fields: withNote(edit.entity) };
   }
 
@@ -55,9 +57,12 @@ export function createUser({ random, ledger, log }) {
     const action = random.weighted(ACTIONS);
     const edit = choose(phone, action, phone.rows());
     if (!edit) return;
-    const what = edit.remove ? 'deletes' : `writes ${edit.fields[NOTE_FIELDS[edit.entity]]} ${edit.original ? 'by form ' : ''}on`;
+    const what = edit.remove ? 'deletes' : `writes ${edit.fields[NOTE_FIELDS[edit.entity]]} ${edit.revives ? 'by form ' : ''}on`;
     log(`${phone.name} ${what} ${edit.entity} ${edit.id.slice(0, 4)}`);
-    const undo = await save(phone, [edit]);
+    const undo = await save(
+      phone,
+      edit.remove ? removingWithDependents(phone.records(), edit.entity, { ...edit.original, id: edit.id }) : [edit],
+    );
     if (action !== 'undoneRemove' || !edit.remove || !undo) return;
     if (random.chance(0.5)) phone.engine.syncNow();
     await settle();

@@ -1,4 +1,6 @@
 // A device: the app's real database layer, API client and engine, over a disk and a storage that outlive a kill.
+import { ENTITY_NAMES } from '#common/records/entities.js';
+import { readRecord } from '#common/records/reading.js';
 import { openLocalDatabase } from '#db/index.js';
 import { createApi } from '#services/api.js';
 import { createSyncEngine } from '#sync/engine.js';
@@ -75,6 +77,13 @@ export async function createPhone({ time, adapter, session, newId, disk = openDi
           phone.account.id,
         )
         .map((row) => ({ ...row, payload: JSON.parse(row.payload), deleted: Boolean(row.deleted) })),
+    /** The live records, as the store's mirror would hold them. */
+    records() {
+      const records = Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, new Map()]));
+      for (const row of phone.rows())
+        if (!row.deleted) (records[row.entity] ??= new Map()).set(row.id, readRecord(row.entity, row));
+      return records;
+    },
     pending: () =>
       phone.query(
         'SELECT entity, entity_id AS id, status, attempts, last_error AS lastError FROM pending_changes WHERE account = ? ORDER BY position',

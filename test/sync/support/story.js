@@ -1,6 +1,7 @@
 // The setting of a story: one account on the fake server, a phone and a laptop, in virtual time.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { removingWithDependents } from '#common/records/edits.js';
 import { createApi } from '#services/api.js';
 import { createFakeBackend } from '#test/support/fakeBackend.js';
 import { createPhone, SERVER } from './phone.js';
@@ -26,13 +27,19 @@ function storyMoves(device, time) {
       const edits = Array.from({ length: count }, (_, at) => ({
         entity: 'contact',
         id: randomUUID(),
+        original: null,
         fields: { name: `Person ${at}`, ...fields },
       }));
       await device.account.save(edits);
       return edits.map(({ id }) => id);
     },
-    edit: (entity, id, fields, original) => device.account.save([{ entity, id, fields, original }]),
-    remove: (entity, id) => device.account.save([{ entity, id, remove: true }]),
+    /** Edits the record as it is now, or as it was when a form opened on the `original`. */
+    edit: (entity, id, fields, original = device.get(id) ?? null) =>
+      device.account.save([{ entity, id, fields, original, revives: true }]),
+    remove(entity, id) {
+      const records = device.records();
+      return device.account.save(removingWithDependents(records, entity, records[entity].get(id)));
+    },
     /** Syncs a moment later, and must succeed. */
     async sync() {
       await time.advance(10);

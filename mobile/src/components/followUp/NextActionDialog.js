@@ -6,6 +6,7 @@ import { countOf } from '#words/format.js';
 import { selectCard } from '#store/indexes/board.js';
 import { selectToday } from '#store/session/calendar.js';
 import { planNextAction } from '#store/commands/followUps.js';
+import { selectMeetingsByContact } from '#store/records/selectors.js';
 import { makeStyles } from '#theme/index.js';
 import { Button } from '../Button.js';
 import { Chip, ChipStrip } from '../Chip.js';
@@ -32,6 +33,7 @@ export function NextActionDialog({ ids, onClose }) {
   const today = useSelector(selectToday);
   const card = useSelector((state) => (ids.length === 1 ? selectCard(state, ids[0]) : undefined));
   const [opened] = useState({ nextAction: card?.action?.nextAction ?? '', nextActionDue: card?.due ?? '' });
+  const [seen] = useState(useSelector(selectMeetingsByContact));
   const [typed, setTyped] = useState(opened);
   const [isAsking, setAsking] = useState(false);
   const { failure, submit } = useDialogSave(onClose);
@@ -47,7 +49,7 @@ export function NextActionDialog({ ids, onClose }) {
     if (faults) return;
     const changed = Object.keys(opened).filter((name) => (fields[name] ?? '') !== opened[name]);
     if (!changed.length) return onClose();
-    submit(planNextAction(ids, Object.fromEntries(changed.map((name) => [name, fields[name]]))));
+    submit(planNextAction(ids, Object.fromEntries(changed.map((name) => [name, fields[name]])), seen));
   }
 
   const isNew = Boolean(card) && !opened.nextAction && !opened.nextActionDue;

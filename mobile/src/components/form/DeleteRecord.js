@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useStore } from 'react-redux';
+import { removingWithDependents } from '#common/records/edits.js';
 import { ENTITIES } from '#common/records/entities.js';
+import { descriptionOf } from '#common/records/reading.js';
 import { countOf } from '#words/format.js';
 import { RECORD_SCREENS } from '../records/recordScreens.js';
-import { findDependents } from '#store/commands/save.js';
 import { Button } from '../Button.js';
 import { ConfirmDialog } from '../Dialog.js';
 
@@ -21,27 +22,30 @@ function describeLoss(entity, dependents) {
 }
 
 /** A Delete button that first says what goes with the record. `onDelete` gets the edits and a message for the toast. */
-export function DeleteRecord({ entity, id, onDelete, ...button }) {
-  const dispatch = useDispatch();
-  const [dependents, setDependents] = useState(null);
-  const { label } = ENTITIES[entity];
+export function DeleteRecord({ entity, record, onDelete, ...button }) {
+  const store = useStore();
+  const [edits, setEdits] = useState(null);
+  const { label } = descriptionOf(entity);
 
   function confirm() {
-    setDependents(null);
-    onDelete([{ entity, id, remove: true }], `${label} deleted`);
+    setEdits(null);
+    onDelete(edits, `${label} deleted`);
   }
 
-  const ask = async () => setDependents(await dispatch(findDependents(entity, id)));
+  function ask() {
+    setEdits(removingWithDependents(store.getState().records, entity, record));
+  }
+
   return (
     <>
       <Button mode="text" isDanger icon="delete-outline" label={`Delete ${label.toLowerCase()}`} onPress={ask} {...button} />
-      {dependents && (
+      {edits && (
         <ConfirmDialog
           title={`Delete this ${label.toLowerCase()}?`}
-          message={describeLoss(entity, dependents)}
+          message={describeLoss(entity, edits.slice(1))}
           confirmLabel="Delete"
           onConfirm={confirm}
-          onDismiss={() => setDependents(null)}
+          onDismiss={() => setEdits(null)}
         />
       )}
     </>
@@ -56,5 +60,5 @@ export function DeleteFromForm({ form }) {
     const beneath = navigation.getState().routes.at(-2);
     navigation.pop(beneath?.name === RECORD_SCREENS[form.entity].open && beneath.params.id === form.id ? 2 : 1);
   }
-  return <DeleteRecord entity={form.entity} id={form.id} onDelete={remove} />;
+  return <DeleteRecord entity={form.entity} record={form.originalOf(form.entity)} onDelete={remove} />;
 }

@@ -44,7 +44,13 @@ export function toEdit(entity, part, typed, records) {
   }
   const changed = changedValues(part, typed);
   const isChanged = (name) => name in changed;
-  return { entity, id: part.id, original: part.original, fields: only(fields, part.original ? isChanged : isShown) };
+  return {
+    entity,
+    id: part.id,
+    original: part.original ?? null,
+    revives: true,
+    fields: only(fields, part.original ? isChanged : isShown),
+  };
 }
 
 const readErrors = (values, parts) =>

@@ -2,6 +2,7 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
+import { choicesOf } from '#common/records/reading.js';
 import { selectRecent } from '#store/session/preferences.js';
 import { Chip, ChipStrip } from '../Chip.js';
 import { DateField } from '../fields/DateField';
@@ -61,6 +62,12 @@ export function FormSelect({ name, checks, options, canBeEmpty = false, beforeCh
       {...look}
     />
   );
+}
+
+/** A picker over the choices in the field's description. */
+export function FormChoice({ name, ...rest }) {
+  const { field, value } = useField(name);
+  return <FormSelect name={name} options={choicesOf(field, value)} {...rest} />;
 }
 
 /** A picker over an ISO list, with the user's recent choices of that `list` first. */

@@ -8,13 +8,15 @@ import { ENTITIES } from '#common/records/entities.js';
  */
 export function useField(name, { checks, next, beforeChange } = {}) {
   const [entity, fieldName] = name.split('.');
-  const { label, isRequired = false, kind, of } = ENTITIES[entity].fields[fieldName];
+  const field = ENTITIES[entity].fields[fieldName];
+  const { label, isRequired = false, kind, of } = field;
   const { setFocus } = useFormContext();
   const {
     field: { value, onChange, ref },
     fieldState: { error },
   } = useController({ name, rules: { deps: checks } });
   return {
+    field,
     kind,
     of,
     value,

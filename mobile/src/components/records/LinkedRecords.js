@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { linkEdit } from '#common/records/entities.js';
+import { linkEdit, removing } from '#common/records/edits.js';
 import { save } from '#store/commands/save.js';
 import { NONE, selectAll, selectLinksByContact, selectLinksByProduct, useGroup } from '#store/records/selectors.js';
 import { Button, IconButton } from '../Button.js';
@@ -64,9 +64,7 @@ export function LinkedRecords({ entity, record }) {
   }
 
   function unlink(chosen) {
-    const edits = links
-      .filter((one) => one[otherEnd] === chosen.id)
-      .map(({ id }) => ({ entity: 'contactProduct', id, remove: true }));
+    const edits = links.filter((one) => one[otherEnd] === chosen.id).map((one) => removing('contactProduct', one));
     dispatch(save(edits, { message: `Unlinked from ${chosen.name}`, undoable: true }));
   }
 

@@ -19,11 +19,6 @@ export async function rememberReplaced(sql, account, rows) {
   );
 }
 
-/** For records whose save overwrote a version that the user never saw. */
-export async function forgetReplaced(sql, account, keys) {
-  if (keys.length) await sql.run(`DELETE FROM lineage WHERE rowid IN (SELECT l.rowid FROM ${LISTED})`, keyList(keys), account.id);
-}
-
 /**
  * Adds `replaces` to waiting changes. The server knows a record's history up to the change's base, so only the saves
  * since then are named, unless a restore has put that history in doubt.

@@ -52,7 +52,7 @@ export const Board = memo(function Board({ columns: latest, view, selected, acti
 
   // The card under the finger must stay drawn, or its gesture ends.
   const isNear = (state, index) =>
-    (index >= pager.page - 1 && index <= pager.page + layout.inView) || state === drag?.card.contact.followUpState;
+    (index >= pager.page - 1 && index <= pager.page + layout.inView) || state === drag?.card.column;
   return (
     <View style={styles.board} onLayout={onLayout}>
       {layout.isPaged && (

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Icon } from '#components/Icon.js';
 import { Text } from '#components/Text.js';
 import { Touchable } from '#components/Touchable.js';
-import { STATES } from '#words/labels.js';
+import { describeState } from '#words/labels.js';
 import { board } from '#theme/board.js';
 import { makeStyles, useTheme } from '#theme/index.js';
 
@@ -43,7 +43,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 export function MenuButton({ contact, onPress }) {
   const styles = useStyles();
   const { colors, size } = useTheme();
-  const { label, tone } = STATES[contact.followUpState];
+  const { label, tone } = describeState(contact.followUpState);
   return (
     <Touchable aria-label={`Move or reach ${contact.name}, now ${label}`} style={styles.corner} onPress={onPress}>
       <View style={[styles.state, { backgroundColor: colors.tones[tone].fill }]}>

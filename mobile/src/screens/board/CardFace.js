@@ -5,7 +5,7 @@ import { useSyncMark } from '#components/sync/SyncMark.js';
 import { Text } from '#components/Text.js';
 import { describeLastContact, describeUrgency, NO_SHOW } from '#words/followUpWords.js';
 import { formatStand, joinParts } from '#words/format.js';
-import { STATES } from '#words/labels.js';
+import { describeState } from '#words/labels.js';
 import { useRecord } from '#store/records/selectors.js';
 import { makeStyles, useTheme } from '#theme/index.js';
 
@@ -59,7 +59,7 @@ export function useCardWords({ id, contact, action }, today) {
     words.standing.label,
     ...words.tags,
     words.moreTags && `${words.moreTags} more`,
-    STATES[contact.followUpState].label,
+    describeState(contact.followUpState).label,
     words.urgency.label,
     words.action,
     !warning && mark?.label,

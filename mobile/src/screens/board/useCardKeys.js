@@ -6,7 +6,7 @@ import { useLatest } from '#components/useLatest.js';
 import { focusOn, nextFrame, onFocusChange, onShortcut, wasKeyLast } from '#services/keyboard';
 import { cardElementId } from './Card.js';
 
-const stateOf = (card) => card.contact.followUpState;
+const stateOf = (card) => card.column;
 const nearest = (cards, index) => cards[Math.max(0, Math.min(cards.length - 1, index))];
 
 /** The first column with cards, going from `state` by `step`. */
@@ -48,7 +48,7 @@ const carry =
   async ({ card, actions }) => {
     const followUpState = FOLLOW_UP_STATES[FOLLOW_UP_STATES.indexOf(stateOf(card)) + step];
     const isMoved = followUpState && (await actions.move([card.id], followUpState));
-    return isMoved && { movedCard: { ...card, contact: { ...card.contact, followUpState } } };
+    return isMoved && { movedCard: { ...card, column: followUpState } };
   };
 
 const COMMANDS = {

@@ -20,7 +20,7 @@ export function useDrag({ columns, layout, pager, selected, actions }) {
 
   const lift = useLatest((card, grip) => {
     if (held.current) return;
-    const state = card.contact.followUpState;
+    const state = card.column;
     const corner = cardCorner(layout, {
       state,
       index: placeOf(columns[state], card),
@@ -36,7 +36,7 @@ export function useDrag({ columns, layout, pager, selected, actions }) {
   /** The state that letting go would give, or null back in the card's own column. */
   function targetOf({ card, point }) {
     const state = point && stateAt(layout, point, pager.across());
-    return state === card.contact.followUpState ? null : state;
+    return state === card.column ? null : state;
   }
 
   const takeAim = useLatest(() => {

@@ -19,8 +19,8 @@ export function useSelection(columns) {
 
   /** Adds the cards from the one last selected to this one. */
   function extendTo(card) {
-    const state = card.contact.followUpState;
-    if (chosen?.anchor?.contact.followUpState !== state) return toggle(card);
+    const state = card.column;
+    if (chosen?.anchor?.column !== state) return toggle(card);
     const ends = [chosen.anchor, card].map((end) => placeOf(columns[state], end));
     add(columns[state].slice(Math.min(...ends), Math.max(...ends) + 1), card);
   }
@@ -28,7 +28,7 @@ export function useSelection(columns) {
   return {
     selected,
     /** The column that "All" would select. */
-    state: chosen?.anchor?.contact.followUpState,
+    state: chosen?.anchor?.column,
     toggle,
     extendTo,
     selectColumn: (state) => add(columns[state], columns[state][0] ?? chosen?.anchor),

@@ -6,7 +6,7 @@ import { useMatching } from '#store/indexes/search.js';
 
 function toColumns(cards) {
   const columns = byState(() => []);
-  for (const card of cards) columns[card.contact.followUpState].push(card);
+  for (const card of cards) columns[card.column].push(card);
   return columns;
 }
 

@@ -1,4 +1,6 @@
 import { useSelector } from 'react-redux';
+import { ENTITIES } from '#common/records/entities.js';
+import { choiceLabel } from '#common/records/reading.js';
 import { MissingRecord } from '#components/EmptyState.js';
 import { ReachRows } from '#components/followUp/ReachRows.js';
 import { LinkedRecords } from '#components/records/LinkedRecords.js';
@@ -7,7 +9,6 @@ import { StoredRecordCard } from '#components/records/StoredRecordCard.js';
 import { SyncNotice } from '#components/sync/SyncNotice.js';
 import { Text } from '#components/Text.js';
 import { formatInstant } from '#words/format.js';
-import { capitalise } from '#words/labels.js';
 import { useRecordHeader } from '#components/records/useRecordHeader.js';
 import { selectCard } from '#store/indexes/board.js';
 import { waysToReach } from '#store/commands/reach.js';
@@ -15,7 +16,7 @@ import { useRecord } from '#store/records/selectors.js';
 import { ContactSummary } from './ContactSummary.js';
 import { MeetingHistory } from './MeetingHistory.js';
 
-const SOURCES = { manual: 'Typed in', scan: 'Scanned card' };
+const { relationshipType, source } = ENTITIES.contact.fields;
 
 export function ContactDetailScreen({ route: { params } }) {
   const card = useSelector((state) => selectCard(state, params.id));
@@ -40,11 +41,11 @@ export function ContactDetailScreen({ route: { params } }) {
       <LinkedRecords entity="contact" record={contact} />
       <Section title="Details">
         <Detail label="Notes" value={contact.notes} />
-        <Detail label="Relationship type" value={capitalise(contact.relationshipType)} />
+        <Detail label="Relationship type" value={choiceLabel(relationshipType, contact.relationshipType)} />
         <Detail label="Exhibition" value={exhibition?.name} />
         <Detail label="Last contacted" value={contact.lastContactedAt && formatInstant(contact.lastContactedAt)} />
         <Detail label="Added" value={contact.createdAt && formatInstant(contact.createdAt)} />
-        <Detail label="Source" value={SOURCES[contact.source]} />
+        <Detail label="Source" value={choiceLabel(source, contact.source)} />
       </Section>
       {exhibitor && (
         <Section title="Exhibitor">

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { actionText } from '#common/followUps/rules.js';
+import { ENTITIES } from '#common/records/entities.js';
+import { choicesOf } from '#common/records/reading.js';
 import { Badge } from '#components/Badge.js';
 import { Button } from '#components/Button.js';
 import { NextActionDialog } from '#components/followUp/NextActionDialog.js';
@@ -12,7 +14,7 @@ import { SelectField } from '#components/fields/SelectField';
 import { Text } from '#components/Text.js';
 import { describeLastContact, describeUrgency } from '#words/followUpWords.js';
 import { joinParts } from '#words/format.js';
-import { STATE_OPTIONS, STATES } from '#words/labels.js';
+import { describeState } from '#words/labels.js';
 import { selectToday } from '#store/session/calendar.js';
 import { moveContacts } from '#store/commands/followUps.js';
 import { makeStyles } from '#theme/index.js';
@@ -43,7 +45,7 @@ export function ContactSummary({ card: { id, contact, action } }) {
             {position ? <Text selectable>{position}</Text> : null}
             <Text tone="subtle">{describeLastContact(contact, today)}</Text>
           </Fill>
-          <Badge {...STATES[contact.followUpState]} />
+          <Badge {...describeState(contact.followUpState)} />
         </Row>
         {contact.tags.length > 0 && (
           <Row wraps>
@@ -56,7 +58,7 @@ export function ContactSummary({ card: { id, contact, action } }) {
           <SelectField
             label="Follow-up state"
             value={contact.followUpState}
-            options={STATE_OPTIONS}
+            options={choicesOf(ENTITIES.contact.fields.followUpState, contact.followUpState)}
             style={styles.half}
             onChange={(state) => dispatch(moveContacts([id], state))}
           />

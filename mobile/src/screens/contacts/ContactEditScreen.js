@@ -5,12 +5,11 @@ import { FormList } from '#components/form/FormList.js';
 import { FormPage } from '#components/form/FormPage.js';
 import { FormExhibition, FormExhibitor } from '#components/form/FormRelations.js';
 import { FormTags } from '#components/form/FormTags.js';
-import { FormSelect, FormText, PROPER_NAME, VERBATIM } from '#components/form/inputs.js';
+import { FormChoice, FormText, PROPER_NAME, VERBATIM } from '#components/form/inputs.js';
 import { draftKeyOf } from '#components/form/useDraft.js';
 import { useRecordForm } from '#components/form/useRecordForm.js';
 import { Section } from '#components/Page.js';
 import { PlanUsage, useIsFull } from '#components/records/PlanUsage.js';
-import { RELATIONSHIP_OPTIONS } from '#words/labels.js';
 import { useBoothFlow } from '#components/form/useBoothFlow.js';
 import { keepDraft } from '#store/commands/save.js';
 import { selectTags, spellAsKnown } from '#store/indexes/tags.js';
@@ -88,7 +87,7 @@ export function ContactEditScreen({ navigation, route: { params = {} } }) {
       </Section>
       <Section title="Details">
         <FormTags name="contact.tags" />
-        <FormSelect name="contact.relationshipType" options={RELATIONSHIP_OPTIONS} />
+        <FormChoice name="contact.relationshipType" />
         <FormText name="contact.notes" />
         <FormExhibition
           name="contact.exhibitionId"

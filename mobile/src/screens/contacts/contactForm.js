@@ -12,14 +12,7 @@ export function contactParts(state, { id, exhibitionId, exhibitorId }) {
   const { records } = state;
   if (!id) {
     return {
-      contact: {
-        defaults: {
-          exhibitionId,
-          exhibitorId,
-          company: records.exhibitor.get(exhibitorId)?.company,
-          relationshipType: 'supplier',
-        },
-      },
+      contact: { defaults: { exhibitionId, exhibitorId, company: records.exhibitor.get(exhibitorId)?.company } },
       meeting: { defaults: meetingDefaults(records, { contactId: NO_CONTACT_YET, exhibitionId, exhibitorId }) },
     };
   }
@@ -63,7 +56,9 @@ export function toContactEdits(contact, meeting, { withMeeting }) {
   ];
 }
 
-const CARRIED_FIELDS = ['name', 'company', 'role', 'emails', 'phones', 'handle', 'tags'];
+const CARRIED_FIELDS = Object.keys(ENTITIES.contact.fields).filter((name) =>
+  ['line', 'list'].includes(ENTITIES.contact.fields[name].kind),
+);
 
 /**
  * The meeting form's values for a person who turned out to be `known` already. What was typed about them that is news goes

@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { linkEdit } from '#common/records/entities.js';
+import { linkEdit } from '#common/records/edits.js';
 import { FormPage, SideBySide } from '#components/form/FormPage.js';
 import { FormExhibitor } from '#components/form/FormRelations.js';
 import { FormCode, FormText, Suggestions, VERBATIM } from '#components/form/inputs.js';
@@ -28,7 +28,6 @@ const productPart = (state, { id, exhibitionId, exhibitorId, contactId }) => ({
     supplierExhibitorId: exhibitorId,
     currency: selectRecent(state, 'currency')[0] ?? USUAL_CURRENCY,
     moqUnit: selectRecent(state, 'unit')[0] ?? USUAL_UNITS[0],
-    interest: 3,
   },
   extras: { people: contactId ? [contactId] : personJustMet(state, exhibitorId) },
 });

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { cardLine } from '#common/cards/publicCard.js';
 import { contactFromCard } from '#common/cards/scannedCard.js';
+import { adding } from '#common/records/edits.js';
 import { Button } from '#components/Button.js';
 import { CardDetails } from '#components/publicCard/CardDetails.js';
 import { TextField } from '#components/fields/Field.js';
@@ -40,9 +41,9 @@ export function ScanPreview({ fields, exhibitionId, onChooseExhibition, onSaved,
   const name = fields.name ?? cardLine(typedName);
 
   async function saveContact() {
-    const edits = [{ entity: 'contact', id: ids.contact, fields: { ...contact, name, exhibitionId } }];
+    const edits = [adding('contact', ids.contact, { ...contact, name, exhibitionId })];
     const meeting = meetingDefaults(store.getState().records, { contactId: ids.contact, exhibitionId });
-    if (meeting.exhibitionId) edits.push({ entity: 'meeting', id: ids.meeting, fields: meeting });
+    if (meeting.exhibitionId) edits.push(adding('meeting', ids.meeting, meeting));
     if (await dispatch(save(edits))) onSaved({ id: ids.contact, name });
   }
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { changing } from '#common/records/edits.js';
 import { ENTITIES } from '#common/records/entities.js';
 import { Button } from '#components/Button.js';
 import { DeleteRecord } from '#components/form/DeleteRecord.js';
@@ -21,7 +22,7 @@ export function OrphanedRecord({ entity, record, parent }) {
   function moveTo(target) {
     setPicking(false);
     const message = target ? `Moved to ${target.name}` : 'Kept';
-    dispatch(save([{ entity, id: record.id, fields: { [parent.field]: target?.id ?? null } }], { message, undoable: true }));
+    dispatch(save([changing(entity, record, { [parent.field]: target?.id ?? null })], { message, undoable: true }));
   }
 
   return (
@@ -33,7 +34,7 @@ export function OrphanedRecord({ entity, record, parent }) {
         {!ENTITIES[entity].fields[parent.field].isRequired && (
           <Button mode="contained-tonal" label={`Keep without a ${noun}`} onPress={() => moveTo(null)} />
         )}
-        <DeleteRecord entity={entity} id={record.id} onDelete={(edits, message) => dispatch(save(edits, { message }))} />
+        <DeleteRecord entity={entity} record={record} onDelete={(edits, message) => dispatch(save(edits, { message }))} />
       </Row>
       {isPicking && (
         <ParentPicker

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { ENTITIES } from '#common/records/entities.js';
+import { adding, changing, removing } from '#common/records/edits.js';
+import { descriptionOf, readPayload } from '#common/records/reading.js';
 import { Button } from '#components/Button.js';
 import { Chip } from '#components/Chip.js';
 import { ConfirmDialog } from '#components/Dialog.js';
@@ -58,12 +59,12 @@ export function ReplacedEdit({ version }) {
   const [choices, setChoices] = useState({});
   const [isDismissing, setDismissing] = useState(false);
 
-  const { entity, entityId: id, payload: lost } = version;
-  const standing = records[entity].get(id);
-  const noun = ENTITIES[entity].label.toLowerCase();
+  const { entity, entityId: id } = version;
+  const lost = version.payload && readPayload(entity, version.payload);
+  const standing = records[entity]?.get(id);
+  const noun = descriptionOf(entity).label.toLowerCase();
   const differences = lost ? findDifferences(entity, lost, standing ?? {}, records) : [];
-  const settle = (edits, message) =>
-    dispatch(save([...edits, { entity: 'replacedVersion', id: version.id, remove: true }], { message }));
+  const settle = (edits, message) => dispatch(save([...edits, removing('replacedVersion', version)], { message }));
   const choose = (name, choice) =>
     setChoices(Object.fromEntries(Object.entries({ ...choices, [name]: choice }).filter(([, value]) => value)));
 
@@ -87,14 +88,17 @@ export function ReplacedEdit({ version }) {
             label="Save choices"
             disabled={!Object.keys(choices).length}
             onPress={() =>
-              settle([{ entity, id, original: standing, fields: chosenFields(choices, lost, standing) }], 'Taken back')
+              settle([{ ...changing(entity, standing, chosenFields(choices, lost, standing)), restores: true }], 'Taken back')
             }
           />
         )}
         {lost && !standing && (
-          <Button label={`Restore ${noun}`} onPress={() => settle([{ entity, id, fields: lost }], 'Restored')} />
+          <Button
+            label={`Restore ${noun}`}
+            onPress={() => settle([{ ...adding(entity, id, lost), restores: true }], 'Restored')}
+          />
         )}
-        {!lost && standing && <DeleteRecord entity={entity} id={id} onDelete={settle} />}
+        {!lost && standing && <DeleteRecord entity={entity} record={standing} onDelete={settle} />}
       </Row>
       {isDismissing && (
         <ConfirmDialog

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { ENTITIES, recordKey } from '#common/records/entities.js';
+import { recordKey } from '#common/records/entities.js';
+import { descriptionOf } from '#common/records/reading.js';
 import { Button } from '#components/Button.js';
 import { CardList } from '#components/CardList.js';
 import { Notice } from '#components/Notice.js';
@@ -24,7 +25,7 @@ function WaitingChange({ change, onOpen }) {
     return record ? describeRecord(entity, record, records).title : 'A deleted record';
   });
   const summary = joinParts(
-    ENTITIES[entity]?.label,
+    descriptionOf(entity).label,
     op === 'delete' ? 'Deleted' : 'Saved',
     attempts > 0 && `tried ${countOf(attempts, 'time')}`,
   );

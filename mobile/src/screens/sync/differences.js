@@ -1,24 +1,24 @@
 // Compares an edit that lost a conflict with the record that stands.
-import { ENTITIES } from '#common/records/entities.js';
+import { choiceLabel, fieldsOf } from '#common/records/reading.js';
 import { sameContent } from '#common/records/validation.js';
 import { describeRecord } from '#words/describe.js';
 import { formatDay, formatInstant } from '#words/format.js';
-import { STATES } from '#words/labels.js';
 
-function inWords({ kind, entity }, value, records) {
+function inWords(field, value, records) {
+  const { kind, entity } = field;
   if (value == null) return '';
   if (kind === 'list') return value.join(', ');
   if (kind === 'date') return formatDay(value);
   if (kind === 'instant') return formatInstant(value);
-  if (kind === 'choice') return STATES[value]?.label ?? value;
-  if (kind !== 'reference') return String(value);
+  if (kind === 'choice') return choiceLabel(field, value);
+  if (kind !== 'reference') return typeof value === 'object' ? JSON.stringify(value) : String(value);
   const target = records[entity].get(value);
   return target ? describeRecord(entity, target, records).title : '';
 }
 
 /** `{ name, label, canJoin, lost, standing }` for each field that differs, with both values in words. */
 export const findDifferences = (entity, lost, standing, records) =>
-  Object.entries(ENTITIES[entity].fields)
+  fieldsOf(entity, lost, standing)
     .filter(([name]) => name !== 'createdAt' && !sameContent(lost[name], standing[name]))
     .map(([name, field]) => ({
       name,

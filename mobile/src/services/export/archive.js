@@ -1,6 +1,5 @@
 import JSZip from 'jszip';
-import { approvedFields } from '#common/cards/publicCard.js';
-import { ENTITY_NAMES } from '#common/records/entities.js';
+import { approvedFields, OWN_CARD } from '#common/cards/publicCard.js';
 import { exportData } from '#common/records/exportData.js';
 import { contactsCsv } from './contactsCsv.js';
 
@@ -27,7 +26,8 @@ function compress(zip, onProgress) {
  */
 export async function buildArchive({ user, card: { values, visibleKeys, updatedAt = null }, records }, onProgress = () => {}) {
   await nextTask();
-  const data = exportData(Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, [...records[entity].values()]])));
+  const entities = Object.keys(records).filter((entity) => entity !== OWN_CARD.entity);
+  const data = exportData(Object.fromEntries(entities.map((entity) => [entity, [...records[entity].values()]])));
   const publicCard = updatedAt && { fields: approvedFields(values, visibleKeys), visibleKeys, updatedAt };
   const zip = new JSZip();
 
@@ -36,7 +36,7 @@ export async function buildArchive({ user, card: { values, visibleKeys, updatedA
   add('contacts.csv', contactsCsv(data));
   for (const [name, content] of Object.entries({ user, publicCard, ...data })) {
     await nextTask();
-    add(`${name}.json`, JSON.stringify(content, null, 2));
+    add(`${name.replace(/\W/g, '_')}.json`, JSON.stringify(content, null, 2));
   }
   return compress(zip, onProgress);
 }

@@ -1,8 +1,9 @@
 // contacts.csv: one record per contact, for a spreadsheet.
 import Papa from 'papaparse';
 import { newestFirst, nextActionOf, wasMet } from '#common/followUps/rules.js';
+import { ENTITIES } from '#common/records/entities.js';
+import { choiceLabel } from '#common/records/reading.js';
 import { formatStand } from '#words/format.js';
-import { STATES } from '#words/labels.js';
 
 // Without it Excel reads the file in the computer's own code page.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -14,29 +15,31 @@ const NOT_READ_AS_TEXT = new RegExp(`^(?:${FORMULA.source}|${NUMBER.source})`);
 
 const listed = (items) => [...new Set(items.filter(Boolean))].join(', ');
 
+function cellOf(field, value) {
+  if (field.kind === 'list') return listed(value);
+  return field.kind === 'choice' ? choiceLabel(field, value) : value;
+}
+
+const OWN_COLUMNS = Object.entries(ENTITIES.contact.fields)
+  .filter(([, { kind }]) => kind !== 'reference')
+  .map(([name, field]) => [field.label, ({ contact }) => cellOf(field, contact[name])]);
+
 const COLUMNS = {
-  Name: ({ contact }) => contact.name,
-  Company: ({ contact }) => contact.company,
-  Role: ({ contact }) => contact.role,
-  Emails: ({ contact }) => listed(contact.emails),
-  Phones: ({ contact }) => listed(contact.phones),
-  'Messaging handle': ({ contact }) => contact.handle,
-  Tags: ({ contact }) => listed(contact.tags),
-  'Relationship type': ({ contact }) => contact.relationshipType,
+  ...Object.fromEntries(OWN_COLUMNS),
   Exhibition: ({ exhibitions }) => listed(exhibitions.map((exhibition) => exhibition?.name)),
   Exhibitor: ({ exhibitor }) => exhibitor?.company,
   Booth: ({ exhibitor }) => formatStand(exhibitor),
   'Where met': ({ lastMeeting }) => lastMeeting?.place,
   Discussion: ({ lastMeeting }) => lastMeeting?.discussion,
-  'Follow-up state': ({ contact }) => STATES[contact.followUpState].label,
   'Next action': ({ action }) => action?.nextAction,
   'Due date': ({ action }) => action?.nextActionDue,
-  'Last contacted': ({ contact }) => contact.lastContactedAt,
-  Notes: ({ contact }) => contact.notes,
-  Source: ({ contact }) => contact.source,
-  Added: ({ contact }) => contact.createdAt,
   Id: ({ contact }) => contact.id,
 };
+
+// People's spreadsheets rely on this order, so a new field's column comes after these.
+const FIRST_HEADERS =
+  'Name,Company,Role,Emails,Phones,Messaging handle,Tags,Relationship type,Exhibition,Exhibitor,Booth,Where met,Discussion,Follow-up state,Next action,Due date,Last contacted,Notes,Source,Added,Id';
+const HEADERS = [...new Set([...FIRST_HEADERS.split(','), ...Object.keys(COLUMNS)])];
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
@@ -55,7 +58,7 @@ export function contactsCsv(data) {
       lastMeeting: meetings.find(wasMet),
       action: nextActionOf(meetings),
     };
-    return Object.values(COLUMNS).map((cellOf) => cellOf(facts));
+    return HEADERS.map((header) => COLUMNS[header](facts));
   });
-  return BYTE_ORDER_MARK + Papa.unparse([Object.keys(COLUMNS), ...rows], { quotes: true, escapeFormulae: NOT_READ_AS_TEXT });
+  return BYTE_ORDER_MARK + Papa.unparse([HEADERS, ...rows], { quotes: true, escapeFormulae: NOT_READ_AS_TEXT });
 }

@@ -7,7 +7,7 @@ import { newId } from '#services/ids.js';
 import { selectToday } from '../session/calendar.js';
 import { save } from './save.js';
 import { showError } from '../session/feedback.js';
-import { NONE, selectMeetingsByContact } from '../records/selectors.js';
+import { NONE } from '../records/selectors.js';
 
 /** `describe` gets the name of the one contact, or the count of several. Contacts deleted meanwhile are left out. */
 const saveForEach = (ids, toEdit, describe, offer) => async (dispatch, getState, runtime) => {
@@ -19,46 +19,40 @@ const saveForEach = (ids, toEdit, describe, offer) => async (dispatch, getState,
   }
   const now = new Date(runtime.account.now()).toISOString();
   const who = contacts.length === 1 ? contacts[0].name : countOf(contacts.length, 'contact');
-  const edits = contacts.map(({ id }) => toEdit(id, { state, now }));
+  const edits = contacts.map((contact) => toEdit(contact, now));
   return dispatch(save(edits, { message: describe(who, state), undoable: true, offer }));
 };
 
 export const moveContacts = (ids, followUpState) =>
   saveForEach(
     ids,
-    (id) => moveEdit(id, followUpState),
+    (contact) => moveEdit(contact, followUpState),
     (who) => `${who} moved to ${STATES[followUpState].label}`,
   );
 
 export const tagContacts = (ids, tags) =>
   saveForEach(
     ids,
-    (id) => tagEdit(id, tags),
+    (contact) => tagEdit(contact, tags),
     (who) => `${who} tagged ${tags.join(', ')}`,
   );
 
-export const logContact = (id, offer) =>
-  saveForEach(
-    [id],
-    (_id, { now }) => logContactEdit(id, now),
-    () => 'Contact logged',
-    offer,
-  );
+export const logContact = (id, offer) => saveForEach([id], logContactEdit, () => 'Contact logged', offer);
 
 /** Closes `action`, a meeting's next action. */
 export const finishAction = (action, offer) =>
   saveForEach(
     [action.contactId],
-    (_id, { now }) => doneEdit(action, now),
+    (_contact, now) => doneEdit(action, now),
     () => 'Marked done',
     offer,
   );
 
-/** Sets `nextAction`, `nextActionDue` or both on each contact's next action. */
-export const planNextAction = (ids, fields) =>
+/** Sets `nextAction`, `nextActionDue` or both on each contact's next action. `seen` holds their meetings as the user saw them. */
+export const planNextAction = (ids, fields, seen) =>
   saveForEach(
     ids,
-    (id, { state }) => planEdit(id, selectMeetingsByContact(state).get(id) ?? NONE, fields, newId),
+    ({ id }) => planEdit(id, seen.get(id) ?? NONE, fields, newId),
     (who, state) =>
       `${who}: ${fields.nextActionDue ? describeDue(fields.nextActionDue, selectToday(state)).replace(/^./, (first) => first.toLowerCase()) : 'next action saved'}`,
   );

@@ -1,4 +1,4 @@
-import { SaveError } from '#db/save.js';
+import { SaveError } from '#common/records/applyEdits.js';
 import { showError, showToast } from '../session/feedback.js';
 
 function describeSaveFailure(error) {
@@ -9,7 +9,7 @@ function describeSaveFailure(error) {
 }
 
 /**
- * Saves edits (see `saveEdits` in the database layer) and resolves with whether they were committed. A failure shows its reason.
+ * Saves Edits (see `common/records/edits.js`) and resolves with whether they were committed. A failure shows its reason.
  * `message` is the toast for success, and with `undoable` it offers Undo.
  */
 export const save =
@@ -30,9 +30,6 @@ export const undoLast = () => (dispatch, getState) => {
   const undo = getState().toast?.undo;
   return undo && dispatch(save(undo, { message: 'Undone' }));
 };
-
-/** Resolves with the `{ entity, id }` that would be deleted along with this record. */
-export const findDependents = (entity, id) => (_dispatch, _getState, runtime) => runtime.account.dependentsOf(entity, id);
 
 /** Null content removes the draft. Resolves with whether it was stored: if not, it is still on screen, and Save will say why. */
 export const keepDraft =

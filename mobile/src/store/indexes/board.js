@@ -22,30 +22,26 @@ import {
   selectIsLoaded,
   selectMeetingsByContact,
 } from '../records/selectors.js';
+import { following } from './following.js';
 
-const cardsById = new Map();
-let indexed = { records: NO_RECORDS, columns: EMPTY_COLUMNS };
-
-/** Every contact's card, by state and in order. */
-export function selectColumns(state) {
-  const records = selectIsLoaded(state) ? state.records : NO_RECORDS;
-  if (records.contact === indexed.records.contact && records.meeting === indexed.records.meeting) return indexed.columns;
+const boardOf = following({ cardsById: new Map(), columns: EMPTY_COLUMNS }, ({ cardsById, columns }, before, records) => {
   const [leaving, arriving] = [[], []];
-  const meetings = records.contact.size ? selectMeetingsByContact(state) : null;
-  for (const id of changedContactIds(indexed.records, records)) {
+  const meetings = selectMeetingsByContact({ records });
+  for (const id of changedContactIds(before, records)) {
     if (cardsById.has(id)) leaving.push(cardsById.get(id));
     const contact = records.contact.get(id);
     if (contact) arriving.push(cardsById.set(id, toCard(contact, meetings.get(id) ?? NONE)).get(id));
     else cardsById.delete(id);
   }
-  indexed = { records, columns: updateColumns(indexed.columns, leaving, arriving) };
-  return indexed.columns;
-}
+  return { cardsById, columns: leaving.length + arriving.length ? updateColumns(columns, leaving, arriving) : columns };
+});
 
-export function selectCard(state, id) {
-  selectColumns(state);
-  return cardsById.get(id);
-}
+const selectBoard = (state) => boardOf(selectIsLoaded(state) ? state.records : NO_RECORDS);
+
+/** Every contact's card, by state and in order. */
+export const selectColumns = (state) => selectBoard(state).columns;
+
+export const selectCard = (state, id) => selectBoard(state).cardsById.get(id);
 
 export const selectOverdueCount = derive([selectColumns, selectToday], (columns, today) =>
   Object.values(columns).reduce((sum, cards) => sum + countOverdue(cards, today), 0),

@@ -4,19 +4,16 @@ import { useSelector } from 'react-redux';
 import { createFinder, createMatcher, searchText } from '#common/search/matching.js';
 import { repeatWhenIdle } from '#services/idle.js';
 import { addChangedValues, changedContactIds, changedIds } from '../records/versions.js';
-import { NO_RECORDS } from '../records/mirror.js';
 import { derive, NONE, selectAll, selectLinksByContact, selectMeetingsByContact } from '../records/selectors.js';
+import { following } from './following.js';
 
 const textOf = (entity, record) => (record ? searchText(entity, record) : '');
 
 const exhibitionText = (exhibition) => textOf('exhibition', exhibition);
 const exhibitorText = (exhibitor) => textOf('exhibitor', exhibitor);
 
-const contactTexts = new Map();
-let indexed = NO_RECORDS;
-
 /** Drops only the texts that the records changed since the last call could be part of. */
-function forgetChanged(records) {
+function forgetChanged(contactTexts, indexed, records) {
   const stale = addChangedValues(
     changedContactIds(indexed, records),
     indexed.contactProduct,
@@ -30,11 +27,16 @@ function forgetChanged(records) {
   for (const id of stale) contactTexts.delete(id);
 }
 
+const textsOf = following({ contactTexts: new Map() }, (index, before, records) => {
+  if (index.contactTexts.size) forgetChanged(index.contactTexts, before, records);
+  return Object.assign(index, { records });
+});
+
 const selectContactText = derive(
   [(state) => state.records, selectMeetingsByContact, selectLinksByContact],
   (records, meetings, links) => {
-    if (contactTexts.size) forgetChanged(records);
-    indexed = records;
+    const index = textsOf(records);
+    const { contactTexts } = index;
     function joinTexts(id) {
       const contact = records.contact.get(id);
       const texts = [textOf('contact', contact), exhibitorText(records.exhibitor.get(contact?.exhibitorId))];
@@ -47,7 +49,7 @@ const selectContactText = derive(
       if (text !== undefined) return text;
       text = joinTexts(id);
       // A render that began before the last commit must not leave its older text behind.
-      if (records === indexed) contactTexts.set(id, text);
+      if (records === index.records) contactTexts.set(id, text);
       return text;
     };
   },

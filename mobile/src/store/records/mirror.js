@@ -5,22 +5,18 @@ import { ENTITY_NAMES, recordKey } from '#common/records/entities.js';
 import { accountClosed, committed, entitiesLoaded } from '../actions.js';
 import { nextVersion } from './versions.js';
 
-export const MIRRORED_ENTITIES = [...ENTITY_NAMES, OWN_CARD.entity];
-
 const put = (map, key, value) => (value ? map.set(key, value) : map.delete(key));
 
-export const NO_RECORDS = Object.fromEntries(MIRRORED_ENTITIES.map((entity) => [entity, new Map()]));
+export const NO_RECORDS = Object.fromEntries([...ENTITY_NAMES, OWN_CARD.entity].map((entity) => [entity, new Map()]));
 
-/** `state.records[entity]` maps id to live record, oldest first. */
+/** `state.records[entity]` maps id to live record, oldest first. A later release's entities are there too. */
 export function records(state = NO_RECORDS, action) {
   if (accountClosed.match(action)) return NO_RECORDS;
   if (!committed.match(action) || !action.payload.records) return state;
   const next = { ...state };
   const versions = {};
   for (const { entity, id, record } of action.payload.records) {
-    // A newer release's entity stays in the database, unseen.
-    if (!state[entity]) continue;
-    const { copy, ids } = (versions[entity] ??= nextVersion(state[entity]));
+    const { copy, ids } = (versions[entity] ??= nextVersion(state[entity] ?? new Map()));
     put(copy, id, record);
     ids.push(id);
     next[entity] = copy;

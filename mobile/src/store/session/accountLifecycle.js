@@ -7,7 +7,6 @@ import { sessionStore } from '#services/sessionStore';
 import { cursorKey } from '#sync/cursor.js';
 import { createSyncEngine } from '#sync/engine.js';
 import { accountClosed, accountOpened, committed, entitiesLoaded } from '../actions.js';
-import { MIRRORED_ENTITIES } from '../records/mirror.js';
 import { accountPreferencesKey, loadAccountPreferences } from './preferences.js';
 import { alignReminders, followReminders } from '../indexes/reminders.js';
 import { warmSearch } from '../indexes/search.js';
@@ -57,11 +56,10 @@ function afterRefusal(account, { details }) {
 
 /** Shows the exhibitions as soon as they are read, so that the first screen does not wait for the rest. */
 const loadAndSync = (account, engine) => async (dispatch, _getState, runtime) => {
-  const [first, ...rest] = MIRRORED_ENTITIES;
-  await Promise.all([account.loadRecords(first), account.loadChanges(), account.drafts.load()]);
+  await Promise.all([account.loadRecords('exhibition'), account.loadChanges(), account.drafts.load()]);
   if (runtime.account !== account) return;
   dispatch(entitiesLoaded('exhibitions'));
-  for (const entity of rest) await account.loadRecords(entity);
+  for (const entity of await account.storedEntities()) if (entity !== 'exhibition') await account.loadRecords(entity);
   if (runtime.account !== account) return;
   dispatch(entitiesLoaded('all'));
   runtime.stoppers.push(onConnectivity(engine.setOnline), onForeground(engine.syncNow));

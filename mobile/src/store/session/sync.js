@@ -39,6 +39,7 @@ export const selectQueueCounts = createSelector([(state) => state.queue], (chang
 /** What the badge says: `kind` is `error`, `overLimit`, `pending`, `offline`, `syncing` or `synced`. */
 export const selectSyncSummary = createSelector([selectQueueCounts, (state) => state.sync], (counts, sync) => {
   const { queued, over_limit: overLimit, rejected, mostAttempts } = counts;
+  if (sync.error?.code === 'update_needed') return { kind: 'error', label: 'Update the app' };
   if (Math.max(mostAttempts, sync.failures) >= FAILURES_BEFORE_ERROR) return { kind: 'error', label: 'Sync error' };
   if (rejected) return { kind: 'error', label: `${rejected} refused` };
   if (queued) return { kind: 'pending', label: `${queued + overLimit} pending` };

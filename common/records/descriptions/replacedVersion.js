@@ -1,0 +1,14 @@
+import { flag, instant, labelled, line, reference, required, snapshot } from '../fieldKinds.js';
+
+/** An edit that was overwritten unseen, kept for Review. `base` is the version that it began from, where that is known. */
+export const replacedVersion = {
+  label: 'Replaced edit',
+  fields: labelled({
+    entity: ['Kind', required(line())],
+    entityId: ['Record', required(reference())],
+    payload: ['Edit', snapshot()],
+    base: ['Before', snapshot()],
+    deleted: ['Deleted', flag()],
+    editedAt: ['Edited', instant()],
+  }),
+};
