@@ -9,4 +9,8 @@ export const LIMITS = {
   unknownFieldsLength: 50_000,
   cardBytes: 800,
   scannedBytes: 4096,
+  pastedLength: 10_000,
+  importBytes: 25_000_000,
+  importRows: 50_000,
+  undoSteps: 20,
 };

@@ -4,11 +4,13 @@ import { contactProduct } from './descriptions/contactProduct.js';
 import { exhibition } from './descriptions/exhibition.js';
 import { exhibitor } from './descriptions/exhibitor.js';
 import { meeting } from './descriptions/meeting.js';
+import { merge } from './descriptions/merge.js';
 import { product } from './descriptions/product.js';
 import { replacedVersion } from './descriptions/replacedVersion.js';
+import { template } from './descriptions/template.js';
 
 /** Parents come before their children. */
-export const ENTITIES = { exhibition, exhibitor, contact, meeting, product, contactProduct, replacedVersion };
+export const ENTITIES = { exhibition, exhibitor, contact, meeting, product, contactProduct, template, merge, replacedVersion };
 
 export const ENTITY_NAMES = Object.keys(ENTITIES);
 

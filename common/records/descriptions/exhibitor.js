@@ -11,6 +11,7 @@ export const exhibitor = {
     website: ['Website', line()],
     country: ['Country', country()],
     notes: ['Notes', notes()],
+    visitedAt: ['Visited', instant()],
     createdAt: ['Added', bookkeeping(instant())],
   }),
 };

@@ -1,4 +1,4 @@
-import { bookkeeping, date, instant, labelled, line, notes, parent, required } from '../fieldKinds.js';
+import { bookkeeping, date, instant, labelled, line, notes, parent, reference, required } from '../fieldKinds.js';
 
 export const meeting = {
   label: 'Meeting',
@@ -6,6 +6,7 @@ export const meeting = {
   fields: labelled({
     contactId: ['Contact', required(parent('contact'))],
     exhibitionId: ['Exhibition', parent('exhibition')],
+    exhibitorId: ['Exhibitor', reference('exhibitor')],
     place: ['Where met', line()],
     discussion: ['Discussion', notes()],
     nextAction: ['Next action', line()],

@@ -1,23 +1,15 @@
 // Every screen. Parameters are plain text, so that a browser's address can hold them.
-import { BoardScreen } from '../screens/board/BoardScreen.js';
-import { ContactDetailScreen } from '../screens/contactDetail/ContactDetailScreen.js';
-import { ContactEditScreen } from '../screens/contacts/ContactEditScreen.js';
-import { MeetingEditScreen } from '../screens/contacts/MeetingEditScreen.js';
-import { UnplacedContactsScreen } from '../screens/contacts/UnplacedContactsScreen.js';
-import { ExhibitionDetailScreen } from '../screens/exhibitions/ExhibitionDetailScreen.js';
-import { ExhibitionEditScreen } from '../screens/exhibitions/ExhibitionEditScreen.js';
-import { ExhibitionsScreen } from '../screens/exhibitions/ExhibitionsScreen.js';
-import { ExhibitorDetailScreen } from '../screens/exhibitors/ExhibitorDetailScreen.js';
-import { ExhibitorEditScreen } from '../screens/exhibitors/ExhibitorEditScreen.js';
-import { MyCardScreen } from '../screens/myCard/MyCardScreen.js';
-import { ProductDetailScreen } from '../screens/products/ProductDetailScreen.js';
-import { ProductEditScreen } from '../screens/products/ProductEditScreen.js';
-import { ScanCardScreen } from '../screens/scan/ScanCardScreen.js';
-import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
-import { ReviewScreen } from '../screens/sync/ReviewScreen.js';
-import { SyncScreen } from '../screens/sync/SyncScreen.js';
+import { BoardScreen } from '#screens/board/BoardScreen.js';
+import { ExhibitionsScreen } from '#screens/exhibitions/ExhibitionsScreen.js';
+import { MyCardScreen } from '#screens/myCard/MyCardScreen.js';
+import { ScanCardScreen } from '#screens/scan/ScanCardScreen.js';
+import { SettingsScreen } from '#screens/settings/SettingsScreen.js';
 import { selectOverdueCount } from '#store/indexes/board.js';
 import { selectIsDeletionUnconfirmed } from '#store/session/deletion.js';
+import { CAPTURE_SCREENS } from './stacks/capture.js';
+import { FOLLOW_UP_SCREENS } from './stacks/followUps.js';
+import { LIST_SCREENS } from './stacks/lists.js';
+import { SYNC_SCREENS } from './stacks/sync.js';
 
 /**
  * Each tab opens on `component`, and has a stack of its own. `selectBadge` gives a count to show on the tab.
@@ -54,20 +46,5 @@ export const TABS = [
   },
 ];
 
-const form = (noun) => (params) => `${params?.id ? 'Edit' : 'New'} ${noun}`;
-
 /** These can be opened from any tab, and stay in that tab's stack. */
-export const STACK_SCREENS = [
-  { name: 'ExhibitionDetail', title: 'Exhibition', path: 'exhibition/:id', component: ExhibitionDetailScreen },
-  { name: 'ExhibitionEdit', title: form('exhibition'), path: 'edit-exhibition', component: ExhibitionEditScreen },
-  { name: 'ExhibitorDetail', title: 'Exhibitor', path: 'exhibitor/:id', component: ExhibitorDetailScreen },
-  { name: 'ExhibitorEdit', title: form('exhibitor'), path: 'edit-exhibitor', component: ExhibitorEditScreen },
-  { name: 'ContactDetail', title: 'Contact', path: 'contact/:id', component: ContactDetailScreen },
-  { name: 'ContactEdit', title: form('contact'), path: 'edit-contact', component: ContactEditScreen },
-  { name: 'MeetingEdit', title: form('meeting'), path: 'edit-meeting', component: MeetingEditScreen },
-  { name: 'UnplacedContacts', title: 'Contacts without a show', path: 'no-show', component: UnplacedContactsScreen },
-  { name: 'ProductDetail', title: 'Product', path: 'product/:id', component: ProductDetailScreen },
-  { name: 'ProductEdit', title: form('product'), path: 'edit-product', component: ProductEditScreen },
-  { name: 'Sync', title: 'Sync', path: 'status', component: SyncScreen },
-  { name: 'Review', title: 'Review', path: 'review', component: ReviewScreen },
-];
+export const STACK_SCREENS = [...CAPTURE_SCREENS, ...FOLLOW_UP_SCREENS, ...LIST_SCREENS, ...SYNC_SCREENS];

@@ -88,6 +88,7 @@ export function createApi({ server, token: firstToken, adapter, onUnauthorized =
     /** Until `promise` settles a 401 waits, and its call is sent again if the token was replaced meanwhile. */
     awaitToken: (promise) => (renewal = promise.catch(() => {})),
     abort: () => inFlight.abort(),
+    about: () => call((body) => isText(body?.version), { url: '/about' }),
     auth: {
       signIn: (credentials) => post(isSession, '/auth/sign-in', credentials),
       signUp: (credentials) => post(isSession, '/auth/sign-up', credentials),

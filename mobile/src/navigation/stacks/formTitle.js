@@ -1,0 +1,1 @@
+export const formTitle = (noun) => (params) => `${params?.id ? 'Edit' : 'New'} ${noun}`;
