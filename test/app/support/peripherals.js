@@ -53,8 +53,8 @@ class Entry {
     if (this.exists || !disk.has(this.parent.uri)) throw new Error(`Unable to create ${this.uri}`);
     disk.set(this.uri, null);
   }
-  write(bytes) {
-    disk.set(this.uri, bytes);
+  write(content) {
+    disk.set(this.uri, Buffer.from(content));
   }
   delete() {
     if (!this.exists) throw new Error(`Unable to delete ${this.uri}`);

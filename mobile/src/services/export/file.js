@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { describeFile } from './fileTypes.js';
 
 const exportFolder = () => new Directory(Paths.cache, 'export');
 
@@ -9,13 +10,17 @@ export function discardExport() {
   if (folder.exists) folder.delete();
 }
 
-/** Opens the share sheet. The file outlives the sheet, since on Android the chosen app may read it later. */
-export async function offerExport(name, bytes) {
+/**
+ * Opens the share sheet with `content`, which is text or bytes, as the file `title.ending`.
+ * The file outlives the sheet, since on Android the chosen app may read it later.
+ */
+export async function offerFile(title, ending, content) {
+  const { name, ...type } = describeFile(title, ending);
   discardExport();
   const folder = exportFolder();
   folder.create();
   const file = new File(folder, name);
   file.create();
-  file.write(bytes);
-  await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive', dialogTitle: 'Export' });
+  file.write(content);
+  await shareAsync(file.uri, { ...type, dialogTitle: name });
 }

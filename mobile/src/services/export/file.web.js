@@ -1,3 +1,5 @@
+import { describeFile } from './fileTypes.js';
+
 let address = null;
 
 /** Frees the last export. The downloaded copy is the user's own. */
@@ -7,8 +9,9 @@ export function discardExport() {
 }
 
 /** Downloads the file. */
-export async function offerExport(name, bytes) {
+export async function offerFile(title, ending, content) {
+  const { name, mimeType } = describeFile(title, ending);
   discardExport();
-  address = URL.createObjectURL(new Blob([bytes], { type: 'application/zip' }));
+  address = URL.createObjectURL(new Blob([content], { type: mimeType }));
   Object.assign(document.createElement('a'), { href: address, download: name }).click();
 }

@@ -1,4 +1,4 @@
-import { offerExport } from '#services/export/file';
+import { offerFile } from '#services/export/file';
 import { selectOwnCard } from '../records/ownCard.js';
 import { syncNow } from '../session/sync.js';
 
@@ -22,5 +22,5 @@ export const exportAccount = (onProgress) => async (_dispatch, getState, runtime
   const { buildArchive } = require('#services/export/archive.js');
   const state = getState();
   const bytes = await buildArchive({ user: state.session.user, card: selectOwnCard(state), records: state.records }, onProgress);
-  if (runtime.account === account) await offerExport(`trade-show-contacts-${state.today}.zip`, bytes);
+  if (runtime.account === account) await offerFile(`trade-show-contacts-${state.today}`, 'zip', bytes);
 };
