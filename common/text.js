@@ -33,6 +33,8 @@ const VARIANTS = {
 };
 const VARIANT = new RegExp(`[${Object.keys(VARIANTS).join('')}]`, 'g');
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// The marks of kana, Thai, Lao and the Indian scripts are no accents: they make another word.
+const ACCENTS = /(?![\u0900-\u0eff\u3099\u309a])\p{Mn}/gu;
 const KATAKANA_TO_HIRAGANA = 0x60;
 
 // Arabic, Persian, Devanagari, Bengali and Thai digits.
@@ -49,7 +51,8 @@ export function fold(text) {
   return plainCharacters(text)
     .normalize('NFD')
     .toLowerCase()
-    .replace(/\p{Mn}/gu, '')
+    .replace(ACCENTS, '')
+    .normalize('NFC')
     .replace(VARIANT, (letter) => VARIANTS[letter])
     .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
 }

@@ -5,6 +5,9 @@ const QUOTED_NAME = /"[^"@]{0,200}" ?(?=<)/g;
 const BETWEEN_ENTRIES = /[,;、\n]|[/|](?<=@[^\s/|]{1,254}\s{0,3}[/|])/;
 const BRACKETED = /[<([] ?[^\s<>()[\]@]{1,254}@/;
 const AFTER_AN_ADDRESS = /(?<=@\S{1,254})\s+/;
+const CURLY_APOSTROPHE = /(?<=[\p{L}\d])[‘’ʼ](?=[\p{L}\d])/gu;
+// As in wu@lamps.example (sales).
+const REMARK = /(?<=@[^\s(]{1,254}) ?\([^()@\d]{0,60}\)/g;
 const PHONE = /(?:\d[ .-]?){7}/;
 
 // `Li@Acme` in a name is no address, but in brackets it is a bad one.
@@ -31,6 +34,8 @@ function splitEntry(entry) {
 export const splitEmails = (text) =>
   plainCharacters(text)
     .replaceAll('。', '.')
+    .replace(CURLY_APOSTROPHE, "'")
+    .replace(REMARK, '')
     .replace(/ ?@ ?/g, '@')
     .replace(QUOTED_NAME, '')
     .split(BETWEEN_ENTRIES)

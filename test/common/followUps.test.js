@@ -148,7 +148,7 @@ test('a phone link holds one number and nothing else', () => {
     '(+49) (0)30 555-0142': 'tel:+49305550142',
     '(020) 5550.0142 ext. 12': 'tel:02055500142',
     'WhatsApp ＋８６ ５５５０': 'tel:+865550',
-    '*21*5550142#': 'tel:21',
+    '*21*5550142#': null,
     'ask at the booth': null,
   };
   for (const [typed, link] of Object.entries(links)) assert.equal(telLink(typed), link, typed);
