@@ -22,11 +22,13 @@ function toCell(value) {
  * One account's data on this device. Its row can be read from it, and changes only through `update`.
  *
  * Listeners hear of each commit: `{ records: [{ entity, id, record }] }` (null once deleted),
- * `{ pending: [{ entity, id, change }] }` (null once acknowledged), `{ user }`, and `{ saved: true }` after a local write.
+ * `{ pending: [{ entity, id, change }] }` (null once acknowledged), `{ user }`, `{ isDownloaded }`, and `{ saved: true }` after a
+ * local write.
  */
 export function createAccount(firstRow, { connection, deviceId, saveNumbers, clock, newId }) {
   const listeners = new Set();
   let row = firstRow;
+  const isDownloaded = () => Boolean(row.seen) && !row.hasMore;
   const account = {
     connection,
     deviceId,
@@ -45,7 +47,9 @@ export function createAccount(firstRow, { connection, deviceId, saveNumbers, clo
       const assignments = Object.keys(changes).map((name) => `${COLUMNS[name]} = ?`);
       await sql.run(`UPDATE accounts SET ${assignments} WHERE id = ?`, ...Object.values(changes).map(toCell), row.id);
       sql.afterCommit(() => {
+        const wasDownloaded = isDownloaded();
         row = { ...row, ...changes };
+        if (isDownloaded() !== wasDownloaded) account.emit({ isDownloaded: !wasDownloaded });
         if (changes.user) account.emit({ user: row.user });
       });
     },
@@ -53,7 +57,11 @@ export function createAccount(firstRow, { connection, deviceId, saveNumbers, clo
 
     storedEntities: () => storedEntities(account),
     loadRecords: (entity) => loadRecords(account, entity),
-    loadChanges: () => loadChanges(account),
+    /** Tells the listeners how the sync stands: what waits to go up, and whether all has come down. */
+    async loadChanges() {
+      await loadChanges(account);
+      account.emit({ isDownloaded: isDownloaded() });
+    },
     save: (edits, options) => saveEdits(account, edits, options),
   };
   for (const name of Object.keys(row)) Object.defineProperty(account, name, { get: () => row[name] });

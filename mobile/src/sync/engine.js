@@ -11,6 +11,16 @@ export const FAILURES_BEFORE_ERROR = 10;
 
 export const backoffMs = (failures) => Math.min(FIRST_BACKOFF_MS * 2 ** (failures - 1), LONGEST_BACKOFF_MS);
 
+export const FIRST_STATUS = {
+  running: false,
+  online: true,
+  failures: 0,
+  error: null,
+  progress: null,
+  lastSyncedAt: null,
+  nextTryAt: null,
+};
+
 export const systemClock = {
   now: () => Date.now(),
   setTimeout: (work, ms) => setTimeout(work, ms),
@@ -23,15 +33,7 @@ export const systemClock = {
  */
 export function createSyncEngine({ account, api, storage, clock = systemClock, onStatus = () => {} }) {
   const run = createRunner({ account, api, storage, clock });
-  let status = {
-    running: false,
-    online: true,
-    failures: 0,
-    error: null,
-    progress: null,
-    lastSyncedAt: account.seenAt,
-    nextTryAt: null,
-  };
+  let status = { ...FIRST_STATUS, lastSyncedAt: account.seenAt };
   let isStarted = false;
   let isStopped = false;
   let timer = null;

@@ -10,6 +10,7 @@ export const SYNC_LOOKS = {
   synced: { tone: 'success', icon: 'cloud-check-outline' },
   syncing: { tone: 'info', icon: 'cloud-sync-outline' },
   pending: { tone: 'warning', icon: 'cloud-upload-outline' },
+  partial: { tone: 'warning', icon: 'cloud-download-outline' },
   overLimit: { tone: 'warning', icon: 'cloud-lock-outline' },
   offline: { tone: 'neutral', icon: 'cloud-off-outline' },
   error: { tone: 'error', icon: 'cloud-alert-outline' },
