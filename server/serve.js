@@ -39,7 +39,7 @@ export async function serve(config) {
   await listen(server, config);
 
   let stopped;
-  const stop = () => (stopped ??= drain(server).then(database.close));
+  const stop = () => (stopped ??= Promise.all([drain(server), services.waits.close()]).then(database.close));
   process.on('SIGTERM', stop).on('SIGINT', stop);
 
   const host = isIPv6(config.host) ? `[${config.host}]` : config.host;

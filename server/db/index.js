@@ -23,6 +23,8 @@ function privateFile(dataDir) {
  * - `query`: Kysely, for single statements;
  * - `read(work)`: a transaction that sees one moment;
  * - `write(work)`: a transaction that may write, in which `locking(select)` holds the selected rows;
+ * - `news.announce(accountId)`, after a commit, and `news.listen(onNews)`, which hears from every process the ids of
+ *   accounts that may have changed, or nothing if any may have;
  * - `eraseDeleted()`: clears deleted rows out of the files, where that is ours to do;
  * - `close()`.
  */

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { logFailure } from '../log.js';
+import { createPostgresNews } from './postgresNews.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 60_000;
@@ -11,26 +12,29 @@ const isOnThisMachine = (url) => /^(|localhost|127(\.\d+){3}|\[::1\]|%2f.*)$/i.t
 export function openPostgres(url) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({
+  const settings = {
     connectionString: url,
     ssl: !isOnThisMachine(url),
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
     types,
-  });
+  };
+  const pool = new pg.Pool(settings);
   // A lost connection with no listener ends the process. The pool repeats the error of an idle one.
   pool.on('connect', (client) => client.on('error', (error) => logFailure('A database connection', error)));
   pool.on('error', () => {});
 
   const query = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const news = createPostgresNews(pool, settings);
   return {
     query,
+    news,
     read: (work) => query.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
     write: (work) => query.transaction().setIsolationLevel('read committed').execute(work),
     locking: (select) => select.forUpdate(),
     // Dead rows are for PostgreSQL's own vacuum to clear.
     eraseDeleted: async () => {},
-    close: () => query.destroy(),
+    close: () => news.close().then(() => query.destroy()),
   };
 }

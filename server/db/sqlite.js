@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { createEraser } from './sqliteEraser.js';
+import { createSqliteNews } from './sqliteNews.js';
 
 const BUSY_TIMEOUT_MS = 5000;
 // Longer statements are bulk ones, whose text differs with every row count.
@@ -47,9 +48,11 @@ export function openSqlite(source) {
   const query = new Kysely({ dialect: dialectFor(connection) });
   const betweenTransactions = (work) => query.connection().execute(work);
   const eraser = createEraser(connection, betweenTransactions);
+  const news = createSqliteNews(connection);
 
   return {
     query,
+    news,
     read: (work) => query.transaction().setAccessMode('read only').execute(work),
     write: (work) => query.transaction().execute(work),
     // A write transaction already holds the whole database.
@@ -57,6 +60,7 @@ export function openSqlite(source) {
     eraseDeleted: eraser.erase,
     serialize: () => betweenTransactions(async () => connection.serialize()),
     async close() {
+      news.close();
       await eraser.finish();
       await query.destroy();
     },

@@ -29,7 +29,14 @@ export function apiRouter(services) {
       next();
     };
     const answerNow = async (request, response) => {
-      const input = { ...response.locals.caller, body: decodeBody(request, route), query: request.query, params: request.params };
+      const onHangUp = (listener) => (request.socket.destroyed ? listener() : response.once('close', listener));
+      const input = {
+        ...response.locals.caller,
+        body: decodeBody(request, route),
+        query: request.query,
+        params: request.params,
+        onHangUp,
+      };
       sendAnswer(response, await route.handle(services, input));
     };
     const answer = route.takesTurns ? (request, response) => inTurn(request, () => answerNow(request, response)) : answerNow;

@@ -11,7 +11,8 @@ const SMALL_BODY_BYTES = 64 * 1024;
 
 /**
  * The API, free of Express, so that the in-memory fake runs the same code. A route has a `method`, a `path` and
- * `handle(services, { account, sessionId, body, query, params })`, which gives `{ status = 200, body }` or throws a Refusal.
+ * `handle(services, { account, sessionId, body, query, params, onHangUp })`, which gives `{ status = 200, body }` or
+ * throws a Refusal.
  * `isPublic` needs no token, `perMinute` limits calls from one address, and `bodyBytes` bounds the body.
  * `isCompact` also speaks the encoding of common/wire/index.js, and `takesTurns` lets only a few calls work at once.
  */

@@ -6,8 +6,8 @@ export const syncRoutes = [
     method: 'get',
     path: '/sync/pull',
     isCompact: true,
-    async handle({ sync }, { account, query: { maxBytes, ...query } }) {
-      return { body: await sync.pull(account, { ...query, maxBytes: maxBytes === undefined ? null : Number(maxBytes) }) };
+    async handle({ sync }, { account, query: { maxBytes, ...query }, ...caller }) {
+      return { body: await sync.pull(account, { ...query, maxBytes: maxBytes === undefined ? null : Number(maxBytes) }, caller) };
     },
   },
   {

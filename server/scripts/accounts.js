@@ -27,7 +27,7 @@ export const createAccount = (config, email, { name, plan, id }) =>
 export const setPlan = (config, email, plan) =>
   withServices(config, async ({ accounts }) => {
     const user = await accounts.setPlan(email, plan);
-    return `${user.email} is on the ${user.plan} plan. Its devices learn of it at their next sync.`;
+    return `${user.email} is on the ${user.plan} plan.`;
   });
 
 export const resetPassword = (config, email) =>

@@ -12,9 +12,14 @@ async function existing(select) {
 
 const selectAccount = (query, id) => query.selectFrom('accounts').selectAll().where('id', '=', id);
 
-/** Runs `work(transaction, account)` under a lock on the account, with its row as it is then. */
-export const changeAccount = (database, { id }, work) =>
-  database.write(async (transaction) => work(transaction, await existing(database.locking(selectAccount(transaction, id)))));
+/** Runs `work(transaction, account)` under a lock on the account, with its row as it is then, and tells its waiting devices. */
+export async function changeAccount(database, { id }, work) {
+  const result = await database.write(async (transaction) =>
+    work(transaction, await existing(database.locking(selectAccount(transaction, id)))),
+  );
+  database.news.announce(id);
+  return result;
+}
 
 /** Runs `work(transaction, account)` on one moment of the database. */
 export const readAccount = (database, { id }, work) =>

@@ -5,7 +5,7 @@ import { LIMITED_ENTITIES, PLANS } from '#common/plans.js';
 import { readInput, Refusal } from '../refusal.js';
 import { changeAccount, toUser, updateAccount } from './accountRow.js';
 import { NO_FAILURES } from './attempts.js';
-import { newMark } from './history.js';
+import { commit, newMark } from './history.js';
 import { newPasswordSchema } from './passwords.js';
 
 const NO_RECORDS = JSON.stringify(Object.fromEntries(LIMITED_ENTITIES.map((entity) => [entity, 0])));
@@ -64,9 +64,10 @@ export function createAccounts({ database, clock, randomText, passwords, session
 
   async function setPlan(email, plan) {
     const columns = readInput(planInput, { plan });
-    const account = await find(email);
-    await updateAccount(database.query, account, columns);
-    return toUser({ ...account, ...columns });
+    // A commit, so that it is news to a device that was not waiting just then.
+    return changeAccount(database, await find(email), async (transaction, account) =>
+      toUser(await commit(transaction, account, { ...columns, head: account.head + 1 }, randomText)),
+    );
   }
 
   async function replacePassword(transaction, account, passwordHash) {
@@ -82,8 +83,10 @@ export function createAccounts({ database, clock, randomText, passwords, session
   }
 
   /** Sessions, commits and records go with the row. */
-  async function remove({ id }) {
-    await database.query.deleteFrom('accounts').where('id', '=', id).execute();
+  async function remove(known) {
+    await changeAccount(database, known, (transaction, { id }) =>
+      transaction.deleteFrom('accounts').where('id', '=', id).execute(),
+    );
     await database.eraseDeleted();
   }
 

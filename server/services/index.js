@@ -6,13 +6,20 @@ import { createPasswords } from './passwords.js';
 import { createSessions } from './sessions.js';
 import { createSignIn } from './signIn.js';
 import { createSync } from './sync.js';
+import { createWaits } from './waits.js';
+
+const SYSTEM_CLOCK = {
+  now: () => Date.now(),
+  setTimeout: (work, ms) => setTimeout(work, ms),
+  clearTimeout: (timer) => clearTimeout(timer),
+};
 
 /** Everything that the server does, apart from HTTP. No account state is kept in memory, since other processes share the database. */
 export async function createServices({
   database,
   defaultPlan = 'free',
   isSignUpOpen = true,
-  clock = Date,
+  clock = SYSTEM_CLOCK,
   randomBytes = secureRandomBytes,
   passwordCost,
 }) {
@@ -20,11 +27,13 @@ export async function createServices({
   const passwords = createPasswords(passwordCost);
   const sessions = await createSessions(context);
   const accounts = createAccounts({ ...context, passwords, sessions, defaultPlan });
+  const waits = createWaits(context);
   return {
+    waits,
     accounts,
     sessions,
     auth: createSignIn({ ...context, passwords, sessions, accounts, isSignUpOpen }),
-    sync: createSync(context),
+    sync: createSync({ ...context, sessions, waits }),
     cards: createCards(context),
     exportAccount: (account) => exportAccount(database, account),
     checkHealth: () => database.query.selectFrom('settings').select('name').limit(1).execute(),

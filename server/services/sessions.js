@@ -2,7 +2,7 @@
 import { createSecretKey } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { Refusal } from '../refusal.js';
-import { accountGone } from './accountRow.js';
+import { accountGone, changeAccount } from './accountRow.js';
 
 const DAY_MS = 86_400_000;
 const LONGEST_UNUSED_MS = 180 * DAY_MS;
@@ -48,7 +48,34 @@ export async function createSessions({ database, clock, randomText }) {
     return ids;
   }
 
+  /** Gives `{ account, sessionId }` if the session is alive, in one query. */
+  async function resume(accountId, sessionId) {
+    const account = await database.query
+      .selectFrom('accounts')
+      .leftJoin('sessions', (join) => join.onRef('sessions.account_id', '=', 'accounts.id').on('sessions.id', '=', sessionId))
+      .selectAll('accounts')
+      .select('sessions.used_at')
+      .where('accounts.id', '=', accountId)
+      .executeTakeFirst();
+    if (!account) throw accountGone();
+
+    const unusedMs = account.used_at === null ? Infinity : clock.now() - account.used_at;
+    if (unusedMs >= LONGEST_UNUSED_MS) throw new Refusal('unauthorized');
+    // At most daily, so that an idle sync writes nothing.
+    if (unusedMs >= DAY_MS) {
+      await database.query
+        .updateTable('sessions')
+        .set({ used_at: clock.now() })
+        .where('account_id', '=', accountId)
+        .where('id', '=', sessionId)
+        .execute();
+    }
+    return { account, sessionId };
+  }
+
   return {
+    resume,
+
     async start(transaction, account) {
       const id = randomText(6);
       await deleteSessions(transaction, account)
@@ -58,34 +85,17 @@ export async function createSessions({ database, clock, randomText }) {
       return jwt.sign(`${account.id}.${id}`, await readSigningKey(transaction), { algorithm: ALGORITHM });
     },
 
-    /** Takes an Authorization header and gives `{ account, sessionId }`, in one query. */
+    /** Resumes the session of an Authorization header. */
     async authenticate(header = '') {
       const token = /^Bearer (\S+)$/i.exec(header)?.[1];
       const [accountId, sessionId] = verify(token) ?? (await verifyAfresh(token));
-      const account = await database.query
-        .selectFrom('accounts')
-        .leftJoin('sessions', (join) => join.onRef('sessions.account_id', '=', 'accounts.id').on('sessions.id', '=', sessionId))
-        .selectAll('accounts')
-        .select('sessions.used_at')
-        .where('accounts.id', '=', accountId)
-        .executeTakeFirst();
-      if (!account) throw accountGone();
-
-      const unusedMs = account.used_at === null ? Infinity : clock.now() - account.used_at;
-      if (unusedMs >= LONGEST_UNUSED_MS) throw new Refusal('unauthorized');
-      // At most daily, so that an idle sync writes nothing.
-      if (unusedMs >= DAY_MS) {
-        await database.query
-          .updateTable('sessions')
-          .set({ used_at: clock.now() })
-          .where('account_id', '=', accountId)
-          .where('id', '=', sessionId)
-          .execute();
-      }
-      return { account, sessionId };
+      return resume(accountId, sessionId);
     },
 
-    end: ({ account, sessionId }) => deleteSessions(database.query, account).where('id', '=', sessionId).execute(),
+    end: ({ account, sessionId }) =>
+      changeAccount(database, account, (transaction) =>
+        deleteSessions(transaction, account).where('id', '=', sessionId).execute(),
+      ),
     endAll: (transaction, account) => deleteSessions(transaction, account).execute(),
   };
 }

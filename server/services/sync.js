@@ -11,9 +11,12 @@ import { commit, positionOf, toCursor } from './history.js';
 import { endOfPage, readRange, readRecords, writeRecords } from './records.js';
 
 const PAGE_BYTES = 1_000_000;
+// Proxies drop an answer that is silent for a minute.
+const LONGEST_WAIT_SECONDS = 55;
+const SECONDS = 'This must be a number of seconds.';
 const WHOLE = 'This must be a whole number of 1 or more.';
 
-const pullInput = z.object({
+const positionInput = z.object({
   protocol: z.coerce.number('This must be a number.').default(1),
   since: z.unknown().optional(),
   seen: z.unknown().optional(),
@@ -23,7 +26,17 @@ const pullInput = z.object({
     .nullish()
     .transform((bytes) => Math.min(bytes ?? PAGE_BYTES, PAGE_BYTES)),
 });
-const pushInput = pullInput.extend({ deviceId: idSchema.nullish(), changes: z.custom(Array.isArray, 'This must be a list.') });
+const pullInput = positionInput.extend({
+  wait: z.coerce
+    .number(SECONDS)
+    .min(0, SECONDS)
+    .default(0)
+    .transform((seconds) => Math.min(seconds, LONGEST_WAIT_SECONDS)),
+});
+const pushInput = positionInput.extend({
+  deviceId: idSchema.nullish(),
+  changes: z.custom(Array.isArray, 'This must be a list.'),
+});
 
 function readRequest(schema, input) {
   const request = readInput(schema, input);
@@ -64,22 +77,25 @@ function numberWrites(writes, sentKeys, head) {
   return { records: [...kept, ...numbered], ownAfter: head + replaced.length, head: head + numbered.length };
 }
 
-export function createSync({ database, clock, randomBytes, randomText }) {
+export function createSync({ database, clock, randomBytes, randomText, sessions, waits }) {
   const serverTime = () => new Date(clock.now()).toISOString();
   const newId = () => uuid({ random: randomBytes(16) });
 
-  /** `known` is the account's row as just read with its session. */
-  async function pull(known, input) {
+  /** `known` is the account's row as just read with its session. Only a wait needs `caller`: `{ sessionId, onHangUp }`. */
+  async function pull(known, input, caller) {
     const request = readRequest(pullInput, input);
     const answer = async (query, account) => ({
       serverTime: serverTime(),
       ...(await readPage(query, account, await startOf(query, account, request), account.head, request.maxBytes)),
     });
-    // A device that is up to date, as most are, is answered from that row alone.
     const head = toCursor(known);
-    return request.since === head && (request.seen ?? head) === head
-      ? answer(database.query, known)
-      : readAccount(database, known, answer);
+    if (request.since !== head) return readAccount(database, known, answer);
+    await positionOf(database.query, known, request.seen);
+
+    // A device that is up to date, as most are, is answered from that row alone.
+    if (!request.wait || !(await waits.forNews(known, caller, request.wait * 1000))) return answer(database.query, known);
+    await sessions.resume(known.id, caller.sessionId);
+    return readAccount(database, known, answer);
   }
 
   async function push(known, input) {

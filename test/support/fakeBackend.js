@@ -1,4 +1,5 @@
-// The server's real routes and services over an in-memory database, as an axios adapter. It opens no socket and sets no timer.
+// The server's real routes and services over an in-memory database, as an axios adapter. It opens no socket, and
+// sets timers only on its clock.
 import { migrate } from '../../server/db/migrate.js';
 import { openSqlite } from '../../server/db/sqlite.js';
 import { Refusal } from '../../server/refusal.js';
@@ -29,8 +30,9 @@ function parseBody(text, { bodyBytes }) {
   }
 }
 
-async function respond(services, { method, url, params, headers, data }) {
+async function respond(services, { method, url, params, headers, data, signal }) {
   const { route, pattern } = MATCHERS.find((matcher) => matcher.route.method === method && matcher.pattern.test(url)) ?? {};
+  let hangUp;
   try {
     if (!route) throw new Refusal('not_found');
     const caller = route.isPublic ? {} : await services.sessions.authenticate(headers.Authorization);
@@ -42,9 +44,12 @@ async function respond(services, { method, url, params, headers, data }) {
       query,
       params: { ...pattern.exec(url).groups },
       body: parseBody(data, route),
+      onHangUp: (listener) => (signal?.aborted ? listener() : signal?.addEventListener('abort', (hangUp = listener))),
     });
   } catch (error) {
     return failureAnswer(error, route);
+  } finally {
+    if (hangUp) signal.removeEventListener('abort', hangUp);
   }
 }
 
@@ -65,7 +70,7 @@ function checked(fault) {
 }
 
 /**
- * `clock` has `now()`, `random` is like Math.random, and `from` is a snapshot to start with.
+ * `clock` has `now`, and for pulls that wait `setTimeout` and `clearTimeout`. `random` is like Math.random, and `from` is a snapshot to start with.
  * `defaultPlan` and `isSignUpOpen` are the server's settings.
  *
  * A `timeout` comes at once and applies nothing; a `lost_answer` is a time-out after the call was applied.
@@ -84,7 +89,8 @@ export async function createFakeBackend({ random, from, ...settings } = {}) {
     };
   }
 
-  async function stop({ database, underWay }) {
+  async function stop({ database, services, underWay }) {
+    await services.waits.close();
     await Promise.all(underWay);
     await database.close();
   }
@@ -111,6 +117,8 @@ export async function createFakeBackend({ random, from, ...settings } = {}) {
       if (fault === 'unreachable') throw noAnswer('ERR_NETWORK');
       if (fault === 'timeout') throw noAnswer('ECONNABORTED');
       const { status = 200, headers = {}, body } = await answerTo(config, fault);
+      // A wait that outlasts the link gets no answer.
+      if (config.params?.wait && standingFault === 'unreachable') throw noAnswer('ERR_NETWORK');
       if (fault === 'lost_answer') throw noAnswer('ECONNABORTED');
       return { status, headers, data: JSON.stringify(body) ?? '', config };
     },
