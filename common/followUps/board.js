@@ -38,6 +38,11 @@ export const placeOf = (cards, card) => countLeading(cards, (other) => compareCa
 
 export const countOverdue = (cards, today) => countLeading(cards, ({ contact, action }) => isOverdue(contact, action, today));
 
+export const countDueOn = (cards, day) =>
+  countLeading(cards, ({ due }) => compareDue(due, day) <= 0) - countLeading(cards, ({ due }) => compareDue(due, day) < 0);
+
+export const sumOver = (columns, count) => Object.values(columns).reduce((sum, cards) => sum + count(cards), 0);
+
 const FEW = 20;
 
 function updateColumn(cards, leaving, arriving) {

@@ -9,7 +9,7 @@ const AFTER_EVERY_DAY = '~';
 export const columnOf = ({ followUpState }) => (FOLLOW_UP_STATES.includes(followUpState) ? followUpState : FOLLOW_UP_STATES[0]);
 
 export const hasAction = (meeting) => Boolean(meeting.nextAction || meeting.nextActionDue);
-const isOpen = (meeting) => hasAction(meeting) && !meeting.nextActionDoneAt;
+export const isOpen = (meeting) => hasAction(meeting) && !meeting.nextActionDoneAt;
 
 /** An action may have a date and no words. */
 export const actionText = (action) => action.nextAction ?? 'Follow up';
@@ -34,8 +34,16 @@ export function nextActionOf(meetings) {
 export const isOverdue = (contact, action, today) =>
   contact.followUpState !== 'Won' && Boolean(action?.nextActionDue) && action.nextActionDue < today;
 
-/** A meeting that only carries an action was planned at a desk: nobody was met. */
-export const wasMet = (meeting) => Boolean(meeting.place || meeting.discussion || meeting.exhibitionId);
+export const openActions = (meetings) => meetings.filter(isOpen).sort(compareActions);
+
+/** Whether this is a meeting proper, and neither a logged contact nor an action that was planned at a desk. */
+export const wasMet = ({ contactedAt, place, discussion, exhibitionId, exhibitorId }) =>
+  !contactedAt && Boolean(place || discussion || exhibitionId || exhibitorId);
+
+/** A record that says nothing. Delete it rather than save it. */
+export const isBlank = (meeting) => !meeting.contactedAt && !wasMet(meeting) && !hasAction(meeting);
+
+export const latestMeeting = (meetings) => newestFirst(meetings).find(wasMet);
 
 export function lastMetAt(contact, meetings) {
   let latest = contact.createdAt ?? '';

@@ -1,5 +1,8 @@
-import { bookkeeping, date, instant, labelled, line, notes, parent, reference, required } from '../fieldKinds.js';
+import { bookkeeping, choice, date, instant, labelled, line, notes, parent, reference, required } from '../fieldKinds.js';
 
+const WAYS = { met: 'Met', call: 'Call', email: 'Email', message: 'Message' };
+
+/** One piece of a contact's story: a meeting, a logged contact (it has `contactedAt`), or an action planned at a desk. */
 export const meeting = {
   label: 'Meeting',
   titleField: 'place',
@@ -8,6 +11,8 @@ export const meeting = {
     exhibitionId: ['Exhibition', parent('exhibition')],
     exhibitorId: ['Exhibitor', reference('exhibitor')],
     place: ['Where met', line()],
+    contactedAt: ['Contacted', instant()],
+    how: ['How', choice(WAYS)],
     discussion: ['Discussion', notes()],
     nextAction: ['Next action', line()],
     nextActionDue: ['Due date', date()],

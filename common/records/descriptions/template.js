@@ -6,7 +6,8 @@ export const template = {
   fields: labelled({
     name: ['Name', required(line())],
     subject: ['Subject', line()],
-    body: ['Message', notes()],
+    body: ['Message', required(notes())],
+    replaces: ['Replaces', bookkeeping(line())],
     createdAt: ['Added', bookkeeping(instant())],
   }),
 };

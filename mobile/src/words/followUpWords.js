@@ -32,3 +32,6 @@ export function describeLastContact({ lastContactedAt }, today) {
   if (days < 2) return days < 1 ? 'Contacted today' : 'Contacted yesterday';
   return days > MOST_DAYS_COUNTED ? `Contacted ${formatDay(day)}` : `Contacted ${days} days ago`;
 }
+
+export const describeWorkload = (overdue, today) =>
+  [overdue && `${overdue} overdue`, today && `${today} due`].filter(Boolean).join(', ');

@@ -1,11 +1,13 @@
 // The board's columns, kept up to date by the contacts that each commit touches, and its filters.
 import {
   byState,
+  countDueOn,
   countOverdue,
   DUE_FILTERS,
   EMPTY_COLUMNS,
   hasAnyTag,
   isAnyDue,
+  sumOver,
   toCard,
   updateColumns,
 } from '#common/followUps/board.js';
@@ -44,7 +46,11 @@ export const selectColumns = (state) => selectBoard(state).columns;
 export const selectCard = (state, id) => selectBoard(state).cardsById.get(id);
 
 export const selectOverdueCount = derive([selectColumns, selectToday], (columns, today) =>
-  Object.values(columns).reduce((sum, cards) => sum + countOverdue(cards, today), 0),
+  sumOver(columns, (cards) => countOverdue(cards, today)),
+);
+
+export const selectDueTodayCount = derive([selectColumns, selectToday], (columns, today) =>
+  sumOver(columns, (cards) => countDueOn(cards, today)),
 );
 
 /** `due` holds names of `DUE_FILTERS`. */
