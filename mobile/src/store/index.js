@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { undoSteps } from './commands/undoSteps.js';
 import { calendarSlice } from './session/calendar.js';
 import { deletionSlice } from './session/deletion.js';
 import { feedbackSlice } from './session/feedback.js';
@@ -19,6 +20,7 @@ export function createAppStore({ adapter } = {}) {
       queue,
       drafts,
       loaded,
+      undoSteps,
       session: sessionSlice.reducer,
       isDeletionUnconfirmed: deletionSlice.reducer,
       sync: syncSlice.reducer,
