@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { CrashGuard } from './CrashGuard.js';
 import { Skeleton } from '#components/Skeleton.js';
@@ -21,26 +22,34 @@ const useStyles = makeStyles(() => ({ body: { flex: 1 } }));
 
 function ScreenBody({ opensEarly, children }) {
   const isReady = useSelector((state) => opensEarly || selectIsLoaded(state));
+  const { left, right } = useSafeAreaInsets();
   return (
-    <View role="main" style={[useStyles().body, useOffstageStyle()]}>
+    <View role="main" style={[useStyles().body, useOffstageStyle(), { paddingLeft: left, paddingRight: right }]}>
       {isReady ? <CrashGuard>{children}</CrashGuard> : <Skeleton />}
     </View>
   );
 }
+
+const titleOf = ({ title }, params) => (typeof title === 'function' ? title(params) : title);
 
 const stackScreen = ({ name, title, component, opensEarly }) => (
   <Stack.Screen
     key={name}
     name={name}
     component={component}
-    options={({ route }) => ({ title: typeof title === 'function' ? title(route.params) : title })}
+    options={({ route }) => ({ title: titleOf({ title }, route.params) })}
     layout={({ children }) => <ScreenBody opensEarly={opensEarly}>{children}</ScreenBody>}
   />
 );
 
 const STACK_OPTIONS = { ...STAGE_OPTIONS, header: (props) => <Header {...props} /> };
 const TAB_OPTIONS = { headerShown: false };
-const DOCUMENT_TITLE = { formatter: (options) => `${options?.title ?? TABS[0].title} · Trade Show Contacts` };
+
+// Never a record's name, which would stay in the browser's history after its deletion.
+const DOCUMENT_TITLE = {
+  formatter: (_options, route) =>
+    `${titleOf([...TABS, ...STACK_SCREENS].find(({ name }) => name === route?.name) ?? TABS[0], route?.params)} · Trade Show Contacts`,
+};
 
 const tabScreens = TABS.map((tab) => {
   const TabStack = () => (
