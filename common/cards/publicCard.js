@@ -1,7 +1,7 @@
 // What a public card may hold, and its form in a QR code or on an NFC tag.
 import { Base64 } from 'js-base64';
 import { z } from 'zod';
-import { lineSchema } from '../records/fieldKinds.js';
+import { instantSchema, lineSchema } from '../records/fieldKinds.js';
 import { LIMITS } from '../limits.js';
 
 export const CARD_KEYS = ['name', 'company', 'role', 'email', 'phone', 'handle', 'website'];
@@ -14,6 +14,8 @@ export const OWN_CARD = { entity: 'publicCard', id: 'me' };
 /** Card values by key. Unknown keys are dropped. */
 export const cardFieldsSchema = z.object(Object.fromEntries(CARD_KEYS.map((key) => [key, lineSchema.optional()])));
 
+export const cardTimesSchema = z.object(Object.fromEntries(CARD_KEYS.map((key) => [key, instantSchema.optional()])));
+
 /** The filled-in values whose key is switched on: all of a card that may leave its device. */
 export const approvedFields = (values, visibleKeys) =>
   Object.fromEntries(CARD_KEYS.filter((key) => visibleKeys.includes(key) && values[key]).map((key) => [key, values[key]]));
@@ -23,8 +25,8 @@ export const encodeCard = (cardToken, fields) => `${CARD_PREFIX}|${cardToken}|${
 /** The encoded size in bytes, which is the same for every token. */
 const cardSize = (fields) => encodeCard('-'.repeat(22), fields).length;
 
-/** Checks the owner's `{ values, visibleKeys }`. Gives `{ payload }` or `{ errors }`, as `validate` does for a record. */
-export function validateOwnCard({ values = {}, visibleKeys = [] }) {
+/** Checks an OwnCard. Gives `{ payload }` or `{ errors }`, as `validate` does for a record. */
+export function validateOwnCard({ values = {}, visibleKeys = [], ...rest }) {
   const { data, error } = cardFieldsSchema.safeParse(values);
   if (error) return { errors: Object.fromEntries(error.issues.map(({ path, message }) => [path[0] ?? 'record', message])) };
   const size = cardSize(approvedFields(data, visibleKeys));
@@ -35,7 +37,7 @@ export function validateOwnCard({ values = {}, visibleKeys = [] }) {
       },
     };
   }
-  return { payload: { values: data, visibleKeys: CARD_KEYS.filter((key) => visibleKeys.includes(key)) } };
+  return { payload: { ...rest, values: data, visibleKeys: CARD_KEYS.filter((key) => visibleKeys.includes(key)) } };
 }
 
 /** The card of an owner who has not touched it. */
@@ -46,23 +48,6 @@ const UNPRINTABLE = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]+/gu;
 
 /** A card's value as one line that reads as it is stored. */
 export const cardLine = (text) => text.replace(UNPRINTABLE, ' ').trim();
-
-// Each edit is laid over the card as it is at the commit, so that it changes its own key and no other.
-const cardEdit = (change) => ({
-  ...OWN_CARD,
-  original: null,
-  fields: ({ values = NEW_CARD.values, visibleKeys = NEW_CARD.visibleKeys }) => change({ values, visibleKeys }),
-});
-
-export const withValue = (card, key, text) => ({ ...card, values: { ...card.values, [key]: cardLine(text) } });
-
-export const valueEdit = (key, text) => cardEdit((card) => withValue(card, key, text));
-
-export const visibilityEdit = (key, isOn) =>
-  cardEdit(({ values, visibleKeys }) => ({
-    values,
-    visibleKeys: isOn ? [...visibleKeys, key] : visibleKeys.filter((other) => other !== key),
-  }));
 
 /** Common NFC tags, and the bytes of NDEF message that each holds. */
 export const COMMON_TAGS = [

@@ -1,4 +1,5 @@
 import * as accountsAndRecords from './001-accounts-and-records.js';
+import * as cardHandles from './002-card-handles.js';
 
 /** Run in the order of their names. Never change one that has been released: add the next. */
-export const MIGRATIONS = { '001-accounts-and-records': accountsAndRecords };
+export const MIGRATIONS = { '001-accounts-and-records': accountsAndRecords, '002-card-handles': cardHandles };

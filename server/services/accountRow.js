@@ -1,4 +1,6 @@
 // Reading the account row, which every service starts from.
+import { fromShared } from '#common/cards/ownCard.js';
+import { makeToken } from '#common/cards/token.js';
 import { Refusal } from '../refusal.js';
 
 export const accountGone = () =>
@@ -34,7 +36,18 @@ export const toUser = (account) => ({
   displayName: account.display_name,
   plan: account.plan,
   createdAt: new Date(account.created_at).toISOString(),
-  cardToken: account.card_token,
+  cardToken: currentToken(account),
 });
 
-export const cardOf = (account) => JSON.parse(account.card);
+/** The stored card, with the times and secrets that only its owner's devices get. */
+export const ownersCardOf = (account) => JSON.parse(account.card);
+
+export function cardOf(account) {
+  const card = ownersCardOf(account);
+  return card && { fields: card.fields, visibleKeys: card.visibleKeys, updatedAt: card.updatedAt };
+}
+
+function currentToken(account) {
+  const card = ownersCardOf(account);
+  return card?.secrets ? makeToken(account.card_token, { ...fromShared(card), secret: card.secrets[0] }) : account.card_token;
+}

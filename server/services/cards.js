@@ -1,50 +1,107 @@
-// Public cards. Only approved fields are ever stored.
+// Public cards. Only approved fields are ever stored, and a token yields only those that its code held.
+import { sql } from 'kysely';
+import { NIL, v4 as uuid, validate as isUuid } from 'uuid';
 import { z } from 'zod';
-import { approvedFields, CARD_TOKEN, cardFieldsSchema, validateOwnCard } from '#common/cards/publicCard.js';
+import { fromShared, instantAfter, mergeCards, shownSince, timeChanges, toShared, withTimes } from '#common/cards/ownCard.js';
+import {
+  approvedFields,
+  CARD_TOKEN,
+  cardFieldsSchema,
+  cardTimesSchema,
+  NEW_CARD,
+  validateOwnCard,
+} from '#common/cards/publicCard.js';
+import { HANDLE_LENGTH, handleOf, readToken } from '#common/cards/token.js';
 import { instantSchema } from '#common/records/fieldKinds.js';
 import { sameContent } from '#common/records/validation.js';
 import { readInput, Refusal } from '../refusal.js';
-import { cardOf, changeAccount } from './accountRow.js';
+import { changeAccount, ownersCardOf } from './accountRow.js';
 import { commit } from './history.js';
+
+// A device makes one only if it has yet to pull another's. Each adds to the work of a look-up.
+const MOST_SECRETS = 12;
 
 const cardInput = z.object({
   fields: cardFieldsSchema,
   visibleKeys: z.array(z.string('This must be a list of keys.'), 'This must be a list of keys.'),
   updatedAt: instantSchema,
   baseUpdatedAt: instantSchema.nullish(),
+  changedAt: cardTimesSchema.default({}),
+  switchedAt: cardTimesSchema.optional(),
+  secret: z.custom((text) => isUuid(text) && text !== NIL, 'This must be a UUID.').optional(),
 });
 
-const toCard = (values, visibleKeys, stamp) => ({
-  fields: approvedFields(values, visibleKeys),
-  visibleKeys,
-  updatedAt: new Date(stamp).toISOString(),
-});
+const earlier = (a, b) => (a < b ? a : b);
 
-/** The card that stands once `sent` meets `stored`: `stored` itself if nothing changes. */
-function merge(stored, sent) {
-  if (!stored) return toCard(sent.values, sent.visibleKeys, sent.stamp);
-  const storedStamp = Date.parse(stored.updatedAt);
-  const isOlder = sent.stamp < storedStamp;
-  if (sent.base === undefined && isOlder) return stored;
-
-  // A field that either device switched off stays off.
-  const isConflict = sent.base !== undefined && sent.base !== stored.updatedAt;
-  const visibleKeys = isConflict ? sent.visibleKeys.filter((key) => stored.visibleKeys.includes(key)) : sent.visibleKeys;
-  const card = toCard(isConflict && isOlder ? stored.fields : sent.values, visibleKeys, Math.max(sent.stamp, storedStamp + 1));
-  const isRepeat = (isConflict || sent.stamp === storedStamp) && sameContent({ ...card, updatedAt: stored.updatedAt }, stored);
-  return isRepeat ? stored : card;
+function checked(card) {
+  const { payload, errors } = validateOwnCard(card);
+  if (errors) throw new Refusal('invalid', { message: Object.values(errors)[0] });
+  return payload;
 }
 
-export function createCards({ database, clock, randomText }) {
+/** For a card that comes with one time for the whole. A key that either side of a conflict has off stays off. */
+function mergeWhole(stored, { fields, visibleKeys, updatedAt, baseUpdatedAt }) {
+  if (!stored || baseUpdatedAt === stored.updatedAt) return { values: fields, visibleKeys };
+  const later = updatedAt < stored.updatedAt ? stored : { fields, visibleKeys };
+  const onInBoth = visibleKeys.filter((key) => stored.visibleKeys.includes(key));
+  return { values: later.fields, visibleKeys: baseUpdatedAt === undefined ? later.visibleKeys : onInBoth };
+}
+
+/** For a card with a time for each key, of which none is kept later than `at`. */
+function mergeByKey(before, sent, at) {
+  const card = mergeCards(before, sent);
+  const upTo = (times) => Object.fromEntries(Object.entries(times).map(([key, time]) => [key, earlier(time, at)]));
+  return { ...card, changedAt: upTo(card.changedAt), switchedAt: upTo(card.switchedAt) };
+}
+
+/** The card that stands once `sent` meets `stored`: `stored` itself if nothing changes. */
+function merge(stored, sent, { now, newSecret }) {
+  const before = stored ? fromShared(stored) : withTimes(NEW_CARD);
+  const timed = sent.switchedAt && fromShared(sent);
+  const claimed = earlier([sent.updatedAt, timed ? shownSince(timed) : ''].sort()[1], now);
+  const updatedAt = stored && claimed <= stored.updatedAt ? instantAfter(stored.updatedAt) : claimed;
+  const shared = toShared(
+    checked(
+      timed
+        ? mergeByKey(before, timed, updatedAt)
+        : timeChanges(before, mergeWhole(stored, { ...sent, updatedAt: claimed }), updatedAt),
+    ),
+  );
+  const secrets = [...new Set([...(stored?.secrets ?? []), sent.secret ?? stored?.secrets?.[0] ?? newSecret()])];
+  // The token that came with the account names no keys. It yields those of the first card that have stayed on.
+  const firstKeys = stored ? (stored.firstKeys ?? stored.visibleKeys) : sent.secret ? [] : shared.visibleKeys;
+  const card = {
+    ...shared,
+    secrets: secrets.slice(0, MOST_SECRETS),
+    firstKeys: firstKeys.filter((key) => shared.visibleKeys.includes(key)),
+  };
+  return stored && sameContent({ ...card, updatedAt: stored.updatedAt }, stored) ? stored : { ...card, updatedAt };
+}
+
+/** What this token may see of the account's card, or null. A code that is newer than the card says more than the card can. */
+function cardFor(token, account) {
+  const card = ownersCardOf(account);
+  if (!card) return null;
+  const { keys, since = 0 } =
+    token === account.card_token ? { keys: card.firstKeys ?? card.visibleKeys } : (readToken(token, card.secrets ?? []) ?? {});
+  if (!keys || since > Date.parse(card.updatedAt)) return null;
+  const visibleKeys = card.visibleKeys.filter((key) => keys.includes(key));
+  return visibleKeys.length || token !== account.card_token
+    ? { fields: approvedFields(card.fields, visibleKeys), visibleKeys, updatedAt: card.updatedAt }
+    : null;
+}
+
+export function createCards({ database, clock, randomBytes, randomText }) {
+  const newSecret = () => uuid({ random: randomBytes(16) });
   return {
     async put(known, input) {
-      const { fields, visibleKeys, updatedAt, baseUpdatedAt } = readInput(cardInput, input);
-      const { payload, errors } = validateOwnCard({ values: fields, visibleKeys });
-      if (errors) throw new Refusal('invalid', { message: Object.values(errors)[0] });
+      const request = readInput(cardInput, input);
+      const { values, visibleKeys } = checked({ values: request.fields, visibleKeys: request.visibleKeys });
+      const sent = { ...request, fields: approvedFields(values, visibleKeys), visibleKeys };
 
       return changeAccount(database, known, async (transaction, account) => {
-        const stored = cardOf(account);
-        const card = merge(stored, { ...payload, stamp: Math.min(Date.parse(updatedAt), clock.now()), base: baseUpdatedAt });
+        const stored = ownersCardOf(account);
+        const card = merge(stored, sent, { now: new Date(clock.now()).toISOString(), newSecret });
         const head = account.head + 1;
         if (card !== stored)
           await commit(transaction, account, { head, card: JSON.stringify(card), card_version: head }, randomText);
@@ -52,12 +109,17 @@ export function createCards({ database, clock, randomText }) {
       });
     },
 
-    async find(cardToken) {
-      const owner =
-        CARD_TOKEN.test(cardToken) &&
-        (await database.query.selectFrom('accounts').select('card').where('card_token', '=', cardToken).executeTakeFirst());
-      if (!owner?.card) throw new Refusal('not_found', { message: 'There is no such card.' });
-      return cardOf(owner);
+    async find(token) {
+      const owners = CARD_TOKEN.test(token)
+        ? await database.query
+            .selectFrom('accounts')
+            .select(['card', 'card_token'])
+            .where(sql`substr(card_token, 1, ${sql.lit(HANDLE_LENGTH)})`, '=', handleOf(token))
+            .execute()
+        : [];
+      const card = owners.map((owner) => cardFor(token, owner)).find(Boolean);
+      if (!card) throw new Refusal('not_found', { message: 'There is no such card.' });
+      return card;
     },
   };
 }

@@ -6,7 +6,7 @@ import { LIMITS } from '#common/limits.js';
 import { OLDEST_PROTOCOL } from '#common/sync/protocol.js';
 import { applyChanges, readChange, toPulled } from '#common/sync/pushRules.js';
 import { readInput, Refusal } from '../refusal.js';
-import { cardOf, changeAccount, readAccount } from './accountRow.js';
+import { changeAccount, ownersCardOf, readAccount } from './accountRow.js';
 import { commit, positionOf, toCursor } from './history.js';
 import { endOfPage, readRange, readRecords, writeRecords } from './records.js';
 
@@ -60,7 +60,7 @@ async function readPage(query, account, after, upTo, maxBytes) {
     hasMore,
     records: records.map(toPulled),
     plan: account.plan,
-    ...(account.card_version > after && account.card_version <= end && { card: cardOf(account) }),
+    ...(account.card_version > after && account.card_version <= end && { card: ownersCardOf(account) }),
   };
 }
 

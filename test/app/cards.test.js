@@ -15,7 +15,7 @@ const strangersCard = (fields = DINA) => encodeCard('A'.repeat(22), fields);
 
 const shownCode = () => screen.UNSAFE_getByType(QRCode).props.value;
 const seeInCode = (fields) => waitFor(() => expect(decodeCard(shownCode()).fields).toEqual(fields));
-const serverCard = ({ account }) => account.api.cards.get(account.user.cardToken, {});
+const serverCard = async ({ account: { api } }) => api.cards.get((await api.account.me()).cardToken, {});
 const putCard = ({ api }, fields) =>
   api.cards.putMine({ fields, visibleKeys: Object.keys(fields), updatedAt: new Date().toISOString() });
 

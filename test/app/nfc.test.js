@@ -28,7 +28,9 @@ describe('the screens', () => {
     const tag = await holdNear();
     await user.see('Your card is on the tag.');
     await user.tap('Close');
-    expect(tag.bytes).toEqual(textMessage(encodeCard(app.account.user.cardToken, { name: 'Дина 王 🌱' })));
+    await user.seeBadge('Synced');
+    const { cardToken } = await app.account.api.account.me();
+    expect(tag.bytes).toEqual(textMessage(encodeCard(cardToken, { name: 'Дина 王 🌱' })));
 
     await user.openTab('Scan Card');
     await user.tap('Read NFC tag');

@@ -36,7 +36,7 @@ test('check 8: with the phone toggled off, a second account’s scan of the dark
   await owner.toggle('Show phone');
   await owner.seeNo(NUMBER);
   await owner.seeBadge('1 pending');
-  const { fields } = await recipientAccount.api.cards.get(ownerAccount.user.cardToken, {});
+  const { fields } = await recipientAccount.api.cards.get((await ownerAccount.api.account.me()).cardToken, {});
   assert.equal(fields.phone, NUMBER, 'the server still has the older card');
 
   const recipient = await world.signedIn(recipientAccount, await phoneLookingAt(t, owner.page, await photograph(owner)));

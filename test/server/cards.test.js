@@ -18,8 +18,23 @@ onEachBackend('Cards', (backend) => {
     const { data } = await put(
       card({ name: 'Дина 王 🌱', phone: '+86 20 5550 0142', salary: '1' }, 0, { visibleKeys: ['salary', 'name'] }),
     );
-    assert.deepEqual(data, card({ name: 'Дина 王 🌱' }, 0));
-    assert.deepEqual((await reader.http.get(path)).data, data);
+    assert.doesNotMatch(JSON.stringify(data), /0142|salary/);
+    assert.deepEqual((await reader.http.get(path)).data, card({ name: 'Дина 王 🌱' }, 0));
+  });
+
+  it('never yields, by a token, a field that was off when the token was current', async () => {
+    const [{ put, path, http }, reader] = await Promise.all([cardOwner(), signUp(backend)]);
+    const current = async () => `/cards/${(await http.get('/me')).data.cardToken}`;
+    const fieldsAt = async (address) => (await reader.http.get(address)).data.fields;
+    await put(card({ name: 'Dina' }, 0));
+    const nameOnly = await current();
+    await put(card({ name: 'Dina Wang', phone: '1' }, 1));
+    const withPhone = await current();
+    for (const old of [path, nameOnly]) assert.deepEqual(await fieldsAt(old), { name: 'Dina Wang' });
+    assert.deepEqual(await fieldsAt(withPhone), { name: 'Dina Wang', phone: '1' });
+    assertRefused(await reader.http.get(`${nameOnly.slice(0, -14)}AAAAAAA${nameOnly.slice(-7)}`), 404, 'not_found');
+    await put(card({ name: 'Dina Wang' }, 2));
+    assert.deepEqual(await fieldsAt(withPhone), { name: 'Dina Wang' });
   });
 
   it('refuses a card that is malformed or over 800 bytes', async () => {
@@ -36,7 +51,8 @@ onEachBackend('Cards', (backend) => {
   it('lets the last write win without a base, and stamps no later than now', async () => {
     const { put } = await cardOwner();
     await put(card({ name: 'Later' }, 5));
-    assert.deepEqual((await put(card({ name: 'Earlier' }, 1))).data, card({ name: 'Later' }, 5));
+    const { fields, updatedAt } = (await put(card({ name: 'Earlier' }, 1))).data;
+    assert.deepEqual([fields, updatedAt], [{ name: 'Later' }, minute(5)]);
     const { data } = await put(card({ name: 'Ahead', role: 'Buyer' }, 0, { updatedAt: '2999-01-01T00:00:00.000Z' }));
     assert.deepEqual(data.fields, { name: 'Ahead', role: 'Buyer' });
     assert.ok(Date.parse(data.updatedAt) <= Date.now());

@@ -1,9 +1,29 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { randomUUID } from 'node:crypto';
+import { cardEdit, withSwitch, withValue } from '#common/cards/ownCard.js';
+import { approvedFields, NEW_CARD } from '#common/cards/publicCard.js';
+import { fieldsToKeep } from '#common/cards/scannedCard.js';
+import { makeToken } from '#common/cards/token.js';
 import { story } from './support/story.js';
 
 const VALUES = { name: 'Inês', role: 'Buyer', email: 'ines@lamps.example', phone: '+351 555 0142' };
-const show = (device, ...visibleKeys) => device.edit('publicCard', 'me', { values: VALUES, visibleKeys });
+const cardOn = (device) => device.records().publicCard?.get('me') ?? NEW_CARD;
+const change = (device, how) =>
+  device.account.save([
+    cardEdit(cardOn(device), how, { now: new Date(device.account.now()).toISOString(), secret: randomUUID() }),
+  ]);
+const type = (device, key, text) => change(device, (card) => withValue(card, key, text));
+const flip = (device, key, isOn) => change(device, (card) => withSwitch(card, key, isOn));
+const show = (device, ...visibleKeys) => change(device, (card) => ({ ...card, values: VALUES, visibleKeys }));
+
+/** The code on a device's screen, as a function that scans it with a connection. */
+function codeOn(device) {
+  const card = cardOn(device);
+  const token = makeToken(device.account.user.cardToken, card);
+  return async () =>
+    fieldsToKeep(approvedFields(card.values, card.visibleKeys), await device.api.cards.get(token, {}).catch(() => null));
+}
 const published = async ({ onServer }) => Object.keys((await onServer()).publicCard.fields);
 
 it(
@@ -30,7 +50,7 @@ it(
     await syncAll();
     await show(phone, 'name');
     await time.advance(1000);
-    await laptop.edit('publicCard', 'me', ({ values }) => ({ values: { ...values, name: 'Inês C.' } }));
+    await type(laptop, 'name', 'Inês C.');
     await syncAll();
     assert.deepEqual((await scene.onServer()).publicCard.fields, { name: 'Inês C.' });
     assert.deepEqual([laptop.get('me').visibleKeys, phone.get('me').values.phone], [['name'], VALUES.phone]);
@@ -104,5 +124,75 @@ it(
         ['name', 'role'],
       ],
     );
+  }),
+);
+
+it(
+  'gives an old code new values of its own fields and no others, though it was shown before any sync',
+  story(async ({ phone, time }) => {
+    await show(phone, 'name');
+    const token = makeToken(phone.account.user.cardToken, cardOn(phone));
+    await time.advance(1000);
+    await type(phone, 'name', 'Inês C.');
+    await flip(phone, 'phone', true);
+    await phone.sync();
+    assert.deepEqual((await phone.api.cards.get(token, {})).fields, { name: 'Inês C.' });
+    assert.equal((await phone.api.account.me()).cardToken, makeToken(token, cardOn(phone)));
+  }),
+);
+
+it(
+  'lets a code that is newer than the server’s card stand',
+  story(async ({ phone }) => {
+    await show(phone, 'name', 'email');
+    await phone.sync();
+    await type(phone, 'email', 'new@lamps.example');
+    assert.deepEqual(await codeOn(phone)(), { name: 'Inês', email: 'new@lamps.example' });
+    await flip(phone, 'role', true);
+    assert.deepEqual(await codeOn(phone)(), { name: 'Inês', role: 'Buyer', email: 'new@lamps.example' });
+  }),
+);
+
+it(
+  'keeps a number that was off when another device switches its empty box on',
+  story(async ({ phone, laptop, syncAll }) => {
+    await show(phone, 'name');
+    await syncAll();
+    await flip(laptop, 'phone', true);
+    await syncAll(laptop, phone);
+    assert.deepEqual([phone.get('me').values.phone, laptop.get('me').values.phone], [VALUES.phone, VALUES.phone]);
+  }),
+);
+
+it(
+  'keeps both devices’ changes to different fields, through a restore too',
+  story(async (scene) => {
+    const { phone, laptop, backend, syncAll } = scene;
+    await show(phone, 'name');
+    await syncAll();
+    const backup = await backend.snapshot();
+    await flip(phone, 'role', true);
+    await type(laptop, 'name', 'Inês C.');
+    const both = { name: 'Inês C.', role: 'Buyer' };
+    await syncAll();
+    assert.deepEqual((await scene.onServer()).publicCard.fields, both);
+    await backend.restore(backup);
+    await syncAll();
+    assert.deepEqual([(await scene.onServer()).publicCard.fields, await codeOn(laptop)(), phone.pending()], [both, both, []]);
+  }),
+);
+
+it(
+  'keeps a field on whose answer was lost, and sends a card stored with no times of its own',
+  story(async (scene) => {
+    const { phone, backend } = scene;
+    await phone.edit('publicCard', 'me', { values: VALUES, visibleKeys: ['name', 'email'] });
+    await phone.sync();
+    await flip(phone, 'role', true);
+    backend.failNext('lost_answer');
+    await phone.engine.syncNow();
+    await flip(phone, 'phone', true);
+    await phone.sync();
+    assert.deepEqual(await published(scene), ['name', 'role', 'email', 'phone']);
   }),
 );

@@ -12,7 +12,6 @@ export const exhibitor = {
     country: ['Country', country()],
     notes: ['Notes', notes()],
     visitedAt: ['Visited', instant()],
-    formerly: ['Formerly', bookkeeping(notes())],
     createdAt: ['Added', bookkeeping(instant())],
   }),
 };

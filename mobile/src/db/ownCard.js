@@ -1,42 +1,40 @@
-// The owner's card, which is stored and queued like a record.
+// The owner's card, which is stored and queued like a record, and merged key by key.
+import { fromShared, mergeCards, toShared, withTimes } from '#common/cards/ownCard.js';
 import { OWN_CARD } from '#common/cards/publicCard.js';
 import { sameContent } from '#common/records/validation.js';
-import { acknowledge, readChanges } from './pendingChanges.js';
-import { readRows } from './rows.js';
-import { adoptRecords } from './adopt.js';
-
-// In `lost_since`: the card was acknowledged, and no pull has shown it or a later one yet.
-const UNTIL_PULLED = 'until pulled';
+import { acknowledge, enqueue, readChanges } from './pendingChanges.js';
+import { readRows, writeRows } from './rows.js';
 
 export const queuedCard = (account) =>
   account.connection.read((sql) => readChanges(sql, account, { status: 'queued', cards: true }));
 
-const setColumn = (sql, account, column, value) =>
-  sql.run(
-    `UPDATE records SET ${column} = ? WHERE account = ? AND entity = ? AND id = ?`,
-    value,
-    account.id,
-    OWN_CARD.entity,
-    OWN_CARD.id,
-  );
+/** What the server has not been told: the values that are off. */
+const unsentPart = (card) => ({
+  ...card,
+  changedAt: Object.fromEntries(Object.entries(card.changedAt).filter(([key]) => !card.visibleKeys.includes(key))),
+  switchedAt: {},
+});
 
-/** Keeps this device's values for the fields that are off, which the server never has. */
-export async function adoptCard(sql, account, { fields, visibleKeys, updatedAt }) {
+/** Takes the server's card, and queues what it lacks. A waiting card is left alone: its answer will bring this too. */
+async function adopt(sql, account, served, { isAnswer, lostSince = null }) {
   const [row] = (await readRows(sql, account, [OWN_CARD])).values();
-  if (row?.lostSince === UNTIL_PULLED && updatedAt > row.updatedAt) await setColumn(sql, account, 'lost_since', null);
-  const hidden = Object.entries(row?.payload.values ?? {}).filter(([key]) => !visibleKeys.includes(key));
-  const payload = { values: { ...Object.fromEntries(hidden), ...fields }, visibleKeys };
-  await adoptRecords(sql, account, [{ entity: OWN_CARD.entity, entityId: OWN_CARD.id, updatedAt, deleted: false, payload }]);
+  if (row?.seq) return;
+  const { updatedAt, secrets = [] } = served;
+  const theirs = fromShared(served);
+  const mine = row ? withTimes(row.payload, row.updatedAt) : theirs;
+  const merged = mergeCards(theirs, isAnswer ? { ...unsentPart(mine), visibleKeys: theirs.visibleKeys } : mine);
+  const payload = { ...merged, secret: mine.secret ?? secrets[0] };
+  await writeRows(sql, account, [{ ...OWN_CARD, payload, deleted: false, updatedAt, baseUpdatedAt: updatedAt, lostSince }]);
+  const isSecretLost = !isAnswer && payload.secret && !secrets.includes(payload.secret);
+  if (isSecretLost || !sameContent(toShared(merged), toShared(theirs))) await enqueue(sql, account, [OWN_CARD]);
 }
 
-/** Takes the server's `stored` card in answer to a change, of which the fields `sent` went up. */
-export const storeCardAnswer = (account, change, sent, stored) =>
+export const adoptCard = (sql, account, pulled) => adopt(sql, account, pulled, { isAnswer: false });
+
+export const storeCardAnswer = (account, change, served) =>
   account.connection.write(async (sql) => {
     await acknowledge(sql, account, [change]);
-    await adoptCard(sql, account, stored);
-    // An edit made meanwhile follows this one, and must not meet it as a conflict that switches its fields off.
-    if (sameContent([stored.fields, stored.visibleKeys], [sent.fields, sent.visibleKeys]))
-      await setColumn(sql, account, 'base_updated_at', stored.updatedAt);
-    // This answer has no cursor, so only the pull that follows shows that no restore came in between.
-    if (stored.updatedAt !== change.baseUpdatedAt) await setColumn(sql, account, 'lost_since', UNTIL_PULLED);
+    // This answer has no cursor, so until a pull shows the card, a restore could have lost it unnoticed.
+    const lostSince = served.updatedAt === change.baseUpdatedAt ? null : served.updatedAt;
+    await adopt(sql, account, served, { isAnswer: true, lostSince });
   });

@@ -1,14 +1,15 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { validateOwnCard, valueEdit, visibilityEdit, withValue } from '#common/cards/publicCard.js';
+import { withSwitch, withValue } from '#common/cards/ownCard.js';
+import { validateOwnCard } from '#common/cards/publicCard.js';
 import { isEmail } from '#common/cards/scannedCard.js';
 import { CARD_LABELS } from '#components/publicCard/CardDetails.js';
 import { TextField } from '#components/fields/Field.js';
 import { PROPER_NAME, VERBATIM } from '#components/form/inputs.js';
 import { Fill, Row } from '#components/Row.js';
 import { Toggle } from '#components/fields/Toggle.js';
-import { save } from '#store/commands/save.js';
+import { changeCard } from '#store/commands/ownCard.js';
 import { makeStyles } from '#theme/index.js';
 
 const KEYBOARDS = {
@@ -39,7 +40,7 @@ export function CardField({ card, name }) {
     const { errors } = validateOwnCard(withValue(card, name, text));
     setTyped(text);
     setRefusal(errors && `Not saved. ${Object.values(errors)[0]}`);
-    lastSave.current = !errors && dispatch(save([valueEdit(name, text)]));
+    lastSave.current = !errors && dispatch(changeCard((present) => withValue(present, name, text)));
   }
 
   async function leave() {
@@ -65,7 +66,7 @@ export function CardField({ card, name }) {
           label={`Show ${CARD_LABELS[name].toLowerCase()}`}
           showsLabel={false}
           isOn={card.visibleKeys.includes(name)}
-          onChange={(isOn) => dispatch(save([visibilityEdit(name, isOn)]))}
+          onChange={(isOn) => dispatch(changeCard((present) => withSwitch(present, name, isOn)))}
         />
       </View>
     </Row>

@@ -1,10 +1,13 @@
-import { useHeaderHeight } from '@react-navigation/elements';
-import { KeyboardAvoidingView, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { approvedFields, CARD_KEYS, encodeCard } from '#common/cards/publicCard.js';
+import { makeToken } from '#common/cards/token.js';
+import { AboveKeyboard } from '#components/AboveKeyboard.js';
 import { CardDetails } from '#components/publicCard/CardDetails.js';
 import { Page, Section } from '#components/Page.js';
 import { Text } from '#components/Text.js';
+import { giveCardASecret } from '#store/commands/ownCard.js';
 import { selectOwnCard } from '#store/records/ownCard.js';
 import { selectUser } from '#store/session/slice.js';
 import { makeStyles } from '#theme/index.js';
@@ -13,7 +16,6 @@ import { CardField } from './CardField.js';
 import { TagSection } from './TagSection.js';
 
 const useStyles = makeStyles(({ size, space }) => ({
-  screen: { flex: 1 },
   face: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: space.lg },
   preview: { flexGrow: 1, flexShrink: 1, flexBasis: size.qrCode },
 }));
@@ -23,9 +25,11 @@ export function MyCardScreen() {
   const card = useSelector(selectOwnCard);
   const { cardToken } = useSelector(selectUser);
   const fields = approvedFields(card.values, card.visibleKeys);
-  const payload = encodeCard(cardToken, fields);
+  const payload = encodeCard(makeToken(cardToken, card), fields);
+  const dispatch = useDispatch();
+  useEffect(() => dispatch(giveCardASecret()), [card, dispatch]);
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useHeaderHeight()} style={styles.screen}>
+    <AboveKeyboard>
       <Page>
         <Section title="What others get">
           <View style={styles.face}>
@@ -49,6 +53,6 @@ export function MyCardScreen() {
         </Section>
         <TagSection payload={payload} />
       </Page>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

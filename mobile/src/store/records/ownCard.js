@@ -3,7 +3,7 @@ import { fieldsToKeep } from '#common/cards/scannedCard.js';
 
 const LOOKUP_MS = 3000;
 
-/** The owner's `{ values, visibleKeys }`. */
+/** The OwnCard, with `updatedAt` once it has been stored. */
 export const selectOwnCard = (state) => state.records[OWN_CARD.entity].get(OWN_CARD.id) ?? NEW_CARD;
 
 /** Resolves with the fields of a scanned card that may be shown and stored. With no answer from the server, the scan stands. */
