@@ -1,11 +1,12 @@
 // What Edits make of stored Rows. Whatever one overwrites that its author had not seen is kept for Review.
 import { OWN_CARD, validateOwnCard } from '../cards/publicCard.js';
+import { changedFields, pick } from './changes.js';
 import { adding } from './edits.js';
 import { recordKey } from './entities.js';
 import { descriptionOf, payloadOf, readPayload } from './reading.js';
 import { describeErrors, sameContent, validate } from './validation.js';
 
-/** A save that was refused. `code` is `invalid`, `over_limit` or `gone`, and the message is fit to show. */
+/** A save that was refused. `code` is `invalid`, `over_limit`, `gone` or `cancelled`, and the message is fit to show. */
 export class SaveError extends Error {
   constructor(code, message) {
     super(message);
@@ -16,9 +17,11 @@ export class SaveError extends Error {
 const NEVER_REVIEWED = ['replacedVersion', OWN_CARD.entity];
 
 const liveFields = (row) => (row && !row.deleted ? readPayload(row.entity, row.payload) : null);
-const pick = (fields, names) => Object.fromEntries(names.map((name) => [name, fields[name] ?? null]));
-const keeps = (after, value) =>
-  Array.isArray(value) ? value.every((item) => after?.includes?.(item)) : sameContent(after, value);
+
+function keeps(after, value, kind) {
+  if (Array.isArray(value)) return value.every((item) => after?.includes?.(item));
+  return (kind === 'notes' && value && after?.includes(value)) || sameContent(after, value);
+}
 
 /**
  * Whether going from `before` to `after`, which is null for a delete, erases a value that was not in the `original`.
@@ -26,9 +29,8 @@ const keeps = (after, value) =>
  */
 function erasesUnseen(entity, { original, found, before, after }) {
   const { fields } = descriptionOf(entity);
-  const isUnseen = (name) => !sameContent(found[name], original?.[name]) && sameContent(found[name], before?.[name]);
-  const isErased = (name) => (after ? !keeps(after[name], found[name]) : found[name] !== null);
-  return Object.keys(found).some((name) => !fields[name]?.isBookkeeping && isUnseen(name) && isErased(name));
+  const isErased = (name) => (after ? !keeps(after[name], found[name], fields[name]?.kind) : found[name] != null);
+  return changedFields(entity, found, original ?? {}).some((name) => sameContent(found[name], before?.[name]) && isErased(name));
 }
 
 function checked({ entity, restores }, start, patch, stamp) {
@@ -56,43 +58,60 @@ function outcomeOf(edit, before, original, stamp) {
   return changed.length ? undoing(after, { fields: pick(before, changed) }) : null;
 }
 
+/** Dependents come last, so that one which this very save gives another parent stays. */
+export const inApplyingOrder = (edits) => [
+  ...edits.filter(({ goesWith }) => !goesWith),
+  ...edits.filter(({ goesWith }) => goesWith),
+];
+
 /**
- * Applies `edits` to the `stored` Rows, a Map by record key, or throws a SaveError.
- * Gives the `rows` to write, by record key, and the edits that `undo` them.
+ * One save, which may come in slices. `apply(edits, stored)` takes their stored Rows and gives those to write, both by
+ * record key, or throws a SaveError. `undo()` gives the edits that take the whole save back.
  */
-export function applyEdits(edits, stored, { now, newId }) {
-  const rows = new Map();
-  const removedIds = new Set();
-  const keptForReview = new Set();
+export function startSave({ now, newId }) {
+  // For each record that was touched, its fields as the save found them, until they are in Review.
+  const unreviewed = new Map();
+  // When each record was deleted. Its dependents get the same stamp, which tells later what went with it.
+  const removedAt = new Map();
   const undo = [];
 
-  function apply(edit) {
+  function applyOne(edit, stored, rows) {
     const { entity, id, goesWith } = edit;
     if (edit.original === undefined) throw new TypeError(`An edit of a ${entity} must say what its author saw.`);
     const key = recordKey(entity, id);
     const row = rows.get(key) ?? stored.get(key);
     const before = liveFields(row);
-    if (goesWith && !removedIds.has(before?.[goesWith])) return;
-    if (edit.remove) removedIds.add(id);
+    if (goesWith && !removedAt.has(before?.[goesWith])) return;
+    const stamp = Math.max(goesWith ? removedAt.get(before[goesWith]) : now, row ? Date.parse(row.updatedAt) + 1 : 0);
+    if (edit.remove) removedAt.set(id, stamp);
 
     const original = edit.original && readPayload(entity, payloadOf(edit.original));
-    const updatedAt = new Date(Math.max(now, row ? Date.parse(row.updatedAt) + 1 : 0)).toISOString();
+    const updatedAt = new Date(stamp).toISOString();
     const outcome = outcomeOf(edit, before, original, updatedAt);
     if (!outcome) return;
     const { after } = outcome;
-    const found = !NEVER_REVIEWED.includes(entity) && !keptForReview.has(key) && liveFields(stored.get(key));
+    if (!unreviewed.has(key))
+      unreviewed.set(key, before && !NEVER_REVIEWED.includes(entity) && { found: before, editedAt: row.updatedAt });
+    const { found, editedAt } = unreviewed.get(key) || {};
     if (found && erasesUnseen(entity, { original, found, before, after })) {
-      keptForReview.add(key);
-      const editedAt = stored.get(key).updatedAt;
-      apply(adding('replacedVersion', newId(), { entity, entityId: id, payload: found, base: original, editedAt }));
+      unreviewed.set(key, null);
+      applyOne(
+        adding('replacedVersion', newId(), { entity, entityId: id, payload: found, base: original, editedAt }),
+        stored,
+        rows,
+      );
     }
     const { baseUpdatedAt = null, lostSince = null } = row ?? {};
     rows.set(key, { entity, id, payload: after ?? row.payload, deleted: !after, updatedAt, baseUpdatedAt, lostSince });
     undo.push(outcome.undo);
   }
 
-  // Dependents come last, so that one which this very save gives another parent stays.
-  for (const edit of edits) if (!edit.goesWith) apply(edit);
-  for (const edit of edits) if (edit.goesWith) apply(edit);
-  return { rows, undo: undo.reverse() };
+  return {
+    apply(edits, stored) {
+      const rows = new Map();
+      for (const edit of edits) applyOne(edit, stored, rows);
+      return rows;
+    },
+    undo: () => [...undo].reverse(),
+  };
 }

@@ -26,10 +26,10 @@ export const hasSeenOwnWrite = (change, stored) => !change.replaces || overwrite
 export const isLoserAccountedFor = (change, stored, wins) =>
   wins ? overwritesKnowingly(change, stored) : isRecovery(change) && stored.lineage.includes(fingerprint(change.payload));
 
-/** The fingerprints of a record's versions that have been overwritten or put in Review, once this change is settled. */
-export function lineageAfter(change, stored, wins) {
-  const loser = stored ? [fingerprint(wins ? stored.payload : change.payload)] : [];
-  return [...new Set([...(stored?.lineage ?? []), ...(change.replaces ?? []), ...loser])].slice(-FINGERPRINTS_KEPT);
+/** The fingerprints of a record's versions that have been overwritten or put in Review, once this change has `passed` these. */
+export function lineageAfter(change, stored, passed) {
+  const fingerprints = passed.map(({ payload }) => fingerprint(payload));
+  return [...new Set([...(stored?.lineage ?? []), ...(change.replaces ?? []), ...fingerprints])].slice(-FINGERPRINTS_KEPT);
 }
 
 /** Only a restored phone still waits for the answer to an outdated number. It sends the change again above `lastSeq`. */

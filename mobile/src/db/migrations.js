@@ -57,6 +57,18 @@ const STEPS = [
                                         ORDER BY rowid DESC LIMIT 1 OFFSET 100);
    END;
    CREATE TRIGGER lineage_goes_with_account AFTER DELETE ON accounts BEGIN DELETE FROM lineage WHERE account = old.id; END;`,
+
+  `ALTER TABLE accounts ADD COLUMN has_more INTEGER NOT NULL DEFAULT 0;  -- the last answer stored said that the server has more
+   UPDATE accounts SET has_more = 1 WHERE seen GLOB '*.*.*';             -- the cursor of a half-done pull has three parts
+
+   -- While a record has unsent changes, the server's version that they began from.
+   ALTER TABLE records ADD COLUMN base_payload TEXT;
+   CREATE TRIGGER base_is_kept AFTER UPDATE OF updated_at ON records
+   WHEN old.updated_at = old.base_updated_at AND new.updated_at != new.base_updated_at
+   BEGIN UPDATE records SET base_payload = old.payload WHERE rowid = new.rowid; END;
+   CREATE TRIGGER base_is_dropped AFTER UPDATE OF base_updated_at ON records
+   WHEN new.base_payload IS NOT NULL AND new.updated_at = new.base_updated_at
+   BEGIN UPDATE records SET base_payload = NULL WHERE rowid = new.rowid; END;`,
 ];
 
 export class NewerDatabaseError extends Error {

@@ -45,7 +45,7 @@ export function createUser({ random, ledger, log }) {
     const before = phone.rows();
     const [{ entity, id, original }] = edits;
     const row = original && before.find((one) => one.id === id);
-    const unseen = row && noteOf(row) !== original[NOTE_FIELDS[entity]] ? noteOf(row) : undefined;
+    const unseen = row && noteOf(row) !== noteOf({ entity, payload: original }) ? noteOf(row) : undefined;
     const outcome = await Promise.race([phone.account.save(edits).catch((error) => error), settle()]);
     if (outcome instanceof Error && !(outcome instanceof SaveError)) throw outcome;
     if (!Array.isArray(outcome)) return void log(`  not saved: ${outcome?.code ?? 'killed'}`);

@@ -10,7 +10,9 @@ import { Badge } from '../Badge.js';
 /** Why a change is set aside, in plain words. */
 export const explainChange = ({ status, lastError }) =>
   ({
-    over_limit: 'It is safe on this device, and goes up by itself once your plan has room.',
+    over_limit: lastError
+      ? `${lastError} This change is safe on this device, and goes up once there is room.`
+      : 'It is safe on this device, and goes up by itself once your plan has room.',
     rejected: `${lastError} Edit it and save to send it again.`,
   })[status];
 
