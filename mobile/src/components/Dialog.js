@@ -1,14 +1,24 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useId, useLayoutEffect, useState } from 'react';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { wasComposing } from '#services/keyboard';
 import { makeStyles } from '#theme/index.js';
+import { AboveKeyboard } from './AboveKeyboard.js';
 import { Button } from './Button.js';
+import { hideDialog, openDialogs, showDialog, useOpenDialogs } from './openDialogs.js';
 import { Row } from './Row.js';
+import { TapShield } from './TapShield.js';
 import { Text } from './Text.js';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
 
+// iOS refuses to present a Modal while the last one is leaving.
+const HANDOVER_MS = Platform.OS === 'ios' ? 100 : 0;
+
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  // A phone would forget how far a view without a display was scrolled.
+  covered: Platform.select({ web: { display: 'none' }, default: { opacity: 0 } }),
   frame: { flex: 1, justifyContent: 'center', alignItems: 'center', margin: space.lg, pointerEvents: 'box-none' },
   dialog: {
     width: '100%',
@@ -24,27 +34,16 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   actions: { justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingTop: space.sm },
 }));
 
-/**
- * Shown for as long as it is mounted. Back, Escape and a tap outside call `onDismiss`.
- * Its body scrolls, unless `holdsList` says that it does so by itself.
- */
-export function Dialog({ title, onDismiss, dismissLabel = 'Cancel', actions, holdsList = false, children }) {
+function Panel({ title, onDismiss, dismissLabel = 'Cancel', actions, holdsList = false, isCovered, children }) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={ORIENTATIONS}
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <View aria-hidden={isCovered} style={[StyleSheet.absoluteFill, isCovered && styles.covered]}>
+      <AboveKeyboard style={styles.scrim}>
         <View aria-hidden style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
-        <View style={[styles.frame, { paddingTop: top, paddingBottom: bottom }]}>
+        <View style={[styles.frame, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
           <View style={[styles.dialog, holdsList && styles.tall]}>
-            <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+            <Text variant="heading" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             {holdsList ? (
@@ -60,9 +59,50 @@ export function Dialog({ title, onDismiss, dismissLabel = 'Cancel', actions, hol
             </Row>
           </View>
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </AboveKeyboard>
+    </View>
   );
+}
+
+function DialogWindow({ own }) {
+  const above = useOpenDialogs((dialogs) => dialogs.above);
+  const [isClear, setClear] = useState(() => Math.abs(Date.now() - openDialogs().closedAt) >= HANDOVER_MS);
+  useEffect(() => {
+    const timer = isClear ? undefined : setTimeout(setClear, HANDOVER_MS, true);
+    return () => clearTimeout(timer);
+  }, [isClear]);
+
+  const top = above.at(-1)?.props ?? own;
+  return (
+    isClear && (
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        supportedOrientations={ORIENTATIONS}
+        aria-label={top.title}
+        onRequestClose={() => wasComposing() || top.onDismiss()}
+      >
+        <Panel {...own} isCovered={top !== own} />
+        {above.map(({ id, props }) => (
+          <Panel key={id} {...props} isCovered={top !== props} />
+        ))}
+        <TapShield key={above.length} />
+      </Modal>
+    )
+  );
+}
+
+/**
+ * Shown for as long as it is mounted, over any dialog that is already open. Back, Escape and a tap outside call `onDismiss`.
+ * Its body scrolls, unless `holdsList` says that it does so by itself.
+ */
+export function Dialog(props) {
+  const id = useId();
+  const isOwner = useOpenDialogs(({ ownerId }) => ownerId === id);
+  useLayoutEffect(() => void showDialog(id, props));
+  useLayoutEffect(() => () => hideDialog(id), [id]);
+  return isOwner && <DialogWindow own={props} />;
 }
 
 export function ConfirmDialog({ message, confirmLabel, onConfirm, isDanger = true, canConfirm = true, children, ...rest }) {

@@ -8,21 +8,45 @@ function listen(type, listener) {
   return () => document.removeEventListener(type, listener, true);
 }
 
-/** Such as `z`, `Shift+ArrowLeft` or `Ctrl+z`. Command counts as Ctrl, and Shift only on keys that type nothing. */
-function nameOf({ key, ctrlKey, metaKey, shiftKey }) {
-  const typesText = key.length === 1;
-  return `${ctrlKey || metaKey ? 'Ctrl+' : ''}${shiftKey && !typesText ? 'Shift+' : ''}${typesText ? key.toLowerCase() : key}`;
+/** What a key types, or where a layout has no Latin letter or no digit there, what the same key types on QWERTY. */
+function characterOf({ key, code, shiftKey }) {
+  if (/^Digit[1-5]$/.test(code) && !shiftKey) return code.at(-1);
+  return (/^Key/.test(code) && /[^ -~]/.test(key) ? code.at(-1) : key).toLowerCase();
 }
 
-/** Calls `listener(name, { isTyping, isRepeat })` at each key, and keeps from the browser those that it answers with true. */
-export const onShortcut = (listener) =>
-  listen('keydown', (event) => {
-    if (event.altKey || event.isComposing || !event.key) return;
-    const isTyping = event.target.matches(FIELDS);
-    if (!listener(nameOf(event), { isTyping, isRepeat: event.repeat })) return;
-    event.preventDefault();
-    event.stopPropagation();
-  });
+/** Such as `z`, `Shift+ArrowLeft` or `Ctrl+z`. Command counts as Ctrl, and Shift alone only on keys that type nothing. */
+function nameOf(event) {
+  const [typesText, hasCtrl] = [event.key.length === 1, event.ctrlKey || event.metaKey];
+  const hasShift = event.shiftKey && (hasCtrl || !typesText);
+  return `${hasCtrl ? 'Ctrl+' : ''}${hasShift ? 'Shift+' : ''}${typesText ? characterOf(event) : event.key}`;
+}
+
+// Safari ends the composition before its last key, which then shows only by this code.
+const INPUT_METHOD_KEY = 229;
+
+const shortcutListeners = [];
+let isComposing = false;
+
+listen('keydown', (event) => {
+  isComposing = event.isComposing || event.keyCode === INPUT_METHOD_KEY;
+  if (event.altKey || isComposing || !event.key) return;
+  const [name, how] = [nameOf(event), { isTyping: event.target.matches(FIELDS), isRepeat: event.repeat }];
+  if (!shortcutListeners.some((listener) => listener(name, how))) return;
+  event.preventDefault();
+  event.stopPropagation();
+});
+
+/** Calls `listener(name, { isTyping, isRepeat })` at each key. The latest listener goes first, and true takes the key. */
+export function onShortcut(listener) {
+  shortcutListeners.unshift(listener);
+  return () => void shortcutListeners.splice(shortcutListeners.indexOf(listener), 1);
+}
+
+/** Whether the last key went to an input method, as the Escape that cancels a word does. */
+export const wasComposing = () => isComposing;
+
+/** Calls `listener` when the user turns to a text box. */
+export const onTyping = (listener) => listen('focusin', ({ target }) => target.matches('input, textarea') && listener());
 
 /** Calls `listener` with the `id` of each button that takes the focus, and with none when attention goes elsewhere. */
 export function onFocusChange(listener) {

@@ -10,7 +10,7 @@ export function useFollowUp(plan) {
   // The offer opens a dialog of this screen, so it cannot outlast it.
   useFocusEffect(useCallback(() => () => dispatch(withdrawOffer()), [dispatch]));
   return useMemo(() => {
-    const offer = (id) => ({ label: 'Next step', onPress: () => plan(id) });
+    const offer = (id) => ({ label: 'Next step', opensDialog: true, onPress: () => plan(id) });
     return {
       log: (id) => dispatch(logContact(id, offer(id))),
       finish: (action) => dispatch(finishAction(action, offer(action.contactId))),

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 import { useLatest } from '#components/useLatest.js';
 import { onBackKey, onShortcut } from '#services/keyboard';
-import { undoLast } from '#store/commands/save.js';
 
 /** The keys that need no card. */
 export function useScreenKeys({ isOn, searchBox, selection, openDialog, clearSearch }) {
@@ -15,8 +14,7 @@ export function useScreenKeys({ isOn, searchBox, selection, openDialog, clearSea
           '/': () => searchBox.current?.focus(),
           '?': () => openDialog({ kind: 'keys' }),
           f: () => openDialog({ kind: 'filters' }),
-          n: () => store.getState().toast?.offer?.onPress(),
-          'Ctrl+z': () => store.dispatch(undoLast()),
+          n: () => store.getState().toast?.offers[0]?.onPress(),
           ...(selection.selected && { Escape: selection.clear }),
         };
     if (!isRepeat) commands[name]?.();

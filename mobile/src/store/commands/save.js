@@ -1,5 +1,6 @@
 import { SaveError } from '#common/records/applyEdits.js';
 import { showError, showToast } from '../session/feedback.js';
+import { selectLastStep, stepAdded, stepTaken } from './undoSteps.js';
 
 function describeSaveFailure(error) {
   if (error instanceof SaveError) return error.message;
@@ -8,27 +9,47 @@ function describeSaveFailure(error) {
     : 'Not saved: this device could not store it. Try again.';
 }
 
+/** Resolves with the edits that would undo these, or with null once it has shown why they were not saved. */
+const commit = (edits, options) => async (dispatch, _getState, runtime) => {
+  try {
+    return await runtime.account.save(edits, options);
+  } catch (error) {
+    if (!options?.signal?.aborted) dispatch(showError(describeSaveFailure(error)));
+    return null;
+  }
+};
+
 /**
  * Saves Edits (see `common/records/edits.js`) and resolves with whether they were committed. A failure shows its reason.
- * `message` is the toast for success, and with `undoable` it offers Undo.
+ * `message` is the toast for success, with its `offer`. An `undoable` change is known to Undo by that message.
+ * Other options are the database's.
  */
 export const save =
-  (edits, { message, undoable = false, offer, draftKey } = {}) =>
-  async (dispatch, _getState, runtime) => {
-    try {
-      const undo = await runtime.account.save(edits, { draftKey });
-      if (message) dispatch(showToast(message, { undo: undoable && undo.length ? undo : undefined, offer }));
-      return true;
-    } catch (error) {
-      dispatch(showError(describeSaveFailure(error)));
-      return false;
-    }
+  (edits, { message, undoable = false, offer, ...options } = {}) =>
+  async (dispatch) => {
+    const undo = await dispatch(commit(edits, options));
+    if (!undo) return false;
+    const canUndo = undoable && undo.length > 0;
+    if (canUndo) dispatch(stepAdded({ message, edits: undo }));
+    if (message) dispatch(showToast(message, { canUndo, offer }));
+    return true;
   };
 
-/** Takes back the change that the toast reports. */
-export const undoLast = () => (dispatch, getState) => {
-  const undo = getState().toast?.undo;
-  return undo && dispatch(save(undo, { message: 'Undone' }));
+/** Takes back the last change, and resolves with the edits that did so, if any. */
+export const undoLast = () => async (dispatch, getState) => {
+  const step = selectLastStep(getState());
+  if (!step) return void dispatch(showToast('Nothing to undo'));
+  // Taken at once, so that a second Undo does not take it too.
+  dispatch(stepTaken());
+  const redo = await dispatch(commit(step.edits));
+  if (!redo) return void dispatch(stepAdded(step));
+
+  const canUndo = Boolean(selectLastStep(getState()));
+  if (!redo.length)
+    return void dispatch(showToast(`Not undone, as it has since been deleted or put back: ${step.message}`, { canUndo }));
+  const offer = { label: 'Redo', onPress: () => dispatch(save(redo, { message: step.message, undoable: true })) };
+  dispatch(showToast(`Undone: ${step.message}`, { canUndo, offer }));
+  return step.edits;
 };
 
 /** Null content removes the draft. Resolves with whether it was stored: if not, it is still on screen, and Save will say why. */

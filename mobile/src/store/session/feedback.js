@@ -6,17 +6,19 @@ export const feedbackSlice = createSlice({
   name: 'toast',
   initialState: null,
   reducers: {
-    /** `undo` holds edits that the toast offers to save. `offer` is one more button, as `{ label, onPress }`. */
+    /** `offer` is a button as `{ label, onPress }`, or a list of them. `canUndo` adds Undo. */
     showToast: {
-      prepare: (message, { undo, offer } = {}) => ({ payload: { id: nanoid(), message, undo, offer } }),
+      prepare: (message, { canUndo = false, offer = [] } = {}) => ({
+        payload: { id: nanoid(), message, canUndo, offers: [offer].flat() },
+      }),
       reducer: (_state, { payload }) => payload,
     },
     showError: {
-      prepare: (message) => ({ payload: { id: nanoid(), message, isError: true } }),
+      prepare: (message) => ({ payload: { id: nanoid(), message, offers: [], isError: true } }),
       reducer: (_state, { payload }) => payload,
     },
     dismissToast: () => null,
-    withdrawOffer: (state) => (state?.offer ? { ...state, offer: undefined } : state),
+    withdrawOffer: (state) => (state?.offers.some(({ opensDialog }) => opensDialog) ? null : state),
   },
   extraReducers: (builder) => builder.addCase(accountClosed, () => null),
 });
