@@ -9,6 +9,7 @@ const SHIPPED_AS_ESM = [
   'react-redux',
   '@reduxjs',
   '@shopify/flash-list',
+  '@exodus/bytes',
   'uuid',
 ];
 

@@ -45,6 +45,8 @@ const asciiDigit = (digit) => digit.charCodeAt(0) - ZEROS.find((zero) => zero <=
 /** Full-width characters and other scripts' digits as ASCII, without the invisible marks that pasting brings along. */
 export const plainCharacters = (text) => text.normalize('NFKC').replace(INVISIBLE, '').replace(OTHER_DIGITS, asciiDigit);
 
+export const oneLine = (text) => text.replace(/\s+/g, ' ').trim();
+
 /** Text without its case, accents, letter variants or character width. */
 export function fold(text) {
   if (!NOT_ASCII.test(text)) return text.toLowerCase();

@@ -51,7 +51,7 @@ export function validate(entity, input, stored) {
   }
   const unknown = unknownFields(entity, input);
   if (
-    !nestsWithin([data.payload, unknown], MOST_NESTING) ||
+    !nestsWithin([data.payload, data.base, unknown], MOST_NESTING) ||
     (unknown && JSON.stringify(unknown).length > LIMITS.unknownFieldsLength)
   ) {
     return { errors: { record: 'The record holds too much unrecognised data.' } };
