@@ -12,6 +12,7 @@ export const exhibitor = {
     country: ['Country', country()],
     notes: ['Notes', notes()],
     visitedAt: ['Visited', instant()],
+    formerly: ['Formerly', bookkeeping(notes())],
     createdAt: ['Added', bookkeeping(instant())],
   }),
 };
