@@ -1,0 +1,30 @@
+import { followMergeEdits } from '#common/records/merge.js';
+import { repeatWhenIdle } from '#services/idle.js';
+import { selectIsDownloaded } from '../session/sync.js';
+
+/** Keeps handing each survivor of a merge what reaches the merged-away record. Gives a function that stops it. */
+export const followMerges =
+  () =>
+  (_dispatch, getState, { account }) => {
+    let stopWaiting = null;
+
+    function follow() {
+      stopWaiting = null;
+      const state = getState();
+      // The next page of a pull may hold the Undo of a merge.
+      const edits = selectIsDownloaded(state) && !state.sync.progress?.hasMore ? followMergeEdits(state.records) : [];
+      // What cannot be stored stays where it is, in sight, and is tried again at the next change.
+      if (edits.length) account.save(edits).catch(() => {});
+    }
+
+    function followSoon() {
+      if (getState().records.merge.size) stopWaiting ??= repeatWhenIdle(follow);
+    }
+
+    followSoon();
+    const unsubscribe = account.subscribe(followSoon);
+    return () => {
+      unsubscribe();
+      stopWaiting?.();
+    };
+  };
