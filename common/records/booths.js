@@ -19,10 +19,10 @@ const namesOf = (record) => [record.company ?? record.name, formatStand(record)]
 const everCalled = oncePerRecord((record) => [...namesOf(record), ...(record.formerly?.split('\n') ?? [])]);
 const wasCalled = (record, text) => Boolean(record) && everCalled(record).includes(text);
 
-/** The `formerly` of an exhibitor or a show once `fields` are laid over it. */
-export function formerlyAfter(record, fields) {
+/** The `formerly` of an exhibitor or a show once `fields` are laid over it. It also answers to the names of any `absorbed` one. */
+export function formerlyAfter(record, fields, ...absorbed) {
   const now = namesOf({ ...record, ...fields });
-  const former = new Set(everCalled(record).filter((text) => !now.includes(text)));
+  const former = new Set([record, ...absorbed].flatMap(everCalled).filter((text) => !now.includes(text)));
   return [...former].join('\n').slice(-LIMITS.notesLength) || null;
 }
 

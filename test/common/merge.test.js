@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { timelineOf } from '#common/followUps/history.js';
-import { applyEdits } from '#common/records/applyEdits.js';
+import { startSave } from '#common/records/applyEdits.js';
 import { boothsOf, companyOf, whereMet } from '#common/records/booths.js';
 import { adding, linkEdit, removing } from '#common/records/edits.js';
 import { ENTITY_NAMES } from '#common/records/entities.js';
@@ -16,9 +16,9 @@ function openFair() {
   let now = Date.parse('2026-04-15');
   const fair = {
     save(edits) {
-      const { rows, undo } = applyEdits(edits, stored, { now: (now += 1000), newId: randomUUID });
-      for (const [key, row] of rows) stored.set(key, row);
-      return undo;
+      const { apply, undo } = startSave({ now: (now += 1000), newId: randomUUID });
+      for (const [key, row] of apply(edits, stored)) stored.set(key, row);
+      return undo();
     },
     all: (entity) =>
       [...stored.values()].flatMap((row) => (row.entity === entity && !row.deleted ? readRecord(entity, row) : [])),

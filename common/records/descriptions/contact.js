@@ -15,6 +15,7 @@ export const contact = {
     emails: ['Emails', list('email')],
     phones: ['Phones', list('phone')],
     handle: ['Messaging handle', line()],
+    website: ['Website', line()],
     tags: ['Tags', list('tag')],
     relationshipType: ['Relationship type', choice(RELATIONSHIPS, 'supplier')],
     notes: ['Notes', notes()],

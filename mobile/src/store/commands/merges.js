@@ -12,7 +12,7 @@ export const followMerges =
       stopWaiting = null;
       const state = getState();
       // The next page of a pull may hold the Undo of a merge.
-      const edits = selectIsDownloaded(state) && !state.sync.progress?.hasMore ? followMergeEdits(state.records) : [];
+      const edits = selectIsDownloaded(state) ? followMergeEdits(state.records) : [];
       // What cannot be stored stays where it is, in sight, and is tried again at the next change.
       if (edits.length) account.save(edits).catch(() => {});
     }
