@@ -1,37 +1,42 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { FAILURES_BEFORE_ERROR } from '#sync/engine.js';
+import { cuttingLink } from './simulation/network.js';
 import { HOUR, story } from './support/story.js';
 
 const gapsInSeconds = (requests) => requests.slice(1).map(({ at }, index) => (at - requests[index].at) / 1000);
 
 it(
-  'pulls at the start and every 60 s, with an empty queue',
+  'pulls at the start and every 60 s in the background, with an empty queue',
   story(async ({ phone, laptop, time }) => {
+    phone.engine.setInFront(false);
     await phone.engine.start();
     const id = await laptop.add('contact', { name: 'Inês' });
     await laptop.sync();
     await time.advance(120_000);
     assert.deepEqual(gapsInSeconds(phone.requests), [60, 60]);
-    assert.equal(phone.get(id).name, 'Inês');
+    assert.deepEqual([phone.get(id).name, phone.waits], ['Inês', []]);
   }),
 );
 
 it(
-  'sends ten edits of a contact as one change, a second later, in one round trip',
+  'sends a save at once, and those made meanwhile together',
   story(async ({ phone, time, onServer }) => {
     await phone.engine.start();
     const id = await phone.add('contact', { name: 'Inês' });
-    for (let edit = 1; edit <= 10; edit++) await phone.edit('contact', id, { notes: `edit ${edit}` });
-    await time.advance(999);
-    assert.equal(phone.pending().length, 1);
-    await time.advance(1);
+    phone.link = cuttingLink(time, { roundTripMs: 400, bytesPerSecond: Infinity });
+    for (let edit = 1; edit <= 10; edit++) {
+      await time.advance(30);
+      await phone.edit('contact', id, { notes: `edit ${edit}` });
+    }
+    await phone.add('contact', { name: 'Wei' });
+    await time.advance(500);
     assert.deepEqual(phone.pending(), []);
     assert.deepEqual(
       phone.requests.slice(1).map(({ changes }) => changes.length),
-      [1],
+      [1, 2],
     );
-    assert.equal((await onServer()).contact[0].notes, 'edit 10');
+    assert.equal((await onServer()).contact.find((contact) => contact.id === id).notes, 'edit 10');
   }),
 );
 

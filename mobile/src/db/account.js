@@ -4,7 +4,14 @@ import { loadRecords, storedEntities } from './rows.js';
 import { saveEdits } from './save.js';
 
 /** The columns of an account's row that change, by the name under which the account shows them. */
-const COLUMNS = { user: 'user', seen: 'seen', seenAt: 'seen_at', clockOffset: 'clock_offset', deleting: 'deleting' };
+const COLUMNS = {
+  user: 'user',
+  seen: 'seen',
+  seenAt: 'seen_at',
+  hasMore: 'has_more',
+  clockOffset: 'clock_offset',
+  deleting: 'deleting',
+};
 
 export const ACCOUNT_COLUMNS = [
   'id',

@@ -1,5 +1,6 @@
 // What a sync takes from the queue, and what it notes there when a push fails.
 import { LIMITS } from '#common/limits.js';
+import { withBases } from './bases.js';
 import { countFailure, readChanges, setStatus } from './pendingChanges.js';
 import { holdChildren, releaseOverLimit } from './planLimits.js';
 import { queueLost } from './restore/doubt.js';
@@ -10,23 +11,39 @@ const ENVELOPE_BYTES = 200;
 
 export const sizeOf = (change) => ENVELOPE_BYTES + (change.deleted ? 0 : change.bytes);
 
-/** The oldest queued changes that fit in `maxBytes`, and always at least one if any is queued. */
-export const nextBatch = (account, maxBytes) =>
-  account.connection.write(async (sql) => {
+const anyChange = (condition) => `EXISTS (SELECT 1 FROM pending_changes WHERE account = a.id AND ${condition})`;
+const SURVEY = `SELECT
+  ${anyChange("entity = 'publicCard' AND +status = 'queued'")} AS hasCard,
+  ${anyChange("status = 'queued' AND entity != 'publicCard'")} AS hasQueued,
+  ${anyChange("status = 'over_limit'")} AS hasOverLimit,
+  EXISTS (SELECT 1 FROM records INDEXED BY records_lost WHERE account = a.id AND lost_since IS NOT NULL) AS hasLost
+  FROM (SELECT ? AS id) a`;
+
+/** What kinds of work wait. One question spares a sync the rest, each of which is a trip to a worker in a browser. */
+export const survey = (account) => account.connection.read(async (sql) => (await sql.all(SURVEY, account.id))[0]);
+
+/** The oldest queued changes that fit in `maxBytes`, and always at least one if any is queued. Takes the survey. */
+export async function nextBatch(account, maxBytes, { hasQueued, hasOverLimit }) {
+  if (!hasQueued) return [];
+  const limit = Math.min(Math.ceil(maxBytes / ENVELOPE_BYTES), LIMITS.changesPerPush);
+  return account.connection[hasOverLimit ? 'write' : 'read'](async (sql) => {
     for (;;) {
-      const queued = await readChanges(sql, account, { status: 'queued', limit: LIMITS.changesPerPush });
+      const queued = await readChanges(sql, account, { status: 'queued', limit });
       if (!queued.length) return queued;
       let bytes = 0;
-      const batch = (await holdChildren(sql, account, queued)).filter(
+      const batch = (hasOverLimit ? await holdChildren(sql, account, queued) : queued).filter(
         (change, index) => (bytes += sizeOf(change)) <= maxBytes || index === 0,
       );
-      if (batch.length) return withReplaced(sql, account, batch);
+      if (batch.length) return withBases(sql, account, await withReplaced(sql, account, batch));
     }
   });
+}
 
-/** After a complete pull, queues what a restored server lacks and what the plan now has room for. Gives how many. */
-export const requeue = (account) =>
-  account.connection.write(async (sql) => (await queueLost(sql, account)) + (await releaseOverLimit(sql, account)));
+/** After a complete pull, queues what a restored server lacks and what there may now be room for. Gives how many. */
+export const requeue = (account, storageTrials) =>
+  account.connection.write(
+    async (sql) => (await queueLost(sql, account)) + (await releaseOverLimit(sql, account, storageTrials)),
+  );
 
 export const setAside = (account, changes, reason) =>
   account.connection.write((sql) => setStatus(sql, account, changes, 'rejected', reason));

@@ -5,6 +5,7 @@ import { ITS_CHANGE, keyList, LISTED_RECORDS, parseRow, ROW_COLUMNS } from './ro
  * @typedef {object} Change a waiting Row, with its place in the queue
  * @property {number} position its place, which later saves keep
  * @property {number} seq the number of its latest save
+ * @property {string | null} lastError
  * @property {number} bytes the size of its payload
  * @property {number[]} [replaces] in a batch, the fingerprints of the versions that it overwrote
  */
@@ -50,7 +51,7 @@ export async function enqueue(sql, account, keys) {
 /** Waiting changes of one status with their rows, oldest first. `cards` picks the owner's card in place of the records. */
 export async function readChanges(sql, account, { status, limit = -1, cards = false }) {
   const rows = await sql.all(
-    `SELECT ${ROW_COLUMNS}, p.position, p.seq, coalesce(length(CAST(r.payload AS BLOB)), 0) AS bytes FROM ${CHANGES}
+    `SELECT ${ROW_COLUMNS}, p.position, p.seq, p.last_error AS lastError, coalesce(length(CAST(r.payload AS BLOB)), 0) AS bytes FROM ${CHANGES}
      WHERE p.account = ? AND p.status = ? AND (p.entity = 'publicCard') = ${Number(cards)} ORDER BY p.position LIMIT ${Number(limit)}`,
     account.id,
     status,

@@ -1,4 +1,5 @@
-// Changes that wait for room in the plan, and their children that wait with them.
+// Changes that wait for room in the plan or in the server's storage, and their children that wait with them.
+// Only those that wait for storage have a `lastError`: the server's reason.
 import { parentKeys, recordKey } from '#common/records/entities.js';
 import { allowance, LIMITED_ENTITIES } from '#common/plans.js';
 import { readChanges, setStatus } from './pendingChanges.js';
@@ -23,7 +24,6 @@ export async function holdChildren(sql, account, changes) {
     "SELECT entity, entity_id AS id FROM pending_changes WHERE account = ? AND status = 'over_limit'",
     account.id,
   );
-  if (!overLimit.length) return changes;
   const heldKeys = new Set(overLimit.map(keyOf));
   spreadToChildren(heldKeys, changes);
   await setStatus(
@@ -38,21 +38,30 @@ export async function holdChildren(sql, account, changes) {
 async function roomFor(sql, account, entity) {
   const [{ count }] = await sql.all(
     `SELECT count(*) AS count FROM records r LEFT JOIN pending_changes p ON ${ITS_CHANGE}
-     WHERE r.account = ? AND r.entity = ? AND NOT r.deleted AND p.status IS NOT 'over_limit'`,
+     WHERE r.account = ? AND r.entity = ? AND NOT r.deleted AND (p.status IS NOT 'over_limit' OR p.last_error IS NOT NULL)`,
     account.id,
     entity,
   );
   return Math.max(0, allowance(account.user.plan, entity) - count);
 }
 
-/** Queues again the oldest over-limit records that the plan now has room for, with their children. Gives how many. */
-export async function releaseOverLimit(sql, account) {
+/** Only the server knows whether its storage has room, so `trials` of these are offered to it, and the rest stay. */
+function heldForStorage(waiting, trials) {
+  const waitingKeys = new Set(waiting.map(keyOf));
+  const isChild = ({ entity, payload }) => parentKeys(entity, payload).some((key) => waitingKeys.has(key));
+  const refused = waiting.filter(({ lastError }) => lastError);
+  return [...refused.filter((change) => !isChild(change)), ...refused.filter(isChild)].slice(trials);
+}
+
+/** Queues again the oldest over-limit records that there may now be room for, with their children. Gives how many. */
+export async function releaseOverLimit(sql, account, storageTrials) {
   const waiting = await readChanges(sql, account, { status: 'over_limit' });
   if (!waiting.length) return 0;
-  const heldKeys = new Set();
+  const heldKeys = new Set(heldForStorage(waiting, storageTrials).map(keyOf));
   for (const entity of LIMITED_ENTITIES) {
     const room = await roomFor(sql, account, entity);
-    for (const change of waiting.filter((one) => one.entity === entity).slice(room)) heldKeys.add(keyOf(change));
+    for (const change of waiting.filter((one) => one.entity === entity && !one.lastError).slice(room))
+      heldKeys.add(keyOf(change));
   }
   spreadToChildren(heldKeys, waiting);
   const released = waiting.filter((change) => !heldKeys.has(keyOf(change)));

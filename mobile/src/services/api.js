@@ -102,6 +102,14 @@ export function createApi({ server, token: firstToken, adapter, onUnauthorized =
     },
     sync: {
       pull: (position) => call(isPage, { url: '/sync/pull', params: position, ...syncOptions }),
+      wait: (position, signal) =>
+        call(isPage, {
+          url: '/sync/pull',
+          params: position,
+          ...syncOptions,
+          timeout: position.wait * 1000 + CALL_TIMEOUT_MS,
+          signal,
+        }),
       push: (batch) =>
         call((body) => isPage(body) && body.results?.length === batch.changes.length, {
           method: 'post',

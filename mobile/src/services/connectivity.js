@@ -1,11 +1,15 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 
-/** Calls `listener` whenever the app comes to the foreground. Gives a function that stops it. */
-export function onForeground(listener) {
-  const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+/** Tells `listener` true whenever the app comes to the front, and false when it leaves. Gives a function that stops it. */
+export function onFrontOrBack(listener) {
+  if (AppState.currentState === 'background') listener(false);
+  // iOS's `inactive` is still on screen.
+  const subscription = AppState.addEventListener('change', (state) => state !== 'inactive' && listener(state === 'active'));
   return () => subscription.remove();
 }
+
+export const onForeground = (listener) => onFrontOrBack((isInFront) => isInFront && listener());
 
 /** Tells `listener` whether there is a network, now and at each change. A server on the hall's own network needs no internet. */
 export function onConnectivity(listener) {

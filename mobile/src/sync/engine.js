@@ -1,7 +1,9 @@
 // Decides when to sync: the triggers, the backoff, and one run at a time.
+import { createExchange } from './exchange.js';
+import { createLinkGauge } from './linkGauge.js';
+import { createListener } from './listener.js';
 import { createRunner } from './run.js';
 
-const AFTER_WRITE_MS = 1000;
 const INTERVAL_MS = 60_000;
 const FIRST_BACKOFF_MS = 5000;
 const LONGEST_BACKOFF_MS = 300_000;
@@ -32,10 +34,15 @@ export const systemClock = {
  * Nothing happens by itself until `start`. An `unauthorized` error stops the engine.
  */
 export function createSyncEngine({ account, api, storage, clock = systemClock, onStatus = () => {} }) {
-  const run = createRunner({ account, api, storage, clock });
+  const exchange = createExchange({ account, api, storage, clock });
+  const gauge = createLinkGauge();
+  const run = createRunner({ account, api, exchange, gauge, clock });
+  const listener = createListener({ account, exchange, clock, onEnd: sync });
   let status = { ...FIRST_STATUS, lastSyncedAt: account.seenAt };
   let isStarted = false;
   let isStopped = false;
+  let isInFront = true;
+  let hasUnseenSave = false;
   let timer = null;
   let current = null;
   let following = null;
@@ -48,22 +55,31 @@ export function createSyncEngine({ account, api, storage, clock = systemClock, o
 
   function schedule(ms) {
     clock.clearTimeout(timer);
-    if (isStarted && !isStopped) timer = clock.setTimeout(() => status.online && syncNow(), ms);
+    if (isStarted && !isStopped) timer = clock.setTimeout(() => status.online && sync(), ms);
   }
 
-  async function attempt() {
+  function listen() {
+    if (isStarted && !isStopped && isInFront && status.online) listener.listen();
+  }
+
+  async function attempt(heard) {
     clock.clearTimeout(timer);
+    listener.drop();
     report({ running: true, nextTryAt: null });
     const ended = { running: false, progress: null };
     try {
-      // The system is sometimes wrong about being offline, and an answer proves it.
       await run({
-        onProgress: (progress) => report({ progress, online: true }),
+        heard,
+        onLook: () => (hasUnseenSave = false),
+        // The system is sometimes wrong about being offline, and an answer proves it.
+        onProgress: (progress) =>
+          report({ progress, online: true, ...(progress.sent + progress.received > 0 && { failures: 0, error: null }) }),
         isStopped: () => isStopped,
         countsAsFailure: () => status.online && !isStopped,
       });
       report({ ...ended, failures: 0, error: null, lastSyncedAt: account.seenAt });
-      schedule(INTERVAL_MS);
+      schedule(hasUnseenSave ? 0 : INTERVAL_MS);
+      if (!hasUnseenSave && !following) listen();
     } catch ({ code = 'device', message }) {
       if (code === 'unauthorized') isStopped = true;
       const failures = status.failures + Number(status.online);
@@ -74,43 +90,51 @@ export function createSyncEngine({ account, api, storage, clock = systemClock, o
     return status;
   }
 
-  /** Syncs at once, whatever the backoff or the system says, and resolves with the status. A call during a run gets a run of its own after it. */
-  function syncNow() {
+  function sync(heard) {
     if (isStopped) return Promise.resolve(status);
-    if (!current) return (current = attempt().finally(() => (current = null)));
+    if (!current) return (current = attempt(heard).finally(() => (current = null)));
     return (following ??= current.then(() => {
       following = null;
-      return syncNow();
+      return sync();
     }));
   }
 
   function afterWrite() {
-    if (status.failures) return;
-    if (current) current.then(afterWrite);
-    else schedule(AFTER_WRITE_MS);
+    hasUnseenSave = true;
+    if (!status.running && !status.failures) schedule(0);
   }
 
   return {
-    syncNow,
+    /** Syncs at once, whatever the backoff or the system says, and resolves with the status. A call during a run gets a run of its own after it. */
+    syncNow: () => sync(),
 
     start() {
       isStarted = true;
       unsubscribe = account.subscribe(({ saved }) => saved && afterWrite());
-      return syncNow();
+      return sync();
     },
 
     /** Tells the engine what the system says of the network. */
     setOnline(online) {
-      // Another network while still online is a reconnect too.
-      if (online === status.online && !(online && status.failures)) return;
+      // Another network while still online is a reconnect too, and leaves a wait hanging on the old one.
+      listener.close();
+      if (online === status.online && !(online && status.failures)) return status.running || listen();
       report({ online, nextTryAt: null });
-      if (online && isStarted) syncNow();
+      if (online && isStarted) sync();
+    },
+
+    /** Tells the engine whether the app is in front, which is when it listens for other devices' changes. */
+    setInFront(inFront) {
+      isInFront = inFront;
+      if (inFront) sync();
+      else listener.close();
     },
 
     /** Resolves once nothing more will be written. Abort the API client first, or this waits for the request in flight. */
     async stop() {
       isStopped = true;
       unsubscribe();
+      listener.close();
       clock.clearTimeout(timer);
       await current;
     },

@@ -70,7 +70,7 @@ function storyMoves(device, time) {
   };
 }
 
-/** A device notes each of its `requests`. Its `link(config, send)`, when set, stands between it and the server. */
+/** A device notes each of its `requests`, and apart from those its `waits`. Its `link(config, send)`, when set, stands between it and the server. */
 export async function startStory(t, { plan = 'paid' } = {}) {
   const time = createVirtualTime();
   const backend = await createFakeBackend({ clock: time, defaultPlan: plan });
@@ -79,9 +79,9 @@ export async function startStory(t, { plan = 'paid' } = {}) {
   const session = await auth.signUp({ email: EMAIL, password: PASSWORD });
 
   async function addDevice(options) {
-    const requests = [];
+    const [requests, waits] = [[], []];
     function adapter(config) {
-      requests.push({
+      (config.params?.wait ? waits : requests).push({
         at: time.now(),
         url: config.url,
         text: config.data ?? '',
@@ -91,7 +91,7 @@ export async function startStory(t, { plan = 'paid' } = {}) {
       return device.link ? device.link(config, backend.adapter) : backend.adapter(config);
     }
     const device = await createPhone({ time, adapter, session, newId: randomUUID, ...options });
-    return Object.assign(device, { requests }, storyMoves(device, time));
+    return Object.assign(device, { requests, waits }, storyMoves(device, time));
   }
 
   const [phone, laptop] = [await addDevice(), await addDevice()];

@@ -17,7 +17,7 @@ export const SYNC_LOOKS = {
 };
 
 const useStyles = makeStyles(({ size, space }) => ({
-  target: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.sm },
+  target: { minHeight: size.touch, justifyContent: 'center', gap: space.xxs, paddingHorizontal: space.sm },
 }));
 
 export function SyncBadge() {
@@ -25,13 +25,16 @@ export function SyncBadge() {
   const navigation = useNavigation();
   const kind = useSelector((state) => selectSyncSummary(state).kind);
   const label = useSelector((state) => selectSyncSummary(state).label);
-  const toReview = useSelector((state) => (kind === 'synced' ? selectReviewCount(state) : 0));
-  const badge = toReview
-    ? { tone: 'warning', icon: 'history', label: `Synced, ${toReview} to review` }
-    : { ...SYNC_LOOKS[kind], label };
+  const toReview = useSelector(selectReviewCount);
+  const review = toReview > 0 && `${toReview} to review`;
   return (
-    <Touchable aria-label={`Sync status: ${badge.label}`} style={styles.target} onPress={() => navigation.navigate('Sync')}>
-      <Badge {...badge} />
+    <Touchable
+      aria-label={`Sync status: ${label}${review ? `, ${review}` : ''}`}
+      style={styles.target}
+      onPress={() => navigation.navigate('Sync')}
+    >
+      {!(review && kind === 'synced') && <Badge {...SYNC_LOOKS[kind]} label={label} />}
+      {review && <Badge tone="warning" icon="history" label={review} />}
     </Touchable>
   );
 }

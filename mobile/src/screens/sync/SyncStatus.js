@@ -11,7 +11,7 @@ import { selectQueueCounts, selectSyncSummary, syncNow } from '#store/session/sy
 
 const SAFE = 'Everything you save is kept on this device.';
 
-function explain({ running, online, error, failures, nextTryAt }, { queued, over_limit: overLimit, rejected }) {
+function explain({ running, online, error, failures, nextTryAt, isDownloaded }, { queued, over_limit: overLimit, rejected }) {
   if (running) return 'Syncing…';
   if (!online) return `There is no connection. ${SAFE} It goes up by itself once you are back online.`;
   if (error) {
@@ -19,10 +19,16 @@ function explain({ running, online, error, failures, nextTryAt }, { queued, over
       error.code === 'device' ? 'This device could not store what the server sent. It may be out of storage.' : error.message;
     return `${cause} ${SAFE} Failed ${countOf(failures, 'time')}${nextTryAt ? `; the next try is at ${formatTime(nextTryAt)}` : ''}.`;
   }
+  if (!isDownloaded) return 'Your records are about to download.';
   if (queued) return 'Your changes are about to go up.';
   return overLimit + rejected
     ? 'Some changes cannot go up yet. The rest are on the server.'
     : 'Everything on this device is on the server.';
+}
+
+function describeLastSync({ lastSyncedAt, isDownloaded }) {
+  if (isDownloaded) return lastSyncedAt && `Last synced ${formatInstant(lastSyncedAt)}`;
+  return 'This device has not finished downloading your records, so some may be missing here.';
 }
 
 function Progress({ sent, received, waiting }) {
@@ -56,7 +62,7 @@ export function SyncStatus({ children }) {
       <Text>{explain(sync, counts)}</Text>
       {sync.running && <Progress sent={0} received={0} {...sync.progress} waiting={counts.queued} />}
       <Text variant="caption" tone="subtle">
-        {sync.lastSyncedAt ? `Last synced ${formatInstant(sync.lastSyncedAt)}` : 'Not synced yet'}
+        {describeLastSync(sync)}
       </Text>
       <Row wraps>
         <Button mode="contained-tonal" icon="sync" label="Retry" onPress={() => dispatch(syncNow())} />
