@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import { Icon } from '#components/Icon.js';
+import { GestureRoot } from '#components/primitives/GestureRoot';
 import { Toast } from '#components/Toast.js';
 import { Navigator } from './navigation/Navigator.js';
 import { BlockedScreen } from './screens/signIn/BlockedScreen.js';
@@ -31,13 +31,13 @@ function ThemedApp() {
   useEffect(() => void (Screen && hideSplash()), [Screen]);
   return (
     <ThemeContext.Provider value={theme}>
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+      <GestureRoot style={{ flex: 1, backgroundColor: theme.colors.background }}>
         <PaperProvider theme={theme.paper} settings={PAPER_SETTINGS}>
           <StatusBar style={theme.isDark || phase === 'signedIn' ? 'light' : 'dark'} />
           {Screen && <Screen />}
           <Toast />
         </PaperProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </ThemeContext.Provider>
   );
 }

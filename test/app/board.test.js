@@ -30,7 +30,7 @@ test('check 7: a contact due yesterday in In Talks is flagged overdue, and Won c
   await user.tap('Move to Won');
   await seeColumn('Won', ['Ana']);
   await user.seeNo(/Overdue/);
-  expect(screen.getByRole('tab', { name: 'Follow-ups' }).props.accessibilityLabel).toBe('Follow-ups');
+  expect(screen.getByRole('button', { name: 'Follow-ups' }).props.accessibilityLabel).toBe('Follow-ups');
 });
 
 test('a card dropped on a state chip moves, redraws no other card, and Undo brings it back', async () => {

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { makeStyles, useTheme } from '#theme/index.js';
+import { Box } from './primitives/elements';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
@@ -23,11 +23,11 @@ export function Badge({ label, tone = 'neutral', icon }) {
   const { colors, size } = useTheme();
   const { text, fill } = colors.tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: fill }]}>
+    <Box style={[styles.badge, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={size.smallIcon} color={text} />}
       <Text variant="badge" tone={tone} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { makeStyles } from '#theme/index.js';
+import { Box } from './primitives/elements';
 
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
@@ -9,10 +9,10 @@ const useStyles = makeStyles(({ space }) => ({
 
 export function Row({ wraps = false, style, ...rest }) {
   const styles = useStyles();
-  return <View style={[styles.row, wraps && styles.wraps, style]} {...rest} />;
+  return <Box style={[styles.row, wraps && styles.wraps, style]} {...rest} />;
 }
 
 /** Takes the room that is left in a row. */
 export function Fill({ style, ...rest }) {
-  return <View style={[useStyles().fill, style]} {...rest} />;
+  return <Box style={[useStyles().fill, style]} {...rest} />;
 }

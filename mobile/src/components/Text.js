@@ -1,5 +1,5 @@
-import { Text as NativeText } from 'react-native';
 import { makeStyles } from '#theme/index.js';
+import { Words } from './primitives/elements';
 
 // From style sheets, since a browser works out an inline style again at every draw.
 const useVariants = makeStyles(({ type }) => ({ ...type }));
@@ -12,5 +12,5 @@ const useTones = makeStyles(({ colors }) => ({
 /** `variant` names a type style in the theme. `tone` is `subtle`, or one of the theme's tones. */
 export function Text({ variant = 'body', tone, style, ...rest }) {
   const tones = useTones();
-  return <NativeText style={[useVariants()[variant], tones[tone] ?? tones.plain, style]} {...rest} />;
+  return <Words style={[useVariants()[variant], tones[tone] ?? tones.plain, style]} {...rest} />;
 }

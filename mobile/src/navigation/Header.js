@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRouteBeside } from '#components/beside.js';
 import { IconButton } from '#components/Button.js';
 import { SyncBadge } from '#components/sync/SyncBadge.js';
 import { Text } from '#components/Text.js';
 import { makeStyles, useTheme } from '#theme/index.js';
-import { useOffstageStyle } from './stage';
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
   header: { backgroundColor: colors.header },
@@ -18,8 +18,9 @@ export function Header({ navigation, options, back }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
+  const beside = useRouteBeside();
   return (
-    <View role="banner" style={[styles.header, useOffstageStyle(), { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View role="banner" style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.bar}>
         {back && <IconButton icon="arrow-left" label="Back" color={colors.onHeader} onPress={() => navigation.goBack()} />}
         <Text
@@ -32,7 +33,7 @@ export function Header({ navigation, options, back }) {
           {options.title}
         </Text>
         {options.action && <IconButton color={colors.onHeader} {...options.action} />}
-        <SyncBadge />
+        {!beside && <SyncBadge />}
       </View>
     </View>
   );

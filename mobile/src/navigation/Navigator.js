@@ -12,8 +12,8 @@ import { makeStyles, useTheme } from '#theme/index.js';
 import { Header } from './Header.js';
 import { createLinking, noteScreens, tabName } from './linking.js';
 import { STACK_SCREENS, TABS } from './routes.js';
-import { STAGE_OPTIONS, useOffstageStyle } from './stage';
-import { TabBar } from './TabBar.js';
+import { STAGE } from './stage';
+import { useTabOptions } from './tabBar.js';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -24,7 +24,7 @@ function ScreenBody({ opensEarly, children }) {
   const isReady = useSelector((state) => opensEarly || selectIsLoaded(state));
   const { left, right } = useSafeAreaInsets();
   return (
-    <View role="main" style={[useStyles().body, useOffstageStyle(), { paddingLeft: left, paddingRight: right }]}>
+    <View role="main" style={[useStyles().body, { paddingLeft: left, paddingRight: right }]}>
       {isReady ? <CrashGuard>{children}</CrashGuard> : <Skeleton />}
     </View>
   );
@@ -42,8 +42,7 @@ const stackScreen = ({ name, title, component, opensEarly }) => (
   />
 );
 
-const STACK_OPTIONS = { ...STAGE_OPTIONS, header: (props) => <Header {...props} /> };
-const TAB_OPTIONS = { headerShown: false };
+const STACK_OPTIONS = { header: (props) => <Header {...props} /> };
 
 // Never a record's name, which would stay in the browser's history after its deletion.
 const DOCUMENT_TITLE = {
@@ -53,13 +52,16 @@ const DOCUMENT_TITLE = {
 
 const tabScreens = TABS.map((tab) => {
   const TabStack = () => (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>{[tab, ...STACK_SCREENS].map(stackScreen)}</Stack.Navigator>
+    <Stack.Navigator {...STAGE} screenOptions={STACK_OPTIONS}>
+      {[tab, ...STACK_SCREENS].map(stackScreen)}
+    </Stack.Navigator>
   );
   return <Tabs.Screen key={tab.name} name={tabName(tab)} component={TabStack} />;
 });
 
 export function Navigator() {
   const [linking] = useState(createLinking);
+  const tabOptions = useTabOptions();
   return (
     <NavigationContainer
       theme={useTheme().navigation}
@@ -67,7 +69,7 @@ export function Navigator() {
       onStateChange={noteScreens}
       documentTitle={DOCUMENT_TITLE}
     >
-      <Tabs.Navigator backBehavior="history" screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Navigator backBehavior="history" screenOptions={tabOptions}>
         {tabScreens}
       </Tabs.Navigator>
     </NavigationContainer>

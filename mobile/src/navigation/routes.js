@@ -1,4 +1,5 @@
 // Every screen. Parameters are plain text, so that a browser's address can hold them.
+import { RECORD_SCREENS } from '#components/records/recordScreens.js';
 import { BoardScreen } from '#screens/board/BoardScreen.js';
 import { ExhibitionsScreen } from '#screens/exhibitions/ExhibitionsScreen.js';
 import { MyCardScreen } from '#screens/myCard/MyCardScreen.js';
@@ -48,3 +49,12 @@ export const TABS = [
 
 /** These can be opened from any tab, and stay in that tab's stack. */
 export const STACK_SCREENS = [...CAPTURE_SCREENS, ...FOLLOW_UP_SCREENS, ...LIST_SCREENS, ...SYNC_SCREENS];
+
+const { exhibition: _show, ...SMALL_RECORDS } = RECORD_SCREENS;
+const BESIDE = new Set(Object.values(SMALL_RECORDS).flatMap(({ open, edit }) => [open, edit]));
+
+/** On a laptop, these open beside the screen that they came from. */
+export const opensBeside = ({ name }) => BESIDE.has(name);
+
+/** The camera stops when a record opens, so it would stand there dark. */
+export const sharesItsRoom = (route) => Boolean(route) && route.name !== 'ScanCard';

@@ -1,3 +1,2 @@
-// On a phone the native stack hides the screens beneath the top one.
-export const STAGE_OPTIONS = {};
-export const useOffstageStyle = () => undefined;
+// On a phone the native stack draws the screens, one over the other.
+export const STAGE = {};

@@ -21,6 +21,8 @@ export const size = {
   qrMargin: 32,
   dialog: 480,
   content: 760,
+  laptop: 1000,
+  pane: 440,
 };
 
 export const opacity = { disabled: 0.5, pressed: 0.7 };

@@ -24,7 +24,13 @@ const press = async (name, role = 'button') => fireEvent.press((await screen.fin
 export const user = {
   tap: (name) => press(name),
   toggle: (name) => press(name, 'switch'),
-  openTab: (name) => press(startingWith(name), 'tab'),
+  // On iOS the tab bar's items are buttons.
+  async openTab(name) {
+    const isTab = ({ props }) => props.role === 'tab' || props.accessibilityLargeContentTitle === name;
+    const findTab = () => screen.getAllByRole(/^(tab|button)$/, { name: startingWith(name) }).findLast(isTab);
+    await waitFor(() => expect(findTab()).toBeDefined());
+    await fireEvent.press(findTab());
+  },
   /** Opens the card whose label starts with this. */
   openCard: async (title) => fireEvent.press((await screen.findAllByLabelText(startingWith(title)))[0]),
   async fill(values) {

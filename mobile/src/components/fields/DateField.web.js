@@ -17,8 +17,11 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
   },
 }));
 
+/** Typed as 27, a year comes as 0027. It passes through 0002 and 0020 on the way to 2027, so it is mended only once left. */
+const withCentury = (day) => day.replace(/^00/, '20');
+
 /** The browser's own date input, whose value is already `YYYY-MM-DD`. */
-export function DateField({ value, onChange, ...field }) {
+export function DateField({ value = '', onChange, ...field }) {
   const style = useStyles().input;
   return (
     <BoxedField {...field}>
@@ -29,6 +32,7 @@ export function DateField({ value, onChange, ...field }) {
         value,
         style,
         onChange: (event) => onChange(event.target.value),
+        onBlur: () => withCentury(value) !== value && onChange(withCentury(value)),
       })}
     </BoxedField>
   );

@@ -10,7 +10,7 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
     marginHorizontal: space.xs,
     paddingHorizontal: space.sm,
     borderWidth: 0,
-    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
+    ...Platform.select({ web: { textOverflow: 'ellipsis', fontFamily: 'System' } }),
     borderRadius: radius.control,
     color: colors.text,
     backgroundColor: colors.card,

@@ -3,9 +3,7 @@
 import { OWN_CARD } from '#common/cards/publicCard.js';
 import { ENTITY_NAMES, recordKey } from '#common/records/entities.js';
 import { accountClosed, committed, entitiesLoaded } from '../actions.js';
-import { nextVersion } from './versions.js';
-
-const put = (map, key, value) => (value ? map.set(key, value) : map.delete(key));
+import { put, withChanges } from './versions.js';
 
 export const NO_RECORDS = Object.fromEntries([...ENTITY_NAMES, OWN_CARD.entity].map((entity) => [entity, new Map()]));
 
@@ -13,14 +11,10 @@ export const NO_RECORDS = Object.fromEntries([...ENTITY_NAMES, OWN_CARD.entity].
 export function records(state = NO_RECORDS, action) {
   if (accountClosed.match(action)) return NO_RECORDS;
   if (!committed.match(action) || !action.payload.records) return state;
+  const byEntity = {};
+  for (const change of action.payload.records) (byEntity[change.entity] ??= []).push(change);
   const next = { ...state };
-  const versions = {};
-  for (const { entity, id, record } of action.payload.records) {
-    const { copy, ids } = (versions[entity] ??= nextVersion(state[entity] ?? new Map()));
-    put(copy, id, record);
-    ids.push(id);
-    next[entity] = copy;
-  }
+  for (const [entity, changes] of Object.entries(byEntity)) next[entity] = withChanges(state[entity] ?? new Map(), changes);
   return next;
 }
 

@@ -2,7 +2,8 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { allowance, hasRoom } from '#common/plans.js';
-import { changedIds } from './versions.js';
+import { following } from '../indexes/following.js';
+import { changedContactIds, changedIds, put } from './versions.js';
 
 /** Remembers only its last result. The default keeps one for every Map that is still reachable. */
 export const derive = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize });
@@ -44,18 +45,19 @@ function groupAll(records, field, previous) {
   return groups;
 }
 
-/** The groups after additions, and edits that left each record in its group, or null after any other change. */
+/** The groups after additions, deletes, and edits that left each record in its group, or null after any other change. */
 function groupEdits(before, records, field, previous) {
   const touched = new Map();
   for (const id of changedIds(before, records)) {
     const [old, record] = [before.get(id), records.get(id)];
-    if (!record || (old && old[field] !== record[field])) return null;
-    const key = record[field];
-    if (!touched.has(key)) touched.set(key, previous.get(key)?.map((member) => records.get(member.id)) ?? []);
+    if (old && record && old[field] !== record[field]) return null;
+    if (!old && !record) continue;
+    const key = (record ?? old)[field];
+    if (!touched.has(key)) touched.set(key, previous.get(key)?.flatMap((member) => records.get(member.id) ?? []) ?? []);
     if (!old) touched.get(key).push(record);
   }
   const groups = new Map(previous);
-  for (const [key, group] of touched) groups.set(key, group);
+  for (const [key, group] of touched) put(groups, key, group.length > 0 && group);
   return groups;
 }
 
@@ -85,22 +87,36 @@ export const useGroup = (selectGroups, key) => useSelector((state) => selectGrou
 /** The key under which `selectContactIdsByExhibition` keeps contacts that belong to no show. */
 export const NO_EXHIBITION = 'none';
 
-/** A Map from exhibition id to the Set of contacts that were captured there or have a meeting there. */
-export const selectContactIdsByExhibition = derive(
-  [selectAll('exhibition'), selectAllFor('contact', ['exhibitionId']), selectAllFor('meeting', ['contactId', 'exhibitionId'])],
-  (exhibitions, contacts, meetings) => {
-    const members = new Map([...exhibitions.keys()].map((id) => [id, new Set()]));
-    const unplaced = new Set();
-    for (const { id, exhibitionId } of contacts.values()) (members.get(exhibitionId) ?? unplaced).add(id);
-    for (const { contactId, exhibitionId } of meetings.values()) {
-      const contactIds = members.get(exhibitionId);
-      if (!contactIds || contactIds.has(contactId) || !contacts.has(contactId)) continue;
-      contactIds.add(contactId);
-      unplaced.delete(contactId);
+function showsOf(records, contact) {
+  const meetings = selectMeetingsByContact({ records }).get(contact.id) ?? NONE;
+  const shows = [contact, ...meetings].map(({ exhibitionId }) => exhibitionId).filter((id) => records.exhibition.has(id));
+  return shows.length ? shows : [NO_EXHIBITION];
+}
+
+const membersOf = following(new Map([[NO_EXHIBITION, new Set()]]), (previous, before, records) => {
+  const showsChanged = [...changedIds(before.exhibition, records.exhibition)].some(
+    (id) => before.exhibition.has(id) !== records.exhibition.has(id),
+  );
+  if (showsChanged) {
+    const members = new Map([...records.exhibition.keys(), NO_EXHIBITION].map((id) => [id, new Set()]));
+    for (const contact of records.contact.values())
+      for (const show of showsOf(records, contact)) members.get(show).add(contact.id);
+    return members;
+  }
+  const copies = new Map();
+  for (const id of changedContactIds(before, records)) {
+    const shows = records.contact.has(id) ? showsOf(records, records.contact.get(id)) : NONE;
+    for (const [show, ids] of previous) {
+      if (ids.has(id) === shows.includes(show)) continue;
+      const copy = copies.get(show) ?? copies.set(show, new Set(ids)).get(show);
+      if (!copy.delete(id)) copy.add(id);
     }
-    return members.set(NO_EXHIBITION, unplaced);
-  },
-);
+  }
+  return copies.size ? new Map([...previous, ...copies]) : previous;
+});
+
+/** A Map from exhibition id to the Set of contacts that were captured there or have a meeting there. */
+export const selectContactIdsByExhibition = (state) => membersOf(state.records);
 
 /** Latest start date first. */
 export const selectExhibitionList = derive([selectAll('exhibition')], (exhibitions) =>

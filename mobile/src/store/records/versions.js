@@ -1,15 +1,63 @@
-// Which records differ between two versions of one of the mirror's Maps, found without walking either.
+// The mirror's Maps. A commit makes a new version at the cost of what it changes, and every older one stays as it was.
 
-// Each version points at the next, so old versions are collected as soon as nobody holds them.
-const steps = new WeakMap();
-const stepOf = (map) => steps.get(map) ?? steps.set(map, { ids: [], next: null }).get(map);
+/**
+ * Reads like a Map. The newest version owns the one real Map, and each older one holds what the next changed in it.
+ * So an old version is collected as soon as nobody holds it, and no iterator may be kept across a commit.
+ */
+class Version {
+  constructor(map) {
+    this.map = map;
+    this.size = map.size;
+    this.next = null;
+    this.earlier = null;
+  }
 
-/** A copy of `map`, and the list in which to note each id that is then changed in it. */
-export function nextVersion(map) {
-  const copy = new Map(map);
-  const step = stepOf(copy);
-  stepOf(map).next = step;
-  return { copy, ids: step.ids };
+  get(id) {
+    let version = this;
+    for (; version.next; version = version.next) if (version.earlier.has(id)) return version.earlier.get(id);
+    return version.map.get(id);
+  }
+
+  has(id) {
+    return this.get(id) !== undefined;
+  }
+
+  whole() {
+    if (this.map) return this.map;
+    let newest = this;
+    while (newest.next) newest = newest.next;
+    const map = new Map(newest.map);
+    for (const id of changedIds(this, newest)) put(map, id, this.get(id));
+    return map;
+  }
+
+  keys() {
+    return this.whole().keys();
+  }
+
+  values() {
+    return this.whole().values();
+  }
+
+  [Symbol.iterator]() {
+    return this.whole().entries();
+  }
+}
+
+export const put = (map, key, value) => (value ? map.set(key, value) : map.delete(key));
+
+/** The version after `changes`, which are `{ id, record }` with null for one that is gone. */
+export function withChanges(before, changes) {
+  const isNewest = Boolean(before.map);
+  const map = isNewest ? before.map : new Map(before);
+  const earlier = new Map();
+  for (const { id, record } of changes) {
+    if (!earlier.has(id)) earlier.set(id, map.get(id));
+    put(map, id, record);
+  }
+  const after = new Version(map);
+  if (isNewest) Object.assign(before, { map: null, next: after, earlier });
+  return after;
 }
 
 function compareAll(before, after) {
@@ -22,11 +70,9 @@ function compareAll(before, after) {
 /** The ids whose record was added, edited or removed between the two. */
 export function changedIds(before, after) {
   const ids = new Set();
-  const last = stepOf(after);
-  for (let step = stepOf(before); step !== last;) {
-    step = step.next;
-    if (!step) return compareAll(before, after);
-    for (const id of step.ids) ids.add(id);
+  for (let version = before; version !== after; version = version.next) {
+    if (!version.next) return compareAll(before, after);
+    for (const id of version.earlier.keys()) ids.add(id);
   }
   return ids;
 }

@@ -1,0 +1,2 @@
+// A browser drags by its own pointer events.
+export { View as GestureRoot } from 'react-native';
