@@ -39,11 +39,11 @@ export function fieldsToKeep(scanned, serverCard) {
 
 export const isEmail = (text) => emailSchema.safeParse(text).success;
 
-/** A new contact's fields. What a contact has no place for, a malformed email included, goes into its notes. */
+/** A new contact's fields. A malformed email goes into its notes. */
 export function contactFromCard({ name, company, role, email, phone, handle, website }) {
   const emails = isEmail(email) ? [email] : [];
-  const notes = [website && `Website: ${website}`, email && !emails.length && `Email: ${email}`].filter(Boolean).join('\n');
-  return { name, company, role, emails, phones: phone ? [phone] : [], handle, notes: notes || null, source: 'scan' };
+  const notes = email && !emails.length ? `Email: ${email}` : null;
+  return { name, company, role, emails, phones: phone ? [phone] : [], handle, website, notes, source: 'scan' };
 }
 
 /** The first of these exhibitions that is on that day. */

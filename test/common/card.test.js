@@ -73,9 +73,9 @@ test('fuzz: any input is refused, or makes a contact that can be saved', () => {
   assert.ok(seen.accepted > 100 && seen.refused > 100, JSON.stringify(seen));
 });
 
-test('the website and a malformed email go into the notes', () => {
-  const { emails, notes } = contactFromCard({ name: 'Dina', email: 'dina at lamps', website: 'lamps.example' });
-  assert.deepEqual({ emails, notes }, { emails: [], notes: 'Website: lamps.example\nEmail: dina at lamps' });
+test('a malformed email goes into the notes', () => {
+  const { emails, website, notes } = contactFromCard({ name: 'Dina', email: 'dina at lamps', website: 'lamps.example' });
+  assert.deepEqual({ emails, website, notes }, { emails: [], website: 'lamps.example', notes: 'Email: dina at lamps' });
 });
 
 test('a show is on from its first day to its last', () => {

@@ -13,7 +13,7 @@ import { opensBeside, sharesItsRoom } from './routes.js';
 
 const useStyles = makeStyles(({ colors }) => ({
   stage: { flex: 1 },
-  scene: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.background },
+  scene: { ...StyleSheet.absoluteFillObject, overflow: 'hidden', backgroundColor: colors.background },
   hidden: { visibility: 'hidden' },
   main: { right: size.pane },
   pane: { left: 'auto', width: size.pane, borderLeftWidth: size.line, borderLeftColor: colors.border },
