@@ -1,7 +1,9 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
+// By their path, since Paper's Babel plugin does not know these two and would bundle all of Paper for them.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { fontFamily, opacity, radius, size, space, type } from './measures.js';
 import { dark, light, qr } from './palette.js';
 
