@@ -40,8 +40,10 @@ export function removingWithDependents(records, entity, original) {
   return edits;
 }
 
-const LINK_NAMESPACE = '6f1d0c52-8a3b-4e7f-9c21-5b7e4d90a3c8';
+const ID_NAMESPACE = '6f1d0c52-8a3b-4e7f-9c21-5b7e4d90a3c8';
 
-/** Its id is derived from the pair, so that two devices linking the same pair make one link. */
+/** The same id on every device, so that two devices doing the same thing make one record. */
+export const derivedId = (...parts) => nameBasedUuid(parts.join('/'), ID_NAMESPACE);
+
 export const linkEdit = (contactId, productId) =>
-  adding('contactProduct', nameBasedUuid(`${contactId}/${productId}`, LINK_NAMESPACE), { contactId, productId });
+  adding('contactProduct', derivedId(contactId, productId), { contactId, productId });

@@ -68,7 +68,14 @@ const STEPS = [
    BEGIN UPDATE records SET base_payload = old.payload WHERE rowid = new.rowid; END;
    CREATE TRIGGER base_is_dropped AFTER UPDATE OF base_updated_at ON records
    WHEN new.base_payload IS NOT NULL AND new.updated_at = new.base_updated_at
-   BEGIN UPDATE records SET base_payload = NULL WHERE rowid = new.rowid; END;`,
+   BEGIN UPDATE records SET base_payload = NULL WHERE rowid = new.rowid; END;
+
+   -- What a deleted record said, until the sync that purged it ends and it is known whether that delete is disputed.
+   ALTER TABLE records ADD COLUMN purged_payload TEXT;
+   CREATE INDEX records_purged ON records (account) WHERE purged_payload IS NOT NULL;
+   CREATE TRIGGER purge_waits AFTER UPDATE OF payload ON records
+   WHEN new.payload IS NULL AND old.payload IS NOT NULL AND new.entity != 'replacedVersion'
+   BEGIN UPDATE records SET purged_payload = old.payload WHERE rowid = new.rowid; END;`,
 ];
 
 export class NewerDatabaseError extends Error {

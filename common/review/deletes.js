@@ -1,0 +1,180 @@
+// A delete that met an edit or an addition. `records` holds a Map from id to live record for each entity.
+import { adding, derivedId, removing, removingWithDependents } from '../records/edits.js';
+import { ENTITY_NAMES, PARENTS } from '../records/entities.js';
+import { compareText } from '../text.js';
+
+// A delete's dependents share its stamp, which the server may have raised a little.
+const ONE_SAVE_MS = 1000;
+
+const isOneSave = (a, b) => Math.abs(Date.parse(a) - Date.parse(b)) <= ONE_SAVE_MS;
+const isLive = (records, entity, id) => Boolean(records[entity]?.has(id));
+const parentsFirst = (records) => [...records].sort((a, b) => ENTITY_NAMES.indexOf(a.entity) - ENTITY_NAMES.indexOf(b.entity));
+const mergedAway = (records) => new Set([...records.merge.values()].map(({ fromId }) => fromId));
+
+/** `{ entity, id, field }` for each parent that these fields point at. */
+export const parentsOf = (entity, fields) =>
+  (PARENTS[entity] ?? []).flatMap((parent) => (fields[parent.field] ? { ...parent, id: fields[parent.field] } : []));
+
+/** `{ entity, record, parent: { entity, id, field } }` for each parent that is missing from a record of this entity. */
+export function orphansOf(records, entity) {
+  const orphans = [];
+  for (const parent of PARENTS[entity]) {
+    for (const record of records[entity].values()) {
+      const id = record[parent.field];
+      if (id && !records[parent.entity].has(id)) orphans.push({ entity, record, parent: { ...parent, id } });
+    }
+  }
+  return orphans;
+}
+
+/**
+ * The deleted records whose content is still known, by id and parents first, each as
+ * `{ entity, id, fields, deletedAt, children }`, with its `held` entry and the `edits` that lost to the delete, latest first.
+ */
+function deletedRecords(records, purged) {
+  const found = new Map(purged.map((record) => [record.id, { ...record, edits: [], children: [] }]));
+  const latestLast = [...records.replacedVersion.values()].sort((a, b) => compareText(a.editedAt ?? '', b.editedAt ?? ''));
+  for (const version of latestLast) {
+    const { entity, entityId: id, payload, editedAt } = version;
+    if (!payload || isLive(records, entity, id)) continue;
+    const record = found.get(id) ?? found.set(id, { entity, id, edits: [], children: [] }).get(id);
+    if (!version.isHeld) record.edits.unshift(version);
+    else Object.assign(record, { held: version, fields: record.fields ?? payload, deletedAt: record.deletedAt ?? editedAt });
+  }
+  for (const id of mergedAway(records)) found.delete(id);
+  for (const record of found.values()) {
+    record.fields = record.edits[0]?.payload ?? record.fields;
+    for (const { id } of parentsOf(record.entity, record.fields)) found.get(id)?.children.push(record);
+  }
+  return new Map(parentsFirst(found.values()).map((record) => [record.id, record]));
+}
+
+/** A deleted record, and its descendants that went with it or were edited meanwhile. Parents come first. */
+function familyOf(root) {
+  const family = new Set([root]);
+  for (const { children, deletedAt } of family)
+    for (const child of children) if (child.edits.length || isOneSave(child.deletedAt, deletedAt)) family.add(child);
+  return [...family];
+}
+
+function findDisputes(records, orphans, deleted) {
+  const disputes = new Map();
+  const merged = mergedAway(records);
+  function rootsOf({ entity, id }) {
+    const above = deleted.has(id) ? parentsOf(entity, deleted.get(id).fields).filter((parent) => deleted.has(parent.id)) : [];
+    return above.length ? above.flatMap(rootsOf) : [{ entity, id }];
+  }
+  function disputeOf({ entity, id }) {
+    const root = deleted.get(id);
+    if (!disputes.has(id))
+      disputes.set(id, { entity, id, fields: root?.fields, family: root ? familyOf(root) : [], orphans: [] });
+    return disputes.get(id);
+  }
+  for (const record of deleted.values()) if (record.edits.length) rootsOf(record).forEach(disputeOf);
+  for (const orphan of orphans) {
+    // A link has nothing of its own to keep, so it matters only if its missing end can come back.
+    if (merged.has(orphan.parent.id) || (orphan.entity === 'contactProduct' && !deleted.has(orphan.parent.id))) continue;
+    for (const root of rootsOf(orphan.parent)) disputeOf(root).orphans.push(orphan);
+  }
+  return [...disputes.values()];
+}
+
+/**
+ * The deletes that someone must decide on, each as `{ entity, id, fields, family, orphans }`. `fields` is missing, and
+ * `family` empty, if no device still held the record.
+ */
+export const disputedDeletes = (records, orphans) => findDisputes(records, orphans, deletedRecords(records, []));
+
+/** The entries that say that a delete gave way to an edit, each with the record that stands. */
+export function overruledDeletes(records) {
+  const merged = mergedAway(records);
+  return [...records.replacedVersion.values()]
+    .filter(({ payload, entity, entityId }) => !payload && isLive(records, entity, entityId) && !merged.has(entityId))
+    .map((version) => ({ version, standing: records[version.entity].get(version.entityId) }));
+}
+
+const closing = (versions) => versions.filter(Boolean).map((version) => removing('replacedVersion', version));
+
+/** Of several edits that lost, the latest comes back and the others stay in Review. */
+const reviving = (members) => [
+  ...members.map(({ entity, id, fields }) => ({ ...adding(entity, id, fields), restores: true })),
+  ...closing(members.flatMap(({ held, edits }) => [held, edits[0]])),
+];
+
+/** Those of `candidates`, parents first, that `belong` and would have every parent. */
+function ableToReturn(records, candidates, belongs) {
+  const returning = new Map();
+  for (const record of candidates) {
+    const parents = parentsOf(record.entity, record.fields);
+    const hasParents = parents.every(({ entity, id }) => returning.has(id) || isLive(records, entity, id));
+    if (belongs(record, hasParents, returning)) returning.set(record.id, record);
+  }
+  return [...returning.values()];
+}
+
+/** The members of a dispute's family that come back with it. One whose other parent is deleted too stays deleted. */
+export const returningWith = (records, { id, family }) =>
+  ableToReturn(records, family, (member, hasParents) => hasParents || member.id === id || member.edits.length > 0);
+
+export const bringingBack = (records, dispute) => reviving(returningWith(records, dispute));
+
+/** Lets the delete stand: what was added goes too, and all that was kept is erased. */
+export const leavingDeleted = (records, { family, orphans }) => [
+  ...closing(family.flatMap(({ held, edits }) => [held, ...edits])),
+  ...orphans.flatMap(({ entity, record }) => removingWithDependents(records, entity, record)),
+];
+
+/** What else goes once this orphan is dealt with: all that is held, if nothing else disputes the delete. */
+export const releasing = ({ family, orphans }, orphan) =>
+  orphans.every((other) => other === orphan) && !family.some(({ edits }) => edits.length)
+    ? closing(family.map(({ held }) => held))
+    : [];
+
+/** What went with a record whose delete has since been overruled or taken back. */
+function overdueReturns(records, deleted) {
+  const merged = mergedAway(records);
+  const deletesOf = new Map();
+  for (const { payload, isHeld, entity, entityId: id, editedAt } of records.replacedVersion.values())
+    if ((!payload || isHeld) && isLive(records, entity, id) && !merged.has(id))
+      deletesOf.set(id, [...(deletesOf.get(id) ?? []), editedAt]);
+  return ableToReturn(records, deleted.values(), ({ entity, fields, deletedAt }, hasParents, returning) => {
+    const stamps = parentsOf(entity, fields).flatMap(({ id }) => returning.get(id)?.deletedAt ?? deletesOf.get(id) ?? []);
+    return hasParents && stamps.some((stamp) => isOneSave(stamp, deletedAt));
+  });
+}
+
+/**
+ * What a device does once it is up to date, with the records that it has just `purged`: `{ entity, id, fields, deletedAt }`.
+ * Those of an overruled delete come back, those of a disputed one are held in Review, and what is held for nothing is erased.
+ */
+export function settlingEdits(records, purged) {
+  const deleted = deletedRecords(records, purged);
+  const returning = overdueReturns(records, deleted);
+  const after = Object.fromEntries(Object.entries(records).map(([entity, byId]) => [entity, new Map(byId)]));
+  for (const { entity, id, fields } of returning) {
+    deleted.delete(id);
+    after[entity].set(id, { ...fields, id });
+  }
+
+  const orphans = ENTITY_NAMES.flatMap((entity) => orphansOf(after, entity));
+  const disputed = new Set(
+    findDisputes(after, orphans, deleted).flatMap(({ family }) => family.filter(({ id }) => deleted.has(id))),
+  );
+  const stillHeld = new Set([...disputed].map(({ held }) => held));
+  const newlyHeld = [...disputed].filter(({ held, deletedAt }) => deletedAt && !held);
+  return [
+    ...reviving(returning),
+    ...newlyHeld.map(({ entity, id: entityId, fields: payload, deletedAt: editedAt }) =>
+      adding('replacedVersion', derivedId(entityId, editedAt), { entity, entityId, payload, editedAt, isHeld: true }),
+    ),
+    ...closing([...records.replacedVersion.values()].filter((version) => version.isHeld && !stillHeld.has(version))),
+  ];
+}
+
+/** The ids of the `purged` records that descend from one of `ancestorIds`. */
+export function descendantIds(purged, ancestorIds) {
+  const ids = new Set(ancestorIds);
+  for (const { entity, id, fields } of parentsFirst(purged))
+    if (parentsOf(entity, fields).some((parent) => ids.has(parent.id))) ids.add(id);
+  return [...ids];
+}

@@ -1,0 +1,161 @@
+// A delete that meets an edit or an addition from a device that had not seen it.
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { linkEdit } from '#common/records/edits.js';
+import { ENTITY_NAMES } from '#common/records/entities.js';
+import { bringingBack, disputedDeletes, leavingDeleted, orphansOf, overruledDeletes } from '#common/review/deletes.js';
+import { EMAIL, FAIR, story } from './support/story.js';
+
+const KINDS = ['exhibition', 'exhibitor', 'product', 'contact', 'meeting', 'contactProduct'];
+const countsOn = (device) => KINDS.map(device.count);
+const WHOLE = [1, 1, 1, 1, 1, 1];
+
+async function sharedShow({ phone, syncAll, time }) {
+  const exhibitionId = await phone.add('exhibition', FAIR);
+  const exhibitorId = await phone.add('exhibitor', { exhibitionId, company: 'Lamps' });
+  const productId = await phone.add('product', { exhibitionId, name: 'Lamp' });
+  const contactId = await phone.add('contact', { exhibitionId, name: 'Inês' });
+  await phone.add('meeting', { exhibitionId, contactId, discussion: 'at the booth' });
+  await phone.account.save([linkEdit(contactId, productId)]);
+  await syncAll();
+  await time.advance(5000);
+  return { exhibitionId, exhibitorId, productId, contactId };
+}
+
+function disputesOn(device) {
+  const records = device.records();
+  return disputedDeletes(
+    records,
+    ENTITY_NAMES.flatMap((entity) => orphansOf(records, entity)),
+  );
+}
+
+const everythingStored = async (scene) =>
+  JSON.stringify([
+    scene.phone.query('SELECT * FROM records'),
+    scene.laptop.query('SELECT * FROM records'),
+    await scene.onServer(),
+  ]);
+
+for (const first of ['phone', 'laptop']) {
+  const syncBoth = (scene) => scene.syncAll(scene[first], scene.phone, scene.laptop);
+
+  for (const [entity, fields] of [
+    ['exhibition', { venue: 'Hall 9' }],
+    ['contact', { role: 'Owner' }],
+  ]) {
+    it(
+      `brings back all that went with a deleted ${entity} whose edit was later, when the ${first} syncs first`,
+      story(async (scene) => {
+        const id = (await sharedShow(scene))[`${entity}Id`];
+        await scene.phone.remove(entity, id);
+        await scene.time.advance(5000);
+        await scene.laptop.edit(entity, id, fields);
+        await syncBoth(scene);
+        assert.deepEqual([countsOn(scene.phone), countsOn(scene.laptop)], [WHOLE, WHOLE]);
+        assert.deepEqual([overruledDeletes(scene.phone.records()).length, scene.phone.review().length], [1, 1]);
+      }),
+    );
+
+    it(
+      `offers all that went with a deleted ${entity} whose edit was earlier, when the ${first} syncs first`,
+      story(async (scene) => {
+        const { phone, laptop } = scene;
+        const id = (await sharedShow(scene))[`${entity}Id`];
+        await laptop.edit(entity, id, fields);
+        await scene.time.advance(5000);
+        await phone.remove(entity, id);
+        await syncBoth(scene);
+        await phone.account.save(bringingBack(phone.records(), disputesOn(phone)[0]));
+        await scene.syncAll();
+        assert.deepEqual([countsOn(laptop), laptop.review()], [WHOLE, []]);
+        assert.partialDeepStrictEqual(laptop.get(id), fields);
+      }),
+    );
+  }
+
+  it(
+    `names a deleted contact that gained a meeting and a link, and brings them back, when the ${first} syncs first`,
+    story(async (scene) => {
+      const { phone, laptop } = scene;
+      const { contactId, exhibitionId } = await sharedShow(scene);
+      await phone.remove('contact', contactId);
+      await laptop.add('meeting', { contactId, discussion: 'late' });
+      await laptop.account.save([linkEdit(contactId, await laptop.add('product', { exhibitionId, name: 'Shade' }))]);
+      await syncBoth(scene);
+      const [dispute, ...others] = disputesOn(phone);
+      assert.deepEqual([dispute.fields.name, dispute.orphans.length, others], ['Inês', 2, []]);
+      await phone.account.save(bringingBack(phone.records(), dispute));
+      await scene.syncAll();
+      assert.deepEqual([countsOn(laptop), laptop.review()], [[1, 1, 2, 1, 2, 2], []]);
+    }),
+  );
+}
+
+it(
+  'leaves deleted what was deleted on its own, before or after',
+  story(async (scene) => {
+    const { phone, laptop, time, syncAll } = scene;
+    const { exhibitionId, exhibitorId, productId } = await sharedShow(scene);
+    await phone.remove('exhibitor', exhibitorId);
+    await time.advance(5000);
+    await phone.remove('exhibition', exhibitionId);
+    await time.advance(5000);
+    await laptop.edit('exhibition', exhibitionId, { venue: 'Hall 9' });
+    await syncAll();
+    await phone.remove('product', productId);
+    await syncAll();
+    assert.deepEqual(countsOn(laptop), [1, 0, 0, 1, 1, 0]);
+  }),
+);
+
+it(
+  'keeps what went with a show while the edit that overrules its delete waits for room in the plan',
+  story(
+    async (scene) => {
+      const { phone, laptop, time, backend, syncAll } = scene;
+      const { exhibitionId } = await sharedShow(scene);
+      await phone.remove('exhibition', exhibitionId);
+      await phone.add('exhibition', FAIR);
+      await time.advance(5000);
+      await laptop.edit('exhibition', exhibitionId, { venue: 'Hall 9' });
+      await syncAll();
+      assert.deepEqual(laptop.statuses(), ['exhibition over_limit']);
+      await backend.setPlan(EMAIL, 'paid');
+      await syncAll();
+      assert.deepEqual(countsOn(phone), [2, 1, 1, 1, 1, 1]);
+    },
+    { plan: 'free' },
+  ),
+);
+
+it(
+  'erases a delete that nobody disputes, and one that is let stand',
+  story(async (scene) => {
+    const { phone, laptop, syncAll } = scene;
+    const { contactId, productId } = await sharedShow(scene);
+    await phone.remove('product', productId);
+    await phone.remove('contact', contactId);
+    await laptop.add('meeting', { contactId, discussion: 'late' });
+    await syncAll();
+    assert.doesNotMatch(await everythingStored(scene), /Lamp\\?"/);
+    await phone.account.save(leavingDeleted(phone.records(), disputesOn(phone)[0]));
+    await syncAll();
+    assert.doesNotMatch(await everythingStored(scene), /Inês|at the booth|late\\?"/);
+  }),
+);
+
+it(
+  'holds nothing once the rest of a delete has arrived, after its first part looked disputed',
+  story(async (scene) => {
+    const { phone, laptop, syncAll } = scene;
+    const { contactId } = await sharedShow(scene);
+    await phone.remove('contact', contactId);
+    phone.exec("UPDATE pending_changes SET status = 'rejected' WHERE entity != 'contact'");
+    await syncAll();
+    assert.equal(disputesOn(laptop).length, 1);
+    phone.exec("UPDATE pending_changes SET status = 'queued'");
+    await syncAll();
+    assert.doesNotMatch(await everythingStored(scene), /Inês|at the booth/);
+  }),
+);
