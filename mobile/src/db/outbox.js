@@ -1,6 +1,7 @@
 // What a sync takes from the queue, and what it notes there when a push fails.
 import { LIMITS } from '#common/limits.js';
 import { withBases } from './bases.js';
+import { HAS_UNSETTLED_DELETES } from './heldRecords.js';
 import { countFailure, readChanges, setStatus } from './pendingChanges.js';
 import { holdChildren, releaseOverLimit } from './planLimits.js';
 import { queueLost } from './restore/doubt.js';
@@ -16,7 +17,8 @@ const SURVEY = `SELECT
   ${anyChange("entity = 'publicCard' AND +status = 'queued'")} AS hasCard,
   ${anyChange("status = 'queued' AND entity != 'publicCard'")} AS hasQueued,
   ${anyChange("status = 'over_limit'")} AS hasOverLimit,
-  EXISTS (SELECT 1 FROM records INDEXED BY records_lost WHERE account = a.id AND lost_since IS NOT NULL) AS hasLost
+  EXISTS (SELECT 1 FROM records INDEXED BY records_lost WHERE account = a.id AND lost_since IS NOT NULL) AS hasLost,
+  ${HAS_UNSETTLED_DELETES} AS hasUnsettledDeletes
   FROM (SELECT ? AS id) a`;
 
 /** What kinds of work wait. One question spares a sync the rest, each of which is a trip to a worker in a browser. */

@@ -1,4 +1,5 @@
 // One sync: its phases, over and over, until none has anything left to do.
+import { settleDeletes } from '#db/heldRecords.js';
 import { nextBatch, noteFailure, requeue, setAside, sizeOf, survey } from '#db/outbox.js';
 import { queuedCard } from '#db/ownCard.js';
 import { doubtEverything } from '#db/restore/doubt.js';
@@ -85,11 +86,16 @@ export const createRunner = ({ account, api, exchange, gauge, clock }) =>
       return true;
     }
 
-    if (heard) await store([], heard);
-    while (!isStopped()) {
+    const settleDisputedDeletes = ({ hasUnsettledDeletes }) => hasUnsettledDeletes && settleDeletes(account);
+
+    async function doFirstPhaseWithWork() {
       onLook();
       const waiting = await survey(account);
-      if (!((await pushCard(waiting)) || (await pushAndPull(waiting)) || (await requeueHeld(waiting)))) break;
+      for (const phase of [pushCard, pushAndPull, requeueHeld, settleDisputedDeletes]) if (await phase(waiting)) return true;
+      return false;
     }
+
+    if (heard) await store([], heard);
+    while (!isStopped() && (await doFirstPhaseWithWork()));
     gauge.reset();
   };
