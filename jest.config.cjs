@@ -10,6 +10,7 @@ const SHIPPED_AS_ESM = [
   '@reduxjs',
   '@shopify/flash-list',
   '@exodus/bytes',
+  'node-diff3',
   'uuid',
 ];
 
@@ -19,6 +20,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/nativeModules.js', '<rootDir>/test/app/support/hardware.js'],
   moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_ESM.join('|')}))`],
   testTimeout: 120_000,
 };
