@@ -28,10 +28,21 @@ export class Refusal extends Error {
   }
 }
 
+// What a person types goes by the name that they know.
+const LABELS = {
+  email: 'Email',
+  displayName: 'Name',
+  password: 'Password',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+};
+
 /** The input as the schema reads it, or an `invalid` refusal that names the first bad field. */
 export function readInput(schema, input) {
   const { data, error } = schema.safeParse(input);
   if (!error) return data;
-  const [{ path, message }] = error.issues;
-  throw new Refusal('invalid', { message: path.length ? `${path[0]}: ${message}` : 'The request must be a JSON object.' });
+  const { path, message: reason } = error.issues[0];
+  if (!path.length) throw new Refusal('invalid', { message: 'The request must be a JSON object.' });
+  const [field] = path;
+  throw new Refusal('invalid', { message: `${LABELS[field] ?? field}: ${reason}`, details: { field, reason } });
 }

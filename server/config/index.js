@@ -4,8 +4,17 @@ import { fileURLToPath } from 'node:url';
 import { config as loadDotenv } from 'dotenv';
 import { z } from 'zod';
 import { PLANS } from '#common/plans.js';
+import { DEFAULT_QUOTAS, MEGABYTE } from '../services/quota.js';
 
 const PORT_RANGE = 'must be a number from 0 to 65535';
+const SIZE = 'must be a number of megabytes, such as 20';
+
+const quotaSchema = (plan) =>
+  z.coerce
+    .number(SIZE)
+    .positive(SIZE)
+    .transform((megabytes) => Math.round(megabytes * MEGABYTE))
+    .default(DEFAULT_QUOTAS[plan]);
 
 const settingsSchema = z.object({
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(3000),
@@ -13,6 +22,14 @@ const settingsSchema = z.object({
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
   DEFAULT_PLAN: z.enum(PLANS, 'must be free or paid').default('free'),
+  FREE_QUOTA_MB: quotaSchema('free'),
+  PAID_QUOTA_MB: quotaSchema('paid'),
+  PLANS_URL: z.url({ protocol: /^https?$/, error: 'must be an address that begins with https://' }).optional(),
+  CONTACT: z
+    .string()
+    .trim()
+    .regex(/^.{1,200}$/, 'must be one line of at most 200 characters')
+    .optional(),
   SIGN_UP: z.enum(['open', 'closed'], 'must be open or closed').default('open'),
   // "true" would let any caller choose its own address.
   TRUST_PROXY: z
@@ -43,6 +60,9 @@ export function loadConfig(overrides = {}) {
     dataDir: resolve(data.DATA_DIR ?? join(userDataDir(env), 'trade-show-contacts')),
     databaseUrl: data.DATABASE_URL,
     defaultPlan: data.DEFAULT_PLAN,
+    quotas: { free: data.FREE_QUOTA_MB, paid: data.PAID_QUOTA_MB },
+    plansUrl: data.PLANS_URL,
+    contact: data.CONTACT,
     isSignUpOpen: data.SIGN_UP === 'open',
     trustProxy: /^\d+$/.test(data.TRUST_PROXY) ? Number(data.TRUST_PROXY) : data.TRUST_PROXY,
     webDir: resolve(data.WEB_DIR),

@@ -18,7 +18,7 @@ export const authRoutes = [
     method: 'post',
     path: '/auth/password',
     perMinute: 60,
-    handle: async ({ auth }, { account, body }) => ({ body: await auth.changePassword(account, body) }),
+    handle: async ({ auth }, { body, ...caller }) => ({ body: await auth.changePassword(caller, body) }),
   },
   {
     method: 'post',

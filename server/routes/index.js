@@ -4,7 +4,7 @@ import { Refusal } from '../refusal.js';
 import { accountRoutes } from './account.js';
 import { authRoutes } from './auth.js';
 import { cardRoutes } from './cards.js';
-import { healthRoutes } from './health.js';
+import { serverRoutes } from './server.js';
 import { syncRoutes } from './sync.js';
 
 const SMALL_BODY_BYTES = 64 * 1024;
@@ -16,7 +16,7 @@ const SMALL_BODY_BYTES = 64 * 1024;
  * `isPublic` needs no token, `perMinute` limits calls from one address, and `bodyBytes` bounds the body.
  * `isCompact` also speaks the encoding of common/wire/index.js, and `takesTurns` lets only a few calls work at once.
  */
-export const ROUTES = [...syncRoutes, ...authRoutes, ...accountRoutes, ...cardRoutes, ...healthRoutes].map((route) => ({
+export const ROUTES = [...syncRoutes, ...authRoutes, ...accountRoutes, ...cardRoutes, ...serverRoutes].map((route) => ({
   bodyBytes: SMALL_BODY_BYTES,
   ...route,
 }));

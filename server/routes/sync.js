@@ -18,9 +18,8 @@ export const syncRoutes = [
     bodyBytes: LIMITS.requestBytes,
     async handle({ sync }, { account, body }) {
       const answer = await sync.push(account, body);
-      return answer.results.some(({ status }) => status === 'over_limit')
-        ? new Refusal('over_limit', { details: answer }).answer
-        : { body: answer };
+      const refused = answer.results.find(({ status }) => status === 'over_limit');
+      return refused ? new Refusal('over_limit', { message: refused.message, details: answer }).answer : { body: answer };
     },
   },
 ];

@@ -11,11 +11,11 @@ function columns(rows) {
 
 export const listAccounts = (config) =>
   withServices(config, async ({ accounts }) => {
-    const rows = (await accounts.list()).map(({ email, plan, counts, createdAt, id }) =>
-      [email, plan, counts.exhibition, counts.contact, createdAt.slice(0, 10), id].map(String),
+    const rows = (await accounts.list()).map(({ email, plan, counts, bytes, createdAt, id }) =>
+      [email, plan, counts.exhibition, counts.contact, bytes, createdAt.slice(0, 10), id].map(String),
     );
     if (!rows.length) return `There are no accounts in ${describeDatabase(config)}.`;
-    return columns([['email', 'plan', 'exhibitions', 'contacts', 'created', 'id'], ...rows]);
+    return columns([['email', 'plan', 'exhibitions', 'contacts', 'bytes', 'created', 'id'], ...rows]);
   });
 
 export const createAccount = (config, email, { name, plan, id }) =>

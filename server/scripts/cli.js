@@ -1,15 +1,14 @@
 #!/usr/bin/env node
 // The operator's commands.
-import { readFileSync } from 'node:fs';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { PLANS } from '#common/plans.js';
 import { loadConfig, SETTING_NAMES } from '../config/index.js';
+import { description, name, version } from '../release.js';
 import { serve } from '../serve.js';
 import { createAccount, listAccounts, resetPassword, setPlan } from './accounts.js';
 import { backUp, restore } from './backups.js';
 import { createDemo } from './demo.js';
 
-const { name, version, description } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
 const MOST_DEMO_CONTACTS = 50_000;
 const ASKS_PASSWORD = '\nThe password is asked for, or read from the first line of standard input.';
 

@@ -5,7 +5,7 @@ import { createServices } from '../services/index.js';
 export async function withServices(config, work) {
   const database = await openDatabase(config);
   try {
-    return await work(await createServices({ database, defaultPlan: config.defaultPlan }));
+    return await work(await createServices({ ...config, database }));
   } finally {
     await database.close();
   }

@@ -12,7 +12,10 @@ async function existing(select) {
   return account;
 }
 
-const selectAccount = (query, id) => query.selectFrom('accounts').selectAll().where('id', '=', id);
+/** A deleted account keeps a row until its records have been erased. */
+export const liveAccounts = (query) => query.selectFrom('accounts').selectAll('accounts').where('deleted_at', 'is', null);
+
+const selectAccount = (query, id) => liveAccounts(query).where('id', '=', id);
 
 /** Runs `work(transaction, account)` under a lock on the account, with its row as it is then, and tells its waiting devices. */
 export async function changeAccount(database, { id }, work) {

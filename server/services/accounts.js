@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { emailSchema, lineSchema } from '#common/records/fieldKinds.js';
 import { LIMITED_ENTITIES, PLANS } from '#common/plans.js';
 import { readInput, Refusal } from '../refusal.js';
-import { changeAccount, toUser, updateAccount } from './accountRow.js';
+import { changeAccount, liveAccounts, toUser, updateAccount } from './accountRow.js';
 import { NO_FAILURES } from './attempts.js';
 import { commit, newMark } from './history.js';
 import { newPasswordSchema } from './passwords.js';
@@ -20,7 +20,7 @@ export function createAccounts({ database, clock, randomText, passwords, session
   /** The account's row, as the other services take it. */
   async function find(address) {
     const { email } = readInput(emailInput, { email: address });
-    const account = await database.query.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+    const account = await liveAccounts(database.query).where('email', '=', email).executeTakeFirst();
     if (!account) throw new Refusal('no_account');
     return account;
   }
@@ -58,8 +58,8 @@ export function createAccounts({ database, clock, randomText, passwords, session
   }
 
   async function list() {
-    const rows = await database.query.selectFrom('accounts').selectAll().orderBy('email').execute();
-    return rows.map((account) => ({ ...toUser(account), counts: JSON.parse(account.live_counts) }));
+    const rows = await liveAccounts(database.query).orderBy('email').execute();
+    return rows.map((account) => ({ ...toUser(account), counts: JSON.parse(account.live_counts), bytes: account.stored_bytes }));
   }
 
   async function setPlan(email, plan) {

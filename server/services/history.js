@@ -4,6 +4,9 @@ import { Refusal } from '../refusal.js';
 import { updateAccount } from './accountRow.js';
 
 const CURSOR = /^(\d{1,15})\.([\w-]{8})(?:\.(\d{1,15}))?$/;
+// A device further behind than this is treated as after a restore, and loses nothing.
+const COMMITS_KEPT = 100_000;
+const VERSIONS_BETWEEN_TRIMS = 1000;
 
 export const newMark = (randomText) => randomText(6);
 
@@ -31,10 +34,24 @@ export async function positionOf(query, account, cursor) {
   return Number(position);
 }
 
+function trimHistory(transaction, { id }) {
+  const oldestKept = transaction
+    .selectFrom('commits')
+    .select('head')
+    .where('account_id', '=', id)
+    .orderBy('head', 'desc')
+    .limit(1)
+    .offset(COMMITS_KEPT - 1);
+  return transaction.deleteFrom('commits').where('account_id', '=', id).where('head', '<', oldestKept).execute();
+}
+
+const stretchOf = (head) => Math.floor(head / VERSIONS_BETWEEN_TRIMS);
+
 /** Moves a locked account to `columns.head`, and gives its new row. */
 export async function commit(transaction, account, columns, randomText) {
   const mark = newMark(randomText);
   await transaction.insertInto('commits').values({ account_id: account.id, head: columns.head, mark }).execute();
   await updateAccount(transaction, account, { ...columns, mark });
+  if (columns.head > COMMITS_KEPT && stretchOf(columns.head) > stretchOf(account.head)) await trimHistory(transaction, account);
   return { ...account, ...columns, mark };
 }

@@ -1,9 +1,10 @@
 // The records table, in the shape that common/sync/pushRules.js works on.
 import { recordKey } from '#common/records/entities.js';
+import { oncePerRecord } from '#common/records/perRecord.js';
 
 // What a pulled record takes beside its payload, so that a page of deletes is bounded too.
 const ENVELOPE_BYTES = 130;
-const CHANGING_COLUMNS = ['version', 'bytes', 'stamp', 'writer', 'settled', 'edits', 'payload'];
+const CHANGING_COLUMNS = ['version', 'bytes', 'stamp', 'writer', 'settled', 'edits', 'forked_at', 'payload'];
 
 const rowKey = (account, key) => `${account.id}/${key}`;
 
@@ -12,18 +13,27 @@ function contentOf({ key, stamp, payload }) {
   return { entity, entityId, stamp, payload: JSON.parse(payload) };
 }
 
-function toRow(account, { entity, entityId, version, stamp, writer, settled, lineage, payload }) {
-  const text = payload && JSON.stringify(payload);
+const textOf = oncePerRecord(JSON.stringify);
+
+export const textBytes = (record) => (record?.payload ? Buffer.byteLength(textOf(record.payload)) : 0);
+
+/** What a record counts towards its account's quota: all that a sender can make grow. */
+export const storedBytes = (record) =>
+  record ? ENVELOPE_BYTES + textBytes(record) + JSON.stringify(record.settled).length + JSON.stringify(record.lineage).length : 0;
+
+function toRow(account, record) {
+  const { entity, entityId, version, stamp, writer, settled, lineage, forkedAt = null, payload } = record;
   return {
     key: rowKey(account, recordKey(entity, entityId)),
     account_id: account.id,
     version,
-    bytes: ENVELOPE_BYTES + Buffer.byteLength(text ?? ''),
+    bytes: ENVELOPE_BYTES + textBytes(record),
     stamp,
     writer,
     settled: JSON.stringify(settled),
     edits: JSON.stringify(lineage),
-    payload: text,
+    forked_at: forkedAt,
+    payload: payload && textOf(payload),
   };
 }
 
@@ -47,6 +57,7 @@ export async function readRecords(query, account, keys) {
         writer: row.writer,
         settled: JSON.parse(row.settled),
         lineage: JSON.parse(row.edits),
+        forkedAt: row.forked_at,
       };
       return [recordKey(record.entity, record.entityId), record];
     }),

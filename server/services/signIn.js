@@ -1,31 +1,44 @@
-// The three ways to get a session. Each gives `{ token, user }`.
+// The three ways to get a session. Each gives `{ token, user, deviceKey }`.
 import { z } from 'zod';
 import { readInput, Refusal } from '../refusal.js';
 import { changeAccount, toUser, updateAccount } from './accountRow.js';
-import { NO_FAILURES, oneMoreFailure, refuseIfLockedOut } from './attempts.js';
+import { afterAttempt, refuseIfLockedOut, STRANGER } from './attempts.js';
 import { newPasswordSchema, passwordSchema } from './passwords.js';
 
-const signInInput = z.object({ email: z.string('Enter an email address.'), password: passwordSchema });
+const DEVICE_KEY = 'device';
+
+const signInInput = z.object({
+  email: z.string('Enter an email address.'),
+  password: passwordSchema,
+  deviceKey: z.string().catch(''),
+});
 const changeInput = z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema });
 
-export function createSignIn({ database, clock, passwords, sessions, accounts, isSignUpOpen }) {
-  const startSession = async (transaction, account) => ({
+export function createSignIn({ database, clock, randomText, signer, passwords, sessions, accounts, isSignUpOpen }) {
+  const startSession = async (transaction, account, device) => ({
     token: await sessions.start(transaction, account),
     user: toUser(account),
+    deviceKey: await signer.sign(transaction, [DEVICE_KEY, account.id, device ?? randomText(9)]),
   });
 
+  /** A device key opens nothing. It only shows that its holder has signed in to this account before. */
+  async function deviceOf(deviceKey, account) {
+    const [kind, accountId, device] = (await signer.read(deviceKey)) ?? [];
+    return kind === DEVICE_KEY && accountId === account.id ? device : STRANGER;
+  }
+
   /**
-   * Runs `work` under the account's lock if the password is right; else counts the failure and gives null.
+   * Runs `work(transaction, account, isRight)` under the account's lock, having counted the attempt.
    * The limit and the hash are checked again under the lock, so that guesses sent together gain nothing.
    */
-  async function withPassword(known, password, work) {
-    refuseIfLockedOut(known, clock.now());
+  async function attempt(known, device, password, work) {
+    refuseIfLockedOut(known, device, clock.now());
     const matches = await passwords.matches(password, known.password_hash);
     return changeAccount(database, known, async (transaction, account) => {
-      refuseIfLockedOut(account, clock.now());
+      refuseIfLockedOut(account, device, clock.now());
       const isRight = matches && account.password_hash === known.password_hash;
-      await updateAccount(transaction, account, isRight ? NO_FAILURES : oneMoreFailure(account, clock.now()));
-      return isRight ? work(transaction, account) : null;
+      await updateAccount(transaction, account, afterAttempt(account, device, isRight, clock.now()));
+      return work(transaction, account, isRight);
     });
   }
 
@@ -36,17 +49,25 @@ export function createSignIn({ database, clock, passwords, sessions, accounts, i
     },
 
     async signIn(input) {
-      const { email, password } = readInput(signInInput, input);
-      const session = await withPassword(await accounts.find(email), password, startSession);
+      const { email, password, deviceKey } = readInput(signInInput, input);
+      const known = await accounts.find(email);
+      const device = await deviceOf(deviceKey, known);
+      const session = await attempt(known, device, password, (transaction, account, isRight) =>
+        isRight ? startSession(transaction, account, device) : null,
+      );
       if (!session) throw new Refusal('wrong_password');
       return session;
     },
 
-    async changePassword(known, input) {
+    /** The session stands for the device. */
+    async changePassword({ account: known, sessionId }, input) {
       const { currentPassword, newPassword } = readInput(changeInput, input);
-      refuseIfLockedOut(known, clock.now());
+      refuseIfLockedOut(known, sessionId, clock.now());
       const passwordHash = await passwords.hash(newPassword);
-      const session = await withPassword(known, currentPassword, async (transaction, account) => {
+      const session = await attempt(known, sessionId, currentPassword, async (transaction, account, isRight) => {
+        // A repeat that raced with the first call gets what a later one would, so that 403 always means "unchanged".
+        if (account.password_hash !== known.password_hash) throw new Refusal('unauthorized');
+        if (!isRight) return null;
         await accounts.replacePassword(transaction, account, passwordHash);
         return startSession(transaction, account);
       });

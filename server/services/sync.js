@@ -6,8 +6,9 @@ import { LIMITS } from '#common/limits.js';
 import { OLDEST_PROTOCOL } from '#common/sync/protocol.js';
 import { applyChanges, readChange, toPulled } from '#common/sync/pushRules.js';
 import { readInput, Refusal } from '../refusal.js';
-import { changeAccount, ownersCardOf, readAccount } from './accountRow.js';
+import { changeAccount, ownersCardOf, readAccount, updateAccount } from './accountRow.js';
 import { commit, positionOf, toCursor } from './history.js';
+import { openQuota } from './quota.js';
 import { endOfPage, readRange, readRecords, writeRecords } from './records.js';
 
 const PAGE_BYTES = 1_000_000;
@@ -77,7 +78,7 @@ function numberWrites(writes, sentKeys, head) {
   return { records: [...kept, ...numbered], ownAfter: head + replaced.length, head: head + numbered.length };
 }
 
-export function createSync({ database, clock, randomBytes, randomText, sessions, waits }) {
+export function createSync({ database, clock, randomBytes, randomText, sessions, waits, quotas }) {
   const serverTime = () => new Date(clock.now()).toISOString();
   const newId = () => uuid({ random: randomBytes(16) });
 
@@ -107,6 +108,7 @@ export function createSync({ database, clock, randomBytes, randomText, sessions,
 
     return changeAccount(database, known, async (transaction, before) => {
       const after = await startOf(transaction, before, request);
+      const quota = openQuota(before, quotas);
       const { results, writes, liveCounts } = applyChanges(changes, {
         stored: await readRecords(transaction, before, [...sentKeys]),
         liveCounts: JSON.parse(before.live_counts),
@@ -114,13 +116,15 @@ export function createSync({ database, clock, randomBytes, randomText, sessions,
         deviceId: request.deviceId ?? undefined,
         now: clock.now(),
         newId,
+        protocol: request.protocol,
+        claimSpace: quota.claim,
       });
       const { records, ownAfter, head } = numberWrites(writes, sentKeys, before.head);
       await writeRecords(transaction, before, records);
-      const account =
-        head === before.head
-          ? before
-          : await commit(transaction, before, { head, live_counts: JSON.stringify(liveCounts) }, randomText);
+      const columns = { live_counts: JSON.stringify(liveCounts), ...quota.columns() };
+      // A change that loses makes no commit, but is still noted on its record.
+      if (head === before.head && records.length) await updateAccount(transaction, before, columns);
+      const account = head === before.head ? before : await commit(transaction, before, { head, ...columns }, randomText);
       const page = request.since !== undefined && (await readPage(transaction, account, after, ownAfter, request.maxBytes));
       return { serverTime: serverTime(), head: toCursor(account), results, ...page };
     });

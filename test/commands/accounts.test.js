@@ -48,9 +48,11 @@ onEachDatabase('The commands on accounts', (backend, kind) => {
     await owner.push(contacts(3));
     const { email, createdAt, id } = owner.user;
     const rows = (await operator().run(['list-accounts'])).split('\n').map((line) => line.split(/ +/));
+    const { stored_bytes: bytes } = await backend.services.accounts.find(email);
+    assert.ok(bytes > 0);
     assert.deepEqual(
       rows.find(([first]) => first === email),
-      [email, 'free', '0', '3', createdAt.slice(0, 10), id],
+      [email, 'free', '0', '3', String(bytes), createdAt.slice(0, 10), id],
     );
   });
 

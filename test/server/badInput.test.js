@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { LIMITS } from '#common/limits.js';
 import { ENTITIES } from '#common/records/entities.js';
 import { assertRefused, newEmail, onEachBackend, PASSWORD, signUp } from '../support/backends.js';
 import { contact, exhibition, minute, statusesOf, upsert } from '../support/changes.js';
@@ -73,8 +74,11 @@ onEachBackend(
           withOdd(Object.keys(fields), (odd) => upsert(entity, { ...exhibition().payload, ...odd }, { lostSince: minute(0) })),
         ),
       ];
-      const { status, data } = await push(changes);
-      assert.deepEqual([status, data.results.length], [200, changes.length]);
+      while (changes.length) {
+        const batch = changes.splice(0, LIMITS.changesPerPush);
+        const { status, data } = await push(batch);
+        assert.deepEqual([status, data.results.length], [200, batch.length]);
+      }
     });
 
     it('rejects deep nesting', async () => {

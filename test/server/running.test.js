@@ -6,6 +6,7 @@ import { request } from 'node:http';
 import { it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { version } from '../../server/release.js';
 import { assertRefused, clientOf, onEachDatabase, signUp } from '../support/backends.js';
 import { contact, contacts, edit, minute, namesIn, pullAll } from '../support/changes.js';
 import { startServer } from '../support/serverProcess.js';
@@ -16,11 +17,22 @@ it('names a bad setting and does not start', async () => {
     PORT: 'http',
     DEFAULT_PLAN: 'gold',
     SIGN_UP: 'no',
+    FREE_QUOTA_MB: '20 MB',
+    PLANS_URL: 'javascript:alert(1)',
     DATABASE_URL: 'mysql://x',
     TRUST_PROXY: 'true',
   })) {
     await assert.rejects(startServer({ [name]: value }), new RegExp(`code 1: The server could not start. ${name} must`));
   }
+});
+
+it('tells anyone its release, where plans are managed and whom to ask', async (t) => {
+  const server = await startServer();
+  t.after(server.stop);
+  const about = async () => (await fetch(`${server.url}/about`)).json();
+  assert.deepEqual(await about(), { version, plansUrl: null, contact: null });
+  await server.restart({ PLANS_URL: 'https://fair.example/plans', CONTACT: ' Mei in IT ' });
+  assert.deepEqual(await about(), { version, plansUrl: 'https://fair.example/plans', contact: 'Mei in IT' });
 });
 
 onEachDatabase(

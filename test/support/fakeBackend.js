@@ -71,7 +71,7 @@ function checked(fault) {
 
 /**
  * `clock` has `now`, and for pulls that wait `setTimeout` and `clearTimeout`. `random` is like Math.random, and `from` is a snapshot to start with.
- * `defaultPlan` and `isSignUpOpen` are the server's settings.
+ * `defaultPlan`, `isSignUpOpen`, `quotas`, `plansUrl` and `contact` are the server's settings.
  *
  * A `timeout` comes at once and applies nothing; a `lost_answer` is a time-out after the call was applied.
  */

@@ -1,4 +1,5 @@
-export const healthRoutes = [
+export const serverRoutes = [
+  { method: 'get', path: '/about', isPublic: true, handle: ({ about }) => ({ body: about }) },
   {
     method: 'get',
     path: '/health',
