@@ -18,7 +18,12 @@ async function exported(seeds, { card = NEW_CARD, onProgress } = {}) {
 
 test('an empty account has a JSON file for each entity, and a CSV with its mark and header alone', async () => {
   const { files, rows } = await exported([]);
-  const names = ['contacts.csv', ...['user', 'publicCard', ...ENTITY_NAMES].map((name) => `${name}.json`)];
+  const names = [
+    'contacts.csv',
+    'exhibitors.csv',
+    'products.csv',
+    ...['user', 'publicCard', ...ENTITY_NAMES].map((name) => `${name}.json`),
+  ];
   assert.deepEqual(Object.keys(files), names);
   assert.match(files['contacts.csv'], /^\ufeff"Name","Company"/);
   assert.deepEqual(rows, []);

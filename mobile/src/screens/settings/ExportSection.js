@@ -58,7 +58,9 @@ export function ExportSection() {
 
   return (
     <Section title="Export your data">
-      <Text>A ZIP with your contacts as a spreadsheet, and all your records as JSON. It works offline.</Text>
+      <Text>
+        A ZIP with your contacts, exhibitors and products as spreadsheets, and all your records as JSON. It works offline.
+      </Text>
       {progress && <Progress {...progress} />}
       {outcome && <Notice {...outcome} />}
       <Row wraps>

@@ -1,7 +1,8 @@
 import JSZip from 'jszip';
 import { approvedFields, OWN_CARD } from '#common/cards/publicCard.js';
 import { exportData } from '#common/records/exportData.js';
-import { contactsCsv } from './contactsCsv.js';
+import { wholeTable } from './columns.js';
+import { csvText } from './tableText.js';
 
 const PROGRESS_STEP = 5;
 
@@ -21,7 +22,7 @@ function compress(zip, onProgress) {
 }
 
 /**
- * Resolves with the bytes of a ZIP: a JSON file for each entity, the user and the public card, and contacts.csv.
+ * Resolves with the bytes of a ZIP: a JSON file for each entity, the user and the public card, and three spreadsheets.
  * `records` is `state.records`. The ZIP leaves the device, so it holds only the card's approved fields.
  */
 export async function buildArchive({ user, card: { values, visibleKeys, updatedAt = null }, records }, onProgress = () => {}) {
@@ -33,7 +34,10 @@ export async function buildArchive({ user, card: { values, visibleKeys, updatedA
 
   // As bytes, since JSZip encodes text in pieces and can cut an emoji in two.
   const add = (name, text) => zip.file(name, new TextEncoder().encode(text));
-  add('contacts.csv', contactsCsv(data));
+  for (const entity of ['contact', 'exhibitor', 'product']) {
+    await nextTask();
+    add(`${entity}s.csv`, csvText(wholeTable(entity, records)));
+  }
   for (const [name, content] of Object.entries({ user, publicCard, ...data })) {
     await nextTask();
     add(`${name.replace(/\W/g, '_')}.json`, JSON.stringify(content, null, 2));

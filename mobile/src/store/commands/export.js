@@ -1,4 +1,5 @@
 import { offerFile } from '#services/export/file';
+import { loadFileFormats } from '#services/loadFileFormats.js';
 import { selectOwnCard } from '../records/ownCard.js';
 import { syncNow } from '../session/sync.js';
 
@@ -18,8 +19,7 @@ export const syncBeforeExport = () => async (dispatch, getState) => {
 export const exportAccount = (onProgress) => async (_dispatch, getState, runtime) => {
   const { account } = runtime;
   if (!account) return;
-  // Required here, so that the ZIP and CSV libraries cost nothing at start-up.
-  const { buildArchive } = require('#services/export/archive.js');
+  const { buildArchive } = await loadFileFormats();
   const state = getState();
   const bytes = await buildArchive({ user: state.session.user, card: selectOwnCard(state), records: state.records }, onProgress);
   if (runtime.account === account) await offerFile(`trade-show-contacts-${state.today}`, 'zip', bytes);
