@@ -4,3 +4,7 @@ export { buildArchive } from './export/archive.js';
 export { shortlistTable } from './export/columns.js';
 export { clipboardText, csvText } from './export/tableText.js';
 export { vcardText } from './export/vcardText.js';
+export { ENCODINGS } from '#common/input/importing/encodings.js';
+export { MEANINGS } from '#common/input/importing/meanings.js';
+export { previewImport } from '#common/input/importing/preview.js';
+export { encodingOf, readFile, readText } from '#common/input/importing/source.js';

@@ -1,12 +1,11 @@
 import JSZip from 'jszip';
 import { approvedFields, OWN_CARD } from '#common/cards/publicCard.js';
+import { nextTask } from '#common/pace.js';
 import { exportData } from '#common/records/exportData.js';
 import { wholeTable } from './columns.js';
 import { csvText } from './tableText.js';
 
 const PROGRESS_STEP = 5;
-
-const nextTask = () => new Promise((resolve) => setTimeout(resolve));
 
 function compress(zip, onProgress) {
   const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'DEFLATE' });

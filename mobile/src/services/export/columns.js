@@ -1,9 +1,11 @@
 // The columns of contacts, exhibitors and products in a spreadsheet: each entity's own fields, and names in place of ids.
-import { newestFirst, nextActionOf, wasMet } from '#common/followUps/rules.js';
+import { lastContacted } from '#common/followUps/history.js';
+import { latestMeeting, newestFirst, nextActionOf } from '#common/followUps/rules.js';
 import { guarded } from '#common/formulaGuard.js';
+import { boothsOf, companyOf, formatStand, whereMet } from '#common/records/booths.js';
 import { ENTITIES } from '#common/records/entities.js';
 import { choiceLabel } from '#common/records/reading.js';
-import { formatMoq, formatPrice, formatStand, joinParts } from '#words/format.js';
+import { formatMoq, formatPrice, joinParts } from '#words/format.js';
 import { countryName } from '#words/isoLists.js';
 
 const listed = (items) => [...new Set(items.filter(Boolean))].join(', ');
@@ -32,14 +34,15 @@ function ownColumn(name, field) {
     const { titleField } = ENTITIES[field.entity];
     return (record, { records }) => records[field.entity].get(record[name])?.[titleField];
   }
-  if (field.kind === 'list') return (record) => listed(record[name]);
+  if (field.kind === 'list') return (record) => (!field.isBookkeeping ? listed(record[name]) : record[name]?.join('\n'));
   if (field.kind === 'choice') return (record) => record[name] && choiceLabel(field, record[name]);
   if (name === 'country') return (record) => countryName(record[name]);
   return (record) => record[name];
 }
 
 const meetingsOf = (contact, { having }) => newestFirst(having('meeting', 'contactId', contact));
-const lastMeeting = (contact, related) => meetingsOf(contact, related).find(wasMet);
+const lastMeeting = (contact, related) => latestMeeting(meetingsOf(contact, related));
+const boothsVisited = (contact, related) => boothsOf(related.records, contact, meetingsOf(contact, related));
 const nextAction = (contact, related) => nextActionOf(meetingsOf(contact, related));
 const supplierOf = (product, { records }) => records.exhibitor.get(product.supplierExhibitorId);
 
@@ -47,8 +50,14 @@ const WORKED_OUT = {
   contact: {
     Exhibition: (contact, related) =>
       listed([contact, ...meetingsOf(contact, related)].map((one) => related.records.exhibition.get(one.exhibitionId)?.name)),
-    Booth: (contact, { records }) => formatStand(records.exhibitor.get(contact.exhibitorId)),
-    'Where met': (contact, related) => lastMeeting(contact, related)?.place,
+    Company: (contact, related) => companyOf(related.records, contact, meetingsOf(contact, related)),
+    Exhibitor: (contact, related) => boothsVisited(contact, related)[0]?.company,
+    Booth: (contact, related) => formatStand(boothsVisited(contact, related)[0]),
+    'Last contacted': (contact, related) => lastContacted(contact, meetingsOf(contact, related)),
+    'Where met': (contact, related) => {
+      const meeting = lastMeeting(contact, related);
+      return meeting && whereMet(related.records, meeting);
+    },
     Discussion: (contact, related) => lastMeeting(contact, related)?.discussion,
     'Next action': (contact, related) => nextAction(contact, related)?.nextAction,
     'Due date': (contact, related) => nextAction(contact, related)?.nextActionDue,
@@ -69,7 +78,7 @@ const FIRST_HEADERS = {
 };
 
 function columnsOf(entity, more) {
-  const fields = Object.entries(ENTITIES[entity].fields);
+  const fields = Object.entries(ENTITIES[entity].fields).filter(([name]) => name !== 'formerly');
   const cells = {
     ...Object.fromEntries(fields.map(([name, field]) => [field.label, ownColumn(name, field)])),
     ...WORKED_OUT[entity],
@@ -101,10 +110,11 @@ const describeProducts = (products) =>
 
 const FOR_A_READER = {
   contact: {
-    Products: (contact, { linked, having }) =>
+    Products: (contact, related) =>
       describeProducts([
-        ...linked('contact', contact, 'product'),
-        ...(contact.exhibitorId ? having('product', 'supplierExhibitorId', { id: contact.exhibitorId }) : []),
+        ...related.linked('contact', contact, 'product'),
+        ...boothsVisited(contact, related).flatMap((booth) => related.having('product', 'supplierExhibitorId', booth)),
+      ]),
       ]),
   },
   exhibitor: {

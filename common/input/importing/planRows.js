@@ -1,0 +1,167 @@
+// What the rows of a table would make of the account's records.
+import { pacedLoop } from '../../pace.js';
+import { adding } from '../../records/edits.js';
+import { ENTITIES } from '../../records/entities.js';
+import { nameKey } from '../../search/duplicates.js';
+import { fold } from '../../text.js';
+import { looksLikeEmail, looksLikePhone } from './headings.js';
+import { checked, openLedger } from './ledger.js';
+import { MEANINGS, MEETING_FIELDS } from './meanings.js';
+import { rowReader } from './row.js';
+import { createTally, Fault } from './tally.js';
+
+const SHARED_MAILBOX =
+  /^(info|sales?|office|contact|kontakt|export|import|service|support|mail|admin|vertrieb|marketing|hello|trade)/i;
+const STAND = ['exhibitor', 'hall', 'booth'];
+
+const pick = (values, names) => Object.fromEntries(names.flatMap((name) => (values[name] == null ? [] : [[name, values[name]]])));
+const sureOne = (matches) => matches.find(({ isSure }) => isSure)?.record;
+const standInName = ({ company, emails, phones, handle }) => company ?? emails?.[0] ?? phones?.[0] ?? handle ?? undefined;
+
+/** The entity's own fields. The values named by `unplaced` join the notes. */
+function fieldsOf(entity, { values, notes }, unplaced) {
+  const more = Object.entries(pick(values, unplaced)).map(([meaning, value]) => `${MEANINGS[entity][meaning].label}: ${value}`);
+  return { ...pick(values, Object.keys(ENTITIES[entity].fields)), notes: [...notes, ...more].join('\n') || null };
+}
+
+/** The show of a row, and whether its Exhibition cell says more than that. The export lists a contact's first show first. */
+function showOf({ records, exhibitionId }, cell) {
+  const shows = [...records.exhibition.values()];
+  const named = cell && (shows.find(({ name }) => name === cell) ?? shows.find(({ name }) => cell.startsWith(`${name}, `)));
+  const show = records.exhibition.get(exhibitionId) ?? named;
+  return { showId: show?.id, unplaced: cell === show?.name ? [] : ['exhibition'] };
+}
+
+function placeExhibitor({ exhibitors, newId }, fields) {
+  const known = sureOne(exhibitors.findAll(fields));
+  return known ? exhibitors.fill(known, fields) : exhibitors.add(newId(), fields);
+}
+
+function exhibitorPlanner(job) {
+  return function plan(entry) {
+    const { values, cells } = entry;
+    const { showId, unplaced } = showOf(job, values.exhibition);
+    const company = values.company ?? cells.find(looksLikeEmail) ?? values.website ?? cells.find(looksLikePhone);
+    if (!company) throw new Fault('No company name, email, website or phone');
+    if (!showId) throw new Fault('No exhibition: choose one above');
+    return placeExhibitor(job, { ...fieldsOf('exhibitor', entry, unplaced), company, exhibitionId: showId });
+  };
+}
+
+/** Gives a function that finds the contact whom a row's values describe. */
+async function personFinder({ contacts, records, entries, each }) {
+  const [rowsWithEmail, idByName] = [new Map(), new Map()];
+  await each(entries, ({ values }) =>
+    values.emails?.forEach((email) => rowsWithEmail.set(fold(email), rowsWithEmail.has(fold(email)))),
+  );
+  const isOwnAddress = (email) => rowsWithEmail.get(fold(email)) === false && !SHARED_MAILBOX.test(email);
+  if (entries.some(({ values }) => !standInName(values))) {
+    await each([...records.contact.values()], ({ id, name }) => idByName.set(nameKey(name), id));
+  }
+
+  return ({ id, ...values }) => {
+    const matches = contacts.findAll(values);
+    // An export tells its people apart by id, however alike they are.
+    const eligible = id ? matches.filter(({ record }) => records.contact.has(record.id)) : matches;
+    // Bob and Robert are one person if the address is one person's. So is someone who was saved without a name.
+    const isSame = ({ record, shared }) =>
+      (shared === 'email' && record.emails.some(isOwnAddress)) || (shared !== 'name' && record.name === standInName(record));
+    return (
+      (!values.name && sureOne(contacts.findAll({ ...values, name: standInName(values) }))) ||
+      (sureOne(eligible) ?? eligible.find(isSame)?.record) ||
+      (!standInName(values) && contacts.get(idByName.get(nameKey(values.name))))
+    );
+  };
+}
+
+/** Adds what a row says was discussed or planned, unless the contact's meetings say so already. */
+async function meetingPlanner({ records, meetings, newId, each }) {
+  const said = new Set();
+  const wordsOf = (meeting) => Object.entries(pick(meeting, MEETING_FIELDS)).map((entry) => `${meeting.contactId} ${entry}`);
+  const remember = (meeting) => wordsOf(meeting).forEach((words) => said.add(words));
+  await each([...records.meeting.values()], remember);
+
+  return (values, contactId, where) => {
+    const fields = {
+      ...pick(values, [...MEETING_FIELDS, 'createdAt']),
+      contactId,
+      ...((values.place || values.discussion) && where),
+    };
+    if (wordsOf(fields).every((words) => said.has(words))) return false;
+    checked('meeting', fields);
+    remember(fields);
+    meetings.push(adding('meeting', newId(), fields));
+    return true;
+  };
+}
+
+async function contactPlanner(job) {
+  const { contacts, exhibitors, records, tally, newId, followUpState, meanings } = job;
+  const findPerson = await personFinder(job);
+  const addMeeting = MEETING_FIELDS.some((name) => meanings.includes(name)) ? await meetingPlanner(job) : () => false;
+  const seenIds = new Set();
+  let { room } = job;
+
+  /** A row that names a stand makes its exhibitor. Any other joins the one with its company's name, if there is one. */
+  function boothOf({ exhibitor, company, hall, booth }, exhibitionId) {
+    const fields = { exhibitionId, company: exhibitor ?? company, hall, booth };
+    if (!exhibitionId || !fields.company) return undefined;
+    return (exhibitor || hall || booth ? placeExhibitor(job, fields).record : sureOne(exhibitors.findAll(fields)))?.id;
+  }
+
+  return function plan(entry) {
+    // A row that was copied in a spreadsheet still has the id of the first.
+    const values = { ...entry.values, id: seenIds.has(entry.values.id) ? undefined : entry.values.id };
+    seenIds.add(values.id);
+    const name = values.name ?? standInName(values);
+    if (!name) throw new Fault('No name, company, email or phone');
+
+    // The other columns of the account's own export were worked out from records that it still has.
+    const exported = contacts.get(values.id);
+    if (exported)
+      return contacts.fill(exported, { ...fieldsOf('contact', entry, []), company: exported.company ?? values.company });
+
+    const known = findPerson(values);
+    if (!known && room < 1) return { outcome: 'overLimit' };
+    const { showId, unplaced } = showOf(job, values.exhibition);
+    const isElsewhere = showId && known && known.exhibitionId !== showId && records.exhibition.has(known.exhibitionId);
+    if (isElsewhere) tally.remark(entry.line, { reason: 'Known from another show, and stays listed there', example: known.name });
+    checked('contact', { ...fieldsOf('contact', entry, [...unplaced, ...STAND]), name });
+    const where = { exhibitionId: showId, exhibitorId: boothOf(values, showId) };
+    const fields = {
+      ...fieldsOf('contact', entry, where.exhibitorId ? unplaced : [...unplaced, ...STAND]),
+      ...(!isElsewhere && where),
+    };
+
+    if (!known) room--;
+    const result = known
+      ? contacts.fill(known, fields)
+      : contacts.add(values.id ?? newId(), { followUpState, source: 'import', ...fields, name });
+    const hasMet = addMeeting(values, result.record.id, where);
+    return hasMet && result.outcome === 'same' ? { ...result, outcome: 'filled' } : result;
+  };
+}
+
+/**
+ * Gives the `edits` that import a table, and the preview's `counts`, `firstRows` and `remarks`.
+ * `choices` are `{ entity, meanings, exhibitionId, followUpState }`, and `room` is how many more contacts the plan allows.
+ */
+export async function planRows(table, choices, { records, room = Infinity, newId, ...pace }) {
+  const { entity, meanings } = choices;
+  const each = pacedLoop(pace);
+  const [tally, readRow, entries, meetings] = [createTally(), rowReader(table, entity, meanings), [], []];
+  await each(table.rows, (row) => entries.push({ ...row, ...readRow(row.cells) }));
+
+  const exhibitors = await openLedger('exhibitor', records, each);
+  const contacts = entity === 'contact' ? await openLedger('contact', records, each) : null;
+  const job = { ...choices, records, room, newId, each, tally, entries, exhibitors, contacts, meetings };
+  const plan = contacts ? await contactPlanner(job) : exhibitorPlanner(job);
+  await each(entries, (entry) =>
+    tally.count({ line: entry.line, example: entry.cells.find((cell) => cell.trim()) }, () => {
+      const result = plan(entry);
+      if (result.record) entry.doubts.forEach((doubt) => tally.remark(entry.line, doubt));
+      return result;
+    }),
+  );
+  return { edits: [...exhibitors.edits(), ...(contacts?.edits() ?? []), ...meetings], ...tally.summary() };
+}
