@@ -1,7 +1,4 @@
-import german from 'i18n-iso-countries/langs/de.json' with { type: 'json' };
-import english from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
-import chinese from 'i18n-iso-countries/langs/zh.json' with { type: 'json' };
-import codes from 'i18n-iso-countries/codes.json' with { type: 'json' };
+import countryData from './countryData.cjs';
 import { headingKey } from './headings.js';
 
 // As exhibitor lists write them.
@@ -19,9 +16,9 @@ const OTHER_NAMES = {
 
 const CODE_BY_NAME = new Map(
   [
-    ...[chinese, german, english].flatMap(({ countries }) => Object.entries(countries)),
+    ...countryData.languages.flatMap(({ countries }) => Object.entries(countries)),
     ...Object.entries(OTHER_NAMES),
-    ...codes.map(([code, longCode]) => [code, [code, longCode]]),
+    ...countryData.codes.map(([code, longCode]) => [code, [code, longCode]]),
   ].flatMap(([code, names]) => [names].flat().map((name) => [headingKey(name), code])),
 );
 

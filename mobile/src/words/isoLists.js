@@ -1,8 +1,6 @@
 import currencies from 'currency-codes/data.js';
-import english from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
 import { compareText, fold } from '#common/text.js';
-
-const { countries } = english;
+import countries from './englishCountries.cjs';
 
 // A country with several names has its formal one first; people look for the everyday one.
 const EVERYDAY_NAMES = { CN: 'China', IR: 'Iran', RU: 'Russia', TW: 'Taiwan', TZ: 'Tanzania', US: 'United States' };

@@ -4,7 +4,7 @@ import { loadFileFormats } from '#services/loadFileFormats.js';
 import { copyAsTable, shareAsCsv, shareAsVCard } from '#store/commands/handOver.js';
 import { countOf } from '#words/format.js';
 import { ActionRow } from '../ActionRow.js';
-import { Button } from '../Button.js';
+import { IconButton } from '../Button.js';
 import { Dialog } from '../Dialog.js';
 import { Text } from '../Text.js';
 
@@ -35,14 +35,12 @@ export function HandOverDialog({ entity, ids, title = `${entity}s`, onDismiss })
 /** Hands over `records` as they stand at the tap. */
 export function HandOverButton({ entity, records, title }) {
   const [ids, setIds] = useState(null);
+  if (!records.length) return null;
   return (
     <>
-      <Button
-        mode="text"
+      <IconButton
         icon="share-variant-outline"
-        label="Share"
-        accessibilityLabel={`Share these ${entity}s`}
-        disabled={!records.length}
+        label={`Share these ${entity}s`}
         onPress={() => setIds(records.map(({ id }) => id))}
       />
       {ids && <HandOverDialog entity={entity} ids={ids} title={title} onDismiss={() => setIds(null)} />}

@@ -115,7 +115,6 @@ const FOR_A_READER = {
         ...related.linked('contact', contact, 'product'),
         ...boothsVisited(contact, related).flatMap((booth) => related.having('product', 'supplierExhibitorId', booth)),
       ]),
-      ]),
   },
   exhibitor: {
     Contacts: (exhibitor, { having }) =>

@@ -30,5 +30,5 @@ export const shareAsCsv = (entity, ids, title) =>
 
 export const shareAsVCard = (contact) =>
   handingOver(NO_FILE, ({ vcardText }, records) =>
-    offerFile(contact.name, 'vcf', vcardText(contact, records.exhibitor.get(contact.exhibitorId)?.website)),
+    offerFile(contact.name, 'vcf', vcardText(contact, contact.website ?? records.exhibitor.get(contact.exhibitorId)?.website)),
   );
