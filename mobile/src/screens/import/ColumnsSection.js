@@ -39,7 +39,7 @@ export function ColumnsSection({ formats, preview: { columns, choices, isHeaderK
           <Notice tone="warning" message={NO_HEADER} />
           <Toggle
             label="The first row is a header"
-            value={Boolean(chosen.startsWithHeader)}
+            isOn={Boolean(chosen.startsWithHeader)}
             onChange={(startsWithHeader) => choose({ startsWithHeader })}
           />
         </>
