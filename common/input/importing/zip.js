@@ -1,5 +1,6 @@
 import JSZip from 'jszip';
 import { nextTask } from '../../pace.js';
+import { decode } from './encodings.js';
 import { checkBytes } from './refusals.js';
 
 const BYTES_BETWEEN_RESTS = 1_000_000;
@@ -29,7 +30,7 @@ export async function openZip(bytes) {
     async read(name) {
       const content = await read(name);
       checkBytes(total, ' once unzipped');
-      return new TextDecoder().decode(content);
+      return decode(content, 'utf-8');
     },
   };
 }

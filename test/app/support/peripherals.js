@@ -1,4 +1,4 @@
-// The camera, the cache folder and the share sheet, as their Expo modules present them.
+// The camera, the cache folder, the file picker and the share sheet, as their Expo modules present them.
 import { createPermissionHook } from 'expo-modules-core';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -8,12 +8,15 @@ export const camera = {};
 export const disk = new Map();
 /** What reached the share sheet, as `{ uri, bytes, mimeType }`. */
 export const shared = [];
+/** `file` is the `{ name, content }` that the user will choose, or null if they will cancel. */
+export const picker = {};
 
 export function resetPeripherals() {
   Object.assign(camera, { status: 'undetermined', answer: 'granted', prompts: 0, view: null });
   disk.clear();
   disk.set('file:///cache', null);
   shared.length = 0;
+  picker.file = null;
 }
 
 const permission = async () => ({
@@ -44,7 +47,13 @@ export const cameraModule = {
 
 class Entry {
   constructor(parent, name) {
-    Object.assign(this, { parent, uri: `${parent.uri}/${name}` });
+    Object.assign(this, { parent, uri: name ? `${parent.uri}/${name}` : parent });
+  }
+  get size() {
+    return disk.get(this.uri).length;
+  }
+  async bytes() {
+    return new Uint8Array(disk.get(this.uri));
   }
   get exists() {
     return disk.has(this.uri);
@@ -65,3 +74,12 @@ class Entry {
 export const fileSystemModule = { Directory: Entry, File: Entry, Paths: { cache: { uri: 'file:///cache' } } };
 
 export const sharingModule = { shareAsync: async (uri, options) => void shared.push({ uri, bytes: disk.get(uri), ...options }) };
+
+export const documentPickerModule = {
+  async getDocumentAsync() {
+    if (!picker.file) return { canceled: true, assets: null };
+    const uri = `file:///cache/DocumentPicker/${picker.file.name}`;
+    disk.set(uri, Buffer.from(picker.file.content));
+    return { canceled: false, assets: [{ uri, name: picker.file.name }] };
+  },
+};
