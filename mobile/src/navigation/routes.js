@@ -11,6 +11,7 @@ import { CAPTURE_SCREENS } from './stacks/capture.js';
 import { FOLLOW_UP_SCREENS } from './stacks/followUps.js';
 import { LIST_SCREENS } from './stacks/lists.js';
 import { SYNC_SCREENS } from './stacks/sync.js';
+import { TRANSFER_SCREENS } from './stacks/transfer.js';
 
 /**
  * Each tab opens on `component`, and has a stack of its own. `selectBadge` gives a count to show on the tab.
@@ -48,7 +49,7 @@ export const TABS = [
 ];
 
 /** These can be opened from any tab, and stay in that tab's stack. */
-export const STACK_SCREENS = [...CAPTURE_SCREENS, ...FOLLOW_UP_SCREENS, ...LIST_SCREENS, ...SYNC_SCREENS];
+export const STACK_SCREENS = [...CAPTURE_SCREENS, ...FOLLOW_UP_SCREENS, ...LIST_SCREENS, ...SYNC_SCREENS, ...TRANSFER_SCREENS];
 
 const { exhibition: _show, ...SMALL_RECORDS } = RECORD_SCREENS;
 const BESIDE = new Set(Object.values(SMALL_RECORDS).flatMap(({ open, edit }) => [open, edit]));
