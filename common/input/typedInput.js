@@ -4,12 +4,11 @@ import { ENTITIES } from '../records/entities.js';
 import { LIMITS } from '../limits.js';
 import { readPrice, readQuantity } from './numbers.js';
 import { isRunTogether, splitPhones } from './phones.js';
-import { uniqueTags } from '../text.js';
+import { withQuote } from './quotes.js';
+import { oneLine, uniqueTags } from '../text.js';
 import { validate } from '../records/validation.js';
 
-const oneLine = (text) => text.replace(/\s+/g, ' ').trim();
-
-const SPLITTERS = { email: splitEmails, phone: splitPhones, tag: (text) => text.split(/[,，、\n]/) };
+const SPLITTERS = { email: splitEmails, phone: splitPhones, tag: (text) => text.split(/[,，、\n]/), line: (text) => [text] };
 
 // A box that no list could hold is left whole, for validation to refuse.
 const LONGEST_BOX = LIMITS.lineLength * LIMITS.listItems;
@@ -27,11 +26,18 @@ function readListField(of, typed, stored) {
   return { value, error: joined && `“${joined.slice(0, 60)}” is too long for one number. Put a comma between two.` };
 }
 
+/** A browser's date box takes `27` as the year 0027. */
+function readDate(typed) {
+  const value = typed.trim().replace(/^00(?=\d\d-)/, '20');
+  return { value, error: /^(0\d|1[0-8])\d\d-/.test(value) && 'Enter the year in four digits, like 2027.' };
+}
+
 function readField(field, typed, allTyped, stored) {
   if (field.kind === 'list') return readListField(field.of, typed, stored);
   if (typed === stored) return { value: stored };
   if (typeof typed !== 'string') return { value: typed };
   if (!typed.trim()) return { value: null };
+  if (field.kind === 'date') return readDate(typed);
   if (field.kind === 'decimal') return readPrice(typed, allTyped.currency);
   if (field.kind === 'quantity') return readQuantity(typed, allTyped.moqUnit);
   return { value: field.kind === 'notes' ? typed.replace(/\r\n?/g, '\n').trim() : oneLine(typed) };
@@ -55,8 +61,10 @@ export function fromTyped(entity, typed, stored) {
     name,
     readField(field, typed[name], typed, stored?.[name]),
   ]);
-  const fields = Object.fromEntries(readings.map(([name, { value = null }]) => [name, value]));
+  const read = Object.fromEntries(readings.map(([name, { value = null }]) => [name, value]));
+  const quoted = entity === 'product' ? withQuote(read, typed, stored) : {};
+  const fields = { ...read, ...quoted.fields };
   const unreadable = readings.filter(([, { error }]) => error).map(([name, { error }]) => [name, error]);
-  const errors = { ...validate(entity, fields, stored).errors, ...Object.fromEntries(unreadable) };
+  const errors = { ...validate(entity, fields, stored).errors, ...quoted.errors, ...Object.fromEntries(unreadable) };
   return { fields, errors: Object.keys(errors).length ? errors : null };
 }

@@ -1,67 +1,82 @@
-import { ENTITIES } from '../records/entities.js';
-import { oncePerRecord } from '../records/perRecord.js';
+// What a query finds. It becomes regular expressions, so that a text needs little preparing.
+import { phoneDigits } from '../input/phones.js';
 import { digitsOf, fold, PHONE_LIKE } from '../text.js';
+import { MARKS } from './texts.js';
 
-const SEARCHED_KINDS = ['line', 'notes', 'list'];
 const FEWEST_DIGITS = 4;
+const SHORT_WORD = /^[a-z]{1,2}$/;
 
-const MOST_RUNS_KEPT = 5000;
-const foldedRuns = new Map();
+// What one person writes within a name and another leaves out. A hyphen between digits counts: 3-1 is not 31.
+const GAP = "[ '·・-]?";
+const TYPED_GAP = /(?<=\D)[ '·・-](?=.)|(?<=.)[ '·・-](?=\D)/;
+// Scripts in which a space always ends a word.
+const IN_WORD = '[a-z\\d\\u0370-\\u052f]';
 
-function foldRun(run) {
-  if (!foldedRuns.has(run)) {
-    if (foldedRuns.size === MOST_RUNS_KEPT) foldedRuns.clear();
-    foldedRuns.set(run, fold(run));
-  }
-  return foldedRuns.get(run);
+const escaped = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
+
+/** A pattern for the word anywhere as it was typed, and from the start of a word also with gaps: `minsu` is "Min-su". */
+function patternOf(word) {
+  const pieces = word.split(TYPED_GAP);
+  const [first, ...others] = [...pieces.join('')];
+  if (!others.length) return escaped(first ?? word);
+  const asTyped = pieces.map(escaped).join(GAP).slice(escaped(first).length);
+  const spread = others.map((char, index) => (/\d\d/.test((others[index - 1] ?? first) + char) ? '' : GAP) + escaped(char));
+  return `${escaped(first)}(?:${asTyped}|(?<!${IN_WORD}${escaped(first)})${spread.join('')})`;
 }
 
-/** The same as `fold`, and quicker over many records: only what is not ASCII takes the slow road, and much of that repeats. */
-const foldByRuns = (text) => text.toLowerCase().replace(/[^\0-\x7f]+/g, foldRun);
-
-function createTextReader({ fields }) {
-  const searched = Object.keys(fields).filter((name) => SEARCHED_KINDS.includes(fields[name].kind));
-  return oncePerRecord((record) => {
-    let text = '';
-    for (const name of searched) {
-      const value = record[name];
-      if (value?.length) text += `${typeof value === 'string' ? value : value.join('\n')}\n`;
-    }
-    text = foldByRuns(text);
-    for (const phone of record.phones ?? []) text += `${foldByRuns(phone).replace(/\D/g, '')}\n`;
-    if (/[\s-]/.test(record.booth ?? '')) text += `${foldByRuns(record.booth).replace(/[\s-]/g, '')}\n`;
-    return text;
-  });
+/** Labels and shows are shared by many records, so only the start of one of their words counts, and a short one only whole. */
+function createWordTest(word, withinShow) {
+  const pattern = patternOf(word);
+  const anywhere = new RegExp(pattern, 'i');
+  const inLabels = new RegExp(`${/^\w/.test(word) ? '\\b' : ''}${pattern}${SHORT_WORD.test(word) ? '\\b' : ''}`, 'gi');
+  return (text) => {
+    const at = text.search(anywhere);
+    if (at < 0 || text.lastIndexOf(MARKS.labels, at) < 0) return at >= 0;
+    inLabels.lastIndex = at;
+    return inLabels.test(text) && !(withinShow && text.lastIndexOf(MARKS.shows, inLabels.lastIndex - 1) >= 0);
+  };
 }
 
-const TEXT_READERS = Object.fromEntries(Object.keys(ENTITIES).map((entity) => [entity, createTextReader(ENTITIES[entity])]));
+// Each is its value from the start: hall 4 is 4.1, but neither 14 nor 41. A booth's number may open with its hall's.
+const STANDS = {
+  hall: (value) => `(?:${MARKS.hall}(?:halle? ?)?|\\bhall )${value}(?!(?<=\\d)\\d)`,
+  booth: (value) => `(?:${MARKS.booth}(?:booth ?|stand ?)?|\\bbooth )(?:[\\d.]+[ -]?(?=[a-z]))?${value}`,
+};
 
-/** All that a record says, folded for `createMatcher`. Each value ends a line, and phones and booths are also there without their spacing. */
-export const searchText = (entity, record) => TEXT_READERS[entity](record);
-
-// A word, or a stand as a list prints it: "Hall 4.1, Booth B12", of which only "4.1" and "B12" are stored.
-const TERMS = /(hall|booth)\s+((?:\p{L}{0,3}-?|\p{L} )\d[^\s,]*),?|(\S+?),?(?=\s|$)/gu;
-
-// The same words in other uses, as in "Hall sensor A3144".
-const NOT_A_STAND = { hall: /hall(?! \p{L}?[ -]?\d)/u, booth: /booth(?! \p{L}?[ -]?\d)/u };
-
-/** A test of whether a text holds the term. B-12 is also B12, and a stand matches from its start: hall 4 is not hall 14. */
-function createTermTest([, standWord, stand, word]) {
-  const typed = word ?? stand;
-  const joined = typed.replace(/(?<=\p{L})[ -](?=\d)/gu, '');
-  const holds = (before) => (text) => text.includes(before + typed) || (joined !== typed && text.includes(before + joined));
-  const [anywhere, asValue, asPrinted] = ['', '\n', `${standWord} `].map(holds);
-  return word ? anywhere : (text) => anywhere(text) && (asValue(text) || asPrinted(text) || NOT_A_STAND[standWord].test(text));
+function createStandTest(name, value, withinShow) {
+  const asStand = new RegExp(STANDS[name](patternOf(value)), 'i');
+  // The same word in another use, as in "Hall sensor A3144" or "Tom Hall".
+  const asWord = new RegExp(`\\b${name}\\b(?<!${MARKS[name]}.*)(?! [a-z]?[ -]?\\d| [a-z]\\b)`, 'i');
+  const holdsValue = createWordTest(value, withinShow);
+  return (text) => asStand.test(text) || (asWord.test(text) && holdsValue(text));
 }
 
-/** Gives a test of whether folded text holds every word of the query, or null for an empty query. */
-export function createMatcher(query) {
-  const wanted = fold(query).trim();
+// A stand as a list prints it, "Hall 4.1, Booth B 12", or a word.
+const TERMS = /(hall|booth)\s+((?<=booth\s+)\p{L} \d[^\s,]*|[^\s,]+),?|([^\s·]\S*?),?(?=\s|$)/gu;
+const BOOTH_BEGUN = /(?<=hall \S+) b(?:o(?:o(?:th?)?)?)?$/;
+
+/** A test for the digits of a phone number, with or without its country code or trunk zero, however they are spaced. */
+function createDigitsTest(typed) {
+  const forms = [digitsOf(typed), digitsOf(typed.replace(/^\(?(?:\+|00)\d{1,3}\b/, '')), phoneDigits(typed)]
+    .map((digits) => digits.replace(/^0+(?=\d{5})/, ''))
+    .filter((digits) => digits.length >= FEWEST_DIGITS);
+  const pattern = new RegExp([...new Set(forms)].map((digits) => [...digits].join('[ ().,/ー-]{0,3}')).join('|'));
+  return forms.length ? (text) => pattern.test(text) : null;
+}
+
+/**
+ * Gives a test of whether a `searchText` holds every word of the query, or null for an empty query.
+ * `withinShow` leaves out the shows' names, which would find everything there.
+ */
+export function createMatcher(query, { withinShow = false } = {}) {
+  const wanted = fold(query).trim().replace(BOOTH_BEGUN, '');
   if (!wanted) return null;
-  const terms = [...wanted.matchAll(TERMS)].map(createTermTest);
-  // A number that is dialled at home starts with a zero that its stored form lacks.
-  const digits = PHONE_LIKE.test(wanted) ? digitsOf(wanted).replace(/^0+(?=\d{5})/, '') : '';
-  return (text) => terms.every((isIn) => isIn(text)) || (digits.length >= FEWEST_DIGITS && text.includes(digits));
+  const tests = [...wanted.matchAll(TERMS)].map(([, name, value, word]) =>
+    word ? createWordTest(word, withinShow) : createStandTest(name, value, withinShow),
+  );
+  const holdsWords = tests.length === 1 ? tests[0] : (text) => tests.every((test) => test(text));
+  const holdsDigits = PHONE_LIKE.test(wanted) && createDigitsTest(wanted);
+  return holdsDigits ? (text) => holdsWords(text) || holdsDigits(text) : holdsWords;
 }
 
 const GATHERED_AT_ONCE = 50;

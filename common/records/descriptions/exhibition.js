@@ -1,4 +1,4 @@
-import { country, date, labelled, line, required } from '../fieldKinds.js';
+import { bookkeeping, country, date, labelled, line, notes, required } from '../fieldKinds.js';
 
 export const exhibition = {
   label: 'Exhibition',
@@ -10,6 +10,7 @@ export const exhibition = {
     country: ['Country', country()],
     startDate: ['Start date', required(date())],
     endDate: ['End date', required(date())],
+    formerly: ['Formerly', bookkeeping(notes())],
   }),
   crossCheck: ({ startDate, endDate }) =>
     typeof startDate === 'string' &&

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
+import { Box } from './primitives/elements';
 import { usePullToSync } from './sync/usePullToSync.js';
 import { makeStyles, useTheme } from '#theme/index.js';
 
@@ -8,6 +9,8 @@ const useStyles = makeStyles(({ column, size, space }) => ({
   list: { flex: 1 },
   content: { paddingTop: space.md, paddingBottom: size.floatingButton + space.xxl },
   row: { ...column, paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.md },
+  tableContent: { paddingBottom: space.lg },
+  tableRow: { paddingHorizontal: space.lg },
 }));
 
 const idOf = (item) => item.key ?? item.id;
@@ -16,9 +19,10 @@ const DRAWN_AHEAD = 250;
 
 /**
  * A list that draws only what is near the screen. Pulling it down syncs, and it returns to the top when `startsOverOn` changes.
+ * The rows of one that `isTable` touch, and take the whole width.
  * `items` must not come from a transition or a deferred value: FlashList keeps the rows of a render that React then abandons.
  */
-export function CardList({ items, renderItem, header, footer, empty, startsOverOn, ...rest }) {
+export function CardList({ items, renderItem, header, footer, empty, startsOverOn, isTable = false, ...rest }) {
   const styles = useStyles();
   const pullToSync = usePullToSync();
   const { space } = useTheme();
@@ -31,18 +35,19 @@ export function CardList({ items, renderItem, header, footer, empty, startsOverO
   if (scrolled && !isScrolled) setScrolled(null);
   const noteScroll = ({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled({ startsOverOn });
 
-  const renderRow = useCallback(({ item }) => <View style={styles.row}>{renderItem(item)}</View>, [renderItem, styles]);
+  const rowStyle = isTable ? styles.tableRow : styles.row;
+  const renderRow = useCallback(({ item }) => <Box style={rowStyle}>{renderItem(item)}</Box>, [renderItem, rowStyle]);
   return (
-    <View style={styles.list}>
+    <Box style={styles.list}>
       <FlashList
         ref={list}
         data={items}
         keyExtractor={idOf}
         renderItem={renderRow}
-        ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
-        ListFooterComponent={footer ? <View style={styles.row}>{footer}</View> : null}
+        ListHeaderComponent={header ? <Box style={styles.row}>{header}</Box> : null}
+        ListFooterComponent={footer ? <Box style={styles.row}>{footer}</Box> : null}
         ListEmptyComponent={empty}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={isTable ? styles.tableContent : styles.content}
         maintainVisibleContentPosition={FROM_THE_TOP}
         drawDistance={isScrolled ? DRAWN_AHEAD : space.md}
         onScroll={isScrolled ? undefined : noteScroll}
@@ -51,6 +56,6 @@ export function CardList({ items, renderItem, header, footer, empty, startsOverO
         {...pullToSync}
         {...rest}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,19 @@
 // How each kind of record is named in lists. `records` is `state.records`.
+import { whereMet } from '#common/records/booths.js';
 import { descriptionOf } from '#common/records/reading.js';
 import { formatDayRange, formatMoq, formatPrice, formatStand, joinParts } from './format.js';
 import { countryName } from './isoLists.js';
 import { describeState } from './labels.js';
 
 const STARS = 5;
+
+/** The props of a `Badge` for a product's interest level. */
+export const describeInterest = (interest) => ({
+  icon: 'star',
+  label: `${interest}/${STARS}`,
+  spoken: `${interest}/${STARS} interest`,
+  tone: 'primary',
+});
 
 const DESCRIBERS = {
   exhibition: ({ name, city, country, startDate, endDate }) => ({
@@ -20,19 +29,15 @@ const DESCRIBERS = {
     lines: [joinParts(role, company)],
     badge: describeState(followUpState),
   }),
-  meeting: ({ contactId, place, discussion, nextAction }, records) => ({
-    title: `Meeting with ${records.contact.get(contactId)?.name ?? 'a deleted contact'}`,
-    lines: [place, discussion ?? nextAction],
+  meeting: (meeting, records) => ({
+    title: `Meeting with ${records.contact.get(meeting.contactId)?.name ?? 'a deleted contact'}`,
+    lines: [whereMet(records, meeting), meeting.discussion ?? meeting.nextAction],
   }),
   product: (product, records) => ({
     title: product.name,
-    lines: [records.exhibitor.get(product.supplierExhibitorId)?.company, joinParts(formatPrice(product), formatMoq(product))],
-    badge: {
-      icon: 'star',
-      label: `${product.interest}/${STARS}`,
-      spoken: `${product.interest}/${STARS} interest`,
-      tone: 'primary',
-    },
+    figure: formatPrice(product),
+    lines: [joinParts(records.exhibitor.get(product.supplierExhibitorId)?.company, formatMoq(product)), product.terms],
+    badges: [describeInterest(product.interest)],
   }),
   contactProduct: ({ contactId, productId }, records) => ({
     title: `Link of ${records.product.get(productId)?.name ?? 'a product'} to ${records.contact.get(contactId)?.name ?? 'a contact'}`,
@@ -46,6 +51,6 @@ function describeUnknown(entity, record) {
   return { title: typeof record[titleField] === 'string' ? `${label}: ${record[titleField]}` : label };
 }
 
-/** `{ title, lines, badge }`, as `RecordCard` takes them. */
+/** What `RecordCard` takes to show a record. */
 export const describeRecord = (entity, record, records) =>
   DESCRIBERS[entity]?.(record, records) ?? describeUnknown(entity, record);

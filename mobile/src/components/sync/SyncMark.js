@@ -1,7 +1,10 @@
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectReplacedByRecord } from '#store/records/selectors.js';
 import { selectChange } from '#store/session/sync.js';
+import { useTheme } from '#theme/index.js';
 import { Badge } from '../Badge.js';
+import { Icon } from '../Icon.js';
 
 export const CHANGE_MARKS = {
   queued: { label: 'Waiting to sync', tone: 'neutral', icon: 'cloud-upload-outline' },
@@ -18,7 +21,20 @@ export const useSyncMark = (entity, id) =>
     return needsReview && (status ?? 'queued') === 'queued' ? REVIEW_MARK : CHANGE_MARKS[status];
   });
 
+/** Waiting to sync is everyday, and gets only its icon. Any other mark is spelled out. */
+export const isEveryday = (mark) => mark === CHANGE_MARKS.queued;
+
+export function MarkIcon({ mark: { icon, tone } }) {
+  const { colors, size } = useTheme();
+  return <Icon name={icon} size={size.smallIcon} color={colors.tones[tone].text} />;
+}
+
 export function SyncMark({ entity, id }) {
   const mark = useSyncMark(entity, id);
-  return mark ? <Badge {...mark} /> : null;
+  if (!isEveryday(mark)) return mark ? <Badge {...mark} /> : null;
+  return (
+    <View accessible role="img" aria-label={mark.label}>
+      <MarkIcon mark={mark} />
+    </View>
+  );
 }

@@ -1,7 +1,11 @@
 import { SearchPane } from '#components/SearchPane.js';
 import { NO_EXHIBITION } from '#store/records/selectors.js';
-import { ContactList } from '../exhibitions/ShowLists.js';
+import { ContactList } from '../lists/ContactList.js';
+import { NoMatch } from '../lists/emptyLists.js';
 
 export const UnplacedContactsScreen = () => (
-  <SearchPane renderList={(query) => <ContactList id={NO_EXHIBITION} query={query} />} />
+  <SearchPane
+    holdsTable
+    renderList={(query) => <ContactList id={NO_EXHIBITION} query={query} noMatch={<NoMatch entity="contact" />} />}
+  />
 );

@@ -1,20 +1,28 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { upgradeNote } from '#common/plans.js';
+import { Button } from '#components/Button.js';
 import { CardList } from '#components/CardList.js';
 import { Dialog } from '#components/Dialog.js';
 import { EmptyState } from '#components/EmptyState.js';
-import { FloatingButton } from './FloatingButton.js';
+import { DueNotice } from '#components/followUp/DueNotice.js';
 import { useIsFull } from '#components/records/PlanUsage.js';
 import { RecordCard } from '#components/records/RecordCard.js';
-import { Skeleton } from '#components/Skeleton.js';
 import { StoredRecordCard } from '#components/records/StoredRecordCard.js';
+import { SearchPane } from '#components/SearchPane.js';
+import { Skeleton } from '#components/Skeleton.js';
+import { DownloadNotice } from '#components/sync/DownloadNotice.js';
 import { Text } from '#components/Text.js';
+import { NO_EXHIBITION, selectContactIdsByExhibition, selectExhibitionList, selectIsLoaded } from '#store/records/selectors.js';
+import { selectToday } from '#store/session/calendar.js';
+import { selectIsDownloaded, selectIsDownloadStalled } from '#store/session/sync.js';
 import { countOf } from '#words/format.js';
 import { ENTITY_ICONS } from '#words/labels.js';
-import { NO_EXHIBITION, selectContactIdsByExhibition, selectExhibitionList, selectIsLoaded } from '#store/records/selectors.js';
-import { selectSyncSummary } from '#store/session/sync.js';
+import { FloatingButton } from '../lists/FloatingButton.js';
+import { EverythingFound } from './EverythingFound.js';
 import { UnfinishedForms } from './UnfinishedForms.js';
+
+const ON_NOW = [{ label: 'On now', tone: 'success', icon: 'map-marker-radius' }];
 
 const useContactCount = (exhibitionId) =>
   useSelector((state) => (selectIsLoaded(state) ? selectContactIdsByExhibition(state).get(exhibitionId)?.size : undefined));
@@ -22,34 +30,50 @@ const useContactCount = (exhibitionId) =>
 const countBadge = (count) => (count === undefined ? undefined : { tone: 'primary', label: countOf(count, 'contact') });
 
 function ExhibitionCard({ exhibition }) {
-  return <StoredRecordCard entity="exhibition" record={exhibition} badge={countBadge(useContactCount(exhibition.id))} />;
+  const today = useSelector(selectToday);
+  return (
+    <StoredRecordCard
+      entity="exhibition"
+      record={exhibition}
+      badge={countBadge(useContactCount(exhibition.id))}
+      badges={exhibition.startDate <= today && today <= exhibition.endDate ? ON_NOW : undefined}
+    />
+  );
 }
 
-// A device that has yet to finish its first pull does not know that the account is empty.
-const selectIsWaiting = (state) => state.loaded === 'none' || selectSyncSummary(state).kind === 'syncing';
+const renderExhibition = (exhibition) => <ExhibitionCard exhibition={exhibition} />;
 
-export function ExhibitionsScreen({ navigation }) {
-  const exhibitions = useSelector(selectExhibitionList);
-  const isWaiting = useSelector(selectIsWaiting);
-  const hasDrafts = useSelector((state) => state.drafts.size > 0);
-  const unplaced = useContactCount(NO_EXHIBITION);
-  const isFull = useIsFull('exhibition');
-  const [isRefused, setRefused] = useState(false);
-  const renderItem = useCallback((exhibition) => <ExhibitionCard exhibition={exhibition} />, []);
-
-  const empty = (
+/** A device that has yet to finish its first download does not know that the account is empty. */
+function NoShows() {
+  const isKnown = useSelector((state) => state.loaded !== 'none' && selectIsDownloaded(state));
+  const isStalled = useSelector(selectIsDownloadStalled);
+  if (!isKnown) return !isStalled && <Skeleton />;
+  return (
     <EmptyState
       icon={ENTITY_ICONS.exhibition}
       title="Add your first show"
       hint="Then capture its exhibitors, people and products, with or without a signal."
     />
   );
+}
+
+function Shows({ navigation }) {
+  const exhibitions = useSelector(selectExhibitionList);
+  const unplaced = useContactCount(NO_EXHIBITION);
+  const isFull = useIsFull('exhibition');
+  const [isRefused, setRefused] = useState(false);
   return (
     <>
       <CardList
         items={exhibitions}
-        renderItem={renderItem}
-        header={hasDrafts && <UnfinishedForms />}
+        renderItem={renderExhibition}
+        header={
+          <>
+            <DownloadNotice />
+            <UnfinishedForms />
+            <DueNotice />
+          </>
+        }
         footer={
           unplaced > 0 && (
             <RecordCard
@@ -59,7 +83,7 @@ export function ExhibitionsScreen({ navigation }) {
             />
           )
         }
-        empty={isWaiting ? <Skeleton /> : empty}
+        empty={<NoShows />}
       />
       <FloatingButton label="Add" onPress={() => (isFull ? setRefused(true) : navigation.navigate('ExhibitionEdit'))} />
       {isRefused && (
@@ -68,5 +92,22 @@ export function ExhibitionsScreen({ navigation }) {
         </Dialog>
       )}
     </>
+  );
+}
+
+export function ExhibitionsScreen({ navigation }) {
+  const isLoaded = useSelector(selectIsLoaded);
+
+  function renderList(query) {
+    if (!query.trim()) return <Shows navigation={navigation} />;
+    return isLoaded ? <EverythingFound query={query} /> : <Skeleton />;
+  }
+
+  return (
+    <SearchPane
+      label="Search everything"
+      beside={<Button mode="contained-tonal" label="Prices" onPress={() => navigation.navigate('Prices')} />}
+      renderList={renderList}
+    />
   );
 }

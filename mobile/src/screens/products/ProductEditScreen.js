@@ -1,25 +1,20 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { fromTyped } from '#common/input/typedInput.js';
+import { changedQuote, keepingEarlierPrice, USUAL_CURRENCY } from '#common/products/prices.js';
 import { linkEdit } from '#common/records/edits.js';
+import { sameSupplierAmong } from '#common/shows/suppliers.js';
 import { FormPage, SideBySide } from '#components/form/FormPage.js';
-import { FormExhibitor } from '#components/form/FormRelations.js';
+import { FormExhibition, FormExhibitor } from '#components/form/FormRelations.js';
 import { FormCode, FormText, Suggestions, VERBATIM } from '#components/form/inputs.js';
 import { useRecordForm } from '#components/form/useRecordForm.js';
 import { Section } from '#components/Page.js';
 import { CURRENCY_OPTIONS } from '#words/isoLists.js';
 import { useBoothFlow } from '#components/form/useBoothFlow.js';
 import { rememberChoices, selectRecent } from '#store/session/preferences.js';
-import { selectContactsByExhibitor } from '#store/records/selectors.js';
+import { NONE, selectExhibitorsByExhibition } from '#store/records/selectors.js';
 import { InterestLevel, PeopleToLink, PriceReading } from './ProductInputs.js';
 
-const USUAL_CURRENCY = 'USD';
 const USUAL_UNITS = ['pcs', 'sets', 'cartons', 'kg'];
-const SAME_VISIT_MS = 60 * 60_000;
-
-/** The person who was added at this booth a moment ago is the one showing the product. */
-function personJustMet(state, exhibitorId) {
-  const newest = exhibitorId && selectContactsByExhibitor(state).get(exhibitorId)?.at(-1);
-  return newest && Math.abs(Date.now() - Date.parse(newest.createdAt)) < SAME_VISIT_MS ? [newest.id] : [];
-}
 
 const productPart = (state, { id, exhibitionId, exhibitorId, contactId }) => ({
   id,
@@ -29,7 +24,7 @@ const productPart = (state, { id, exhibitionId, exhibitorId, contactId }) => ({
     currency: selectRecent(state, 'currency')[0] ?? USUAL_CURRENCY,
     moqUnit: selectRecent(state, 'unit')[0] ?? USUAL_UNITS[0],
   },
-  extras: { people: contactId ? [contactId] : personJustMet(state, exhibitorId) },
+  extras: { people: contactId ? [contactId] : [] },
 });
 
 /** Takes `{ id }`, or for a new product `{ exhibitionId, exhibitorId?, contactId? }`, where the contact is the one who shows it. */
@@ -39,7 +34,23 @@ export function ProductEditScreen({ route: { params = {} } }) {
   const recentUnits = useSelector((state) => selectRecent(state, 'unit'));
   const { getValues, setValue } = form.fields;
 
-  const toEdits = ({ product }) => [product, ...getValues('product.people').map((contactId) => linkEdit(contactId, product.id))];
+  const stored = form.originalOf('product');
+  const store = useStore();
+
+  function toEdits({ product }) {
+    if (!stored) return [product, ...getValues('product.people').map((contactId) => linkEdit(contactId, product.id))];
+    const quote = changedQuote(fromTyped('product', getValues('product'), stored).fields, stored);
+    return [{ ...product, fields: keepingEarlierPrice({ ...product.fields, ...quote }, new Date().toISOString()) }];
+  }
+
+  /** A supplier belongs to one show, so the product takes the same company's booth at the other, if there is one. */
+  function followToShow(exhibitionId) {
+    const state = store.getState();
+    const supplier = state.records.exhibitor.get(getValues('product.supplierExhibitorId') || stored.supplierExhibitorId);
+    const there = supplier && sameSupplierAmong(selectExhibitorsByExhibition(state).get(exhibitionId) ?? NONE, supplier);
+    setValue('product.supplierExhibitorId', there?.id ?? '');
+  }
+
   const remember = ({ product: { fields } }) => dispatch(rememberChoices({ currency: fields.currency, unit: fields.moqUnit }));
   const { nextProduct, nextBooth } = useBoothFlow().stepsFrom(({ product: { fields } }) => ({
     exhibitionId: fields.exhibitionId,
@@ -52,7 +63,7 @@ export function ProductEditScreen({ route: { params = {} } }) {
       form={form}
       toEdits={toEdits}
       onSaved={remember}
-      nextSteps={form.isNew && params.exhibitorId ? [nextProduct, nextBooth] : []}
+      nextSteps={form.isNew && params.exhibitorId ? [nextBooth, nextProduct] : []}
     >
       <Section title="Product">
         <FormText name="product.name" next="product.price" autoFocus={form.isNew} />
@@ -60,7 +71,7 @@ export function ProductEditScreen({ route: { params = {} } }) {
           <FormText name="product.price" next="product.moq" checks="product.currency" inputMode="decimal" />
           <FormCode name="product.currency" checks="product.price" list="currency" options={CURRENCY_OPTIONS} />
         </SideBySide>
-        <PriceReading stored={form.originalOf('product')?.price} />
+        <PriceReading stored={stored} />
         <SideBySide>
           <FormText name="product.moq" next="product.moqUnit" inputMode="numeric" />
           <FormText name="product.moqUnit" checks="product.moq" selectTextOnFocus {...VERBATIM} />
@@ -69,6 +80,8 @@ export function ProductEditScreen({ route: { params = {} } }) {
         <InterestLevel />
       </Section>
       <Section title="Details">
+        <FormText name="product.terms" hint="Such as FOB Ningbo, or prices for larger orders" autoCorrect={false} />
+        {stored && <FormExhibition name="product.exhibitionId" beforeChange={followToShow} />}
         <FormExhibitor
           name="product.supplierExhibitorId"
           exhibitionField="product.exhibitionId"

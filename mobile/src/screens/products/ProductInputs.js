@@ -1,37 +1,34 @@
 import { useController, useWatch } from 'react-hook-form';
-import { readPrice } from '#common/input/numbers.js';
-import { Button } from '#components/Button.js';
 import { Chip } from '#components/Chip.js';
 import { useField } from '#components/form/useField.js';
-import { Notice } from '#components/Notice.js';
+import { QuoteReading } from '#components/records/QuoteReading.js';
 import { Row } from '#components/Row.js';
 import { Text } from '#components/Text.js';
-import { selectContactsByExhibitor, useGroup, useRecord } from '#store/records/selectors.js';
+import { Touchable } from '#components/Touchable.js';
+import { selectPeopleByBooth } from '#store/indexes/booths.js';
+import { useGroup, useRecord } from '#store/records/selectors.js';
 import { makeStyles } from '#theme/index.js';
 
 const LEVELS = [1, 2, 3, 4, 5];
 
-const useStyles = makeStyles(({ size }) => ({
-  level: { flex: 1 },
+const useStyles = makeStyles(({ colors, radius, size }) => ({
+  level: {
+    flex: 1,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: size.line,
+    borderColor: colors.border,
+  },
   // There is no room for a tick, and colour alone does not tell everyone.
-  chosen: { borderWidth: size.focusLine },
+  chosen: { borderWidth: size.focusLine, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));
 
-const inWords = (price) => {
-  const [whole, fraction] = price.split('.');
-  return fraction ? `${price} (between ${whole} and ${Number(whole) + 1})` : `${price} (no decimals)`;
-};
-
-/** Says how a price such as 1,250 is being read, and offers the other reading. The `stored` price is not in doubt. */
+/** Says what becomes of the price as it is typed. `stored` is the product before this edit. */
 export function PriceReading({ stored }) {
-  const { value: typed, onChange } = useField('product.price');
-  const { value, other } = readPrice(typed, useWatch({ name: 'product.currency' }));
-  if (!other || typed === stored) return null;
-  return (
-    <Notice tone="warning" message={`This price is read as ${inWords(value)}.`}>
-      <Button mode="text" label={`I mean ${other}`} onPress={() => onChange(other)} />
-    </Notice>
-  );
+  const { onChange } = useField('product.price');
+  return <QuoteReading typed={useWatch({ name: 'product' })} stored={stored} onRetype={onChange} />;
 }
 
 export function InterestLevel() {
@@ -42,16 +39,16 @@ export function InterestLevel() {
       <Text variant="caption" tone="subtle">{`${look.label} (1 low, 5 high)`}</Text>
       <Row>
         {LEVELS.map((level) => (
-          <Chip
+          <Touchable
             key={level}
-            label={String(level)}
-            accessibilityLabel={`${look.label} ${level}`}
-            selected={level === value}
-            icon={undefined}
-            showSelectedCheck={false}
+            aria-label={`${look.label} ${level}`}
+            aria-pressed={level === value}
+            accessibilityState={{ selected: level === value }}
             style={[styles.level, level === value && styles.chosen]}
             onPress={() => onChange(level)}
-          />
+          >
+            <Text variant={level === value ? 'strong' : 'body'}>{level}</Text>
+          </Touchable>
         ))}
       </Row>
     </>
@@ -63,7 +60,7 @@ export function PeopleToLink({ metAgainId }) {
   const {
     field: { value, onChange },
   } = useController({ name: 'product.people' });
-  const staff = useGroup(selectContactsByExhibitor, useWatch({ name: 'product.supplierExhibitorId' }));
+  const staff = useGroup(selectPeopleByBooth, useWatch({ name: 'product.supplierExhibitorId' }));
   const metAgain = useRecord('contact', metAgainId);
   const people = metAgain && !staff.includes(metAgain) ? [metAgain, ...staff] : staff;
   if (!people.length) return null;

@@ -1,0 +1,125 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { CardList } from '#components/CardList.js';
+import { ChipStrip } from '#components/Chip.js';
+import { Box } from '#components/primitives/elements';
+import { selectDescription, StoredRecordCard } from '#components/records/StoredRecordCard.js';
+import { Row } from '#components/Row.js';
+import { useTableWidth } from '#components/SearchPane.js';
+import { DownloadNotice } from '#components/sync/DownloadNotice.js';
+import { Text } from '#components/Text.js';
+import { selectIsDownloaded } from '#store/session/sync.js';
+import { makeStyles } from '#theme/index.js';
+import { table } from '#theme/lists.js';
+import { columnsWithin, TableHead, TableRow } from './Table.js';
+
+const useStyles = makeStyles(({ column, size, space }) => ({
+  toolbar: { gap: space.xs },
+  wideToolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  wideChips: { flex: 1 },
+  actions: { gap: 0, justifyContent: 'flex-end' },
+  heading: { paddingTop: space.xs },
+  tableHeading: { paddingHorizontal: space.sm, paddingTop: space.md, paddingBottom: space.xs },
+  besideControl: { paddingLeft: size.touch + space.xs },
+  control: { position: 'absolute', left: space.xs, top: 0, bottom: 0, justifyContent: 'center' },
+  tableControl: { position: 'absolute', left: 0, top: 0, bottom: 0, justifyContent: 'center' },
+  inTable: { height: table.row },
+  notice: { ...column, padding: space.lg },
+}));
+
+const typeOfItem = (item) => (item.heading ? 'heading' : 'record');
+
+export function ListHeading({ text, isTable }) {
+  const styles = useStyles();
+  return (
+    <Text variant="strong" tone="primary" role="heading" aria-level={2} style={isTable ? styles.tableHeading : styles.heading}>
+      {text}
+    </Text>
+  );
+}
+
+/** Its children, which say that there is nothing, once this device knows that. */
+export function OnceDownloaded({ children }) {
+  const styles = useStyles();
+  if (useSelector(selectIsDownloaded)) return children;
+  return (
+    <Box style={styles.notice}>
+      <DownloadNotice />
+    </Box>
+  );
+}
+
+/**
+ * The `items`, which are records and `{ key, heading }`, as cards or, in a wide `SearchPane`, as a table of `columns`.
+ * `chips` and `actions` stand above them. `renderControl(record, style)` gives an icon button for the start of each.
+ */
+export function RecordList({ entity, items, columns, describe = selectDescription, renderControl, chips, actions, empty, view }) {
+  const styles = useStyles();
+  const width = useTableWidth();
+  const isTable = width > 0;
+  const shown = useMemo(() => columnsWithin(columns, width), [columns, width]);
+  // A scroll bar makes the rows narrower than the pane.
+  const [rowWidth, setRowWidth] = useState();
+  const hasControl = Boolean(renderControl);
+
+  const renderItem = useCallback(
+    (item) => {
+      if (item.heading) return <ListHeading text={item.heading} isTable={isTable} />;
+      const props = { entity, record: item, describe };
+      const row = isTable ? (
+        <TableRow {...props} columns={shown} hasControl={hasControl} />
+      ) : (
+        <StoredRecordCard {...props} style={hasControl && styles.besideControl} />
+      );
+      if (!hasControl) return row;
+      return (
+        <Box>
+          {row}
+          <Box style={isTable ? styles.tableControl : styles.control}>{renderControl(item, isTable && styles.inTable)}</Box>
+        </Box>
+      );
+    },
+    [describe, entity, hasControl, isTable, renderControl, shown, styles],
+  );
+
+  const toolbar = (chips || actions) && (
+    <Box style={isTable ? styles.wideToolbar : styles.toolbar}>
+      {(chips || isTable) && (
+        <Box style={isTable && styles.wideChips}>
+          <ChipStrip>{chips}</ChipStrip>
+        </Box>
+      )}
+      {actions && (
+        <Row wraps={!isTable} style={styles.actions}>
+          {actions}
+        </Row>
+      )}
+    </Box>
+  );
+  return (
+    <>
+      {isTable && toolbar}
+      {isTable && items.length > 0 && (
+        <Box style={{ maxWidth: rowWidth }}>
+          <TableHead columns={shown} hasControl={hasControl} />
+        </Box>
+      )}
+      <CardList
+        items={items}
+        renderItem={renderItem}
+        getItemType={typeOfItem}
+        isTable={isTable}
+        header={!isTable && toolbar}
+        empty={<OnceDownloaded>{empty}</OnceDownloaded>}
+        startsOverOn={view}
+        onContentSizeChange={isTable ? (content) => content > 0 && setRowWidth(content) : undefined}
+      />
+    </>
+  );
+}

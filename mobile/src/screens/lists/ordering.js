@@ -1,0 +1,35 @@
+import { pricedAt, priceKey } from '#common/products/prices.js';
+import { oncePerRecord } from '#common/records/perRecord.js';
+import { standKey } from '#common/search/duplicates.js';
+import { compareText, fold } from '#common/text.js';
+
+const LAST = '\uffff';
+const HIGHEST_INTEREST = 5;
+
+/** Gives a function that sorts records by a key. `keyOf` also gets what the function gets after them. */
+const by =
+  (keyOf, direction = 1) =>
+  (records, ...rest) =>
+    records
+      .map((record) => ({ key: keyOf(record, ...rest), record }))
+      .sort((a, b) => direction * compareText(a.key, b.key))
+      .map(({ record }) => record);
+
+const titleKey = oncePerRecord(({ name, company }) => fold(name ?? company));
+
+function supplierKey({ supplierExhibitorId }, exhibitors) {
+  const supplier = exhibitors.get(supplierExhibitorId);
+  return supplier ? titleKey(supplier) : LAST;
+}
+
+export const byStand = by(standKey);
+export const byName = by(titleKey);
+
+/** Each takes the products and the Map of exhibitors. */
+export const PRODUCT_ORDERS = {
+  price: { label: 'By price', sort: by(oncePerRecord(priceKey)) },
+  interest: { label: 'By interest', sort: by((product) => `${HIGHEST_INTEREST - product.interest}${titleKey(product)}`) },
+  moq: { label: 'By MOQ', sort: by(({ moq }) => moq ?? Infinity) },
+  supplier: { label: 'By supplier', sort: by(supplierKey) },
+  date: { label: 'Newest', sort: by((product) => pricedAt(product) ?? '', -1) },
+};
