@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { byState, compareCards, toCard } from '#common/followUps/board.js';
 import { FOLLOW_UP_STATES } from '#common/records/entities.js';
 import { reminderOf } from '#common/followUps/rules.js';
+import { MARKS } from '#common/search/texts.js';
 import { notifier } from '#services/notifier.js';
 import { accountClosed, committed } from '#store/actions.js';
 import { selectColumns } from '#store/indexes/board.js';
@@ -11,7 +12,7 @@ import { records as reduceRecords } from '#store/records/mirror.js';
 import { selectContactIdsByExhibition, selectMeetingsByContact } from '#store/records/selectors.js';
 import { put } from '#store/records/versions.js';
 import { alignReminders } from '#store/indexes/reminders.js';
-import { selectTextOf } from '#store/indexes/search.js';
+import { selectTextOf } from '#store/indexes/searchTexts.js';
 
 const TODAY = '2027-04-20';
 const ids = (prefix, count) => fc.integer({ min: 1, max: count }).map((number) => `${prefix}${number}`);
@@ -105,7 +106,10 @@ test('a contact is found by the present words of its booth, meetings and product
         ...meetingsOf(state, contact).map(({ nextAction }) => nextAction),
         ...links.map(({ productId }) => state.records.product.get(productId)?.name),
       ];
-      assert.deepEqual(selectTextOf.contact(state)(contact).split('\n').filter(Boolean).sort(), words.filter(Boolean).sort());
+      assert.deepEqual(
+        selectTextOf.contact(state)(contact).split(MARKS.labels)[0].split('\n').filter(Boolean).sort(),
+        words.filter(Boolean).sort(),
+      );
     }
   }));
 
