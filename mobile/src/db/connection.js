@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 /**
  * Gives one caller at a time the use of an expo-sqlite database, whose own transactions interleave when they overlap.
  * `afterCommit` callbacks run before the next caller's turn, so that listeners hear of writes in their true order.
+ * Work that the storage cut short before its commit, with an error that says `isInterrupted`, is run once more.
  */
 export function createConnection(sqlite) {
   const turns = new Mutex();
@@ -18,7 +19,8 @@ export function createConnection(sqlite) {
     let result;
     try {
       result = await work({ ...sql, afterCommit: (callback) => callbacks.push(callback) });
-      await sql.exec('COMMIT');
+      // Whether an interrupted commit went through is unknown, so it is never repeated.
+      await sql.exec('COMMIT').catch((error) => Promise.reject(Object.assign(error, { isInterrupted: false })));
     } catch (error) {
       // A full disk has already rolled back, and the first error is the one worth reporting.
       await sql.exec('ROLLBACK').catch(() => {});
@@ -28,9 +30,19 @@ export function createConnection(sqlite) {
     return result;
   }
 
+  const takeTurn = (attempt) =>
+    turns.runExclusive(async () => {
+      try {
+        return await attempt();
+      } catch (error) {
+        if (error.isInterrupted) return attempt();
+        throw error;
+      }
+    });
+
   return {
-    read: (work) => turns.runExclusive(() => work(sql)),
-    write: (work) => turns.runExclusive(() => transact(work)),
+    read: (work) => takeTurn(() => work(sql)),
+    write: (work) => takeTurn(() => transact(work)),
     close: () => turns.runExclusive(() => sqlite.closeAsync()),
   };
 }
