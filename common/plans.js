@@ -12,5 +12,5 @@ export const hasRoom = (plan, entity, liveCount) => liveCount < allowance(plan, 
 
 export function upgradeNote(entity) {
   const count = FREE_ALLOWANCE[entity];
-  return `The free plan allows ${count === 1 ? `one ${entity}` : `${count} ${entity}s`}. Upgrade to add more: plans are managed on the web.`;
+  return `The free plan allows ${count === 1 ? `one ${entity}` : `${count} ${entity}s`}. Upgrade to add more.`;
 }

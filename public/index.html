@@ -7,6 +7,7 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon-maskable.png" />
+    <script src="/browser-check.js" defer></script>
     <style>
       html,
       body,
@@ -29,6 +30,17 @@
         gap: 16px;
         background: Canvas;
         font-family: system-ui, sans-serif;
+      }
+      .blocked > div {
+        display: none !important;
+      }
+      .blocked > main {
+        max-width: 30em;
+        margin: 0 auto;
+        padding: 15vh 24px 24px;
+        font:
+          16px/1.5 system-ui,
+          sans-serif;
       }
     </style>
   </head>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createApi } from '#services/api.js';
 import { notifier } from '#services/notifier.js';
 import { keepDraft, save } from '#store/commands/save.js';
@@ -38,7 +39,13 @@ const dropConnection = (app, { isApplied }) =>
 
 test('Settings shows the plan with its usage, and keeps the chosen theme', async () => {
   const app = await openSettings({ plan: 'free', records: [fair, ...people(fair, 3)] });
-  for (const words of ['Free plan', '1/1', '3/25', 'Plans are managed on the web.', /not sold or used for advertising/])
+  for (const words of [
+    'Free plan',
+    '1/1',
+    '3/25',
+    /To change yours, ask whoever runs this server/,
+    /not sold or used for advertising/,
+  ])
     await user.see(words);
   await user.tap('Dark');
   await app.restart();
@@ -93,6 +100,62 @@ test('a password change keeps this phone signed in, even when a sync is refused 
   expect((await app.store.dispatch(syncNow())).error).toBeNull();
   const { auth } = createApi({ server: SERVER, adapter: app.backend.adapter });
   await expect(auth.signIn({ email: app.account.email, password: 'battery staple' })).resolves.toHaveProperty('token');
+});
+
+async function changePassword(newPassword) {
+  await user.tap('Change password');
+  await user.fill({ 'Current password': PASSWORD, 'New password': newPassword });
+  await user.tap('Change');
+}
+
+test('a password that is too short, or a change with no connection, is refused in plain words', async () => {
+  const app = await openSettings();
+  await changePassword('short');
+  await user.see('Use at least 8 characters.');
+  await app.setOnline(false);
+  await user.tap('Change');
+  await user.see(/^The password was not changed\. The server could not be reached/);
+});
+
+test.each([
+  ['its answer', true],
+  ['its request', false],
+])('a password change that loses %s ends as changed, and signed in', async (_what, isApplied) => {
+  const app = await openSettings();
+  let isLost = false;
+  interceptCalls(app, '/auth/password', async (send) => {
+    if (isLost) return send();
+    isLost = true;
+    if (isApplied) await send();
+    phone.isOnline = false;
+    throw new Error('Connection lost');
+  });
+  await changePassword('battery staple');
+  await user.see(/the password may have changed/);
+  await user.tap('Close');
+  await app.setOnline(true);
+  await user.see('Password changed');
+
+  await app.restart();
+  await user.seeBadge('Synced');
+  expect((await app.store.dispatch(syncNow())).error).toBeNull();
+  const { auth } = createApi({ server: SERVER, adapter: app.backend.adapter });
+  await expect(auth.signIn({ email: app.account.email, password: 'battery staple' })).resolves.toHaveProperty('token');
+});
+
+test('the operator’s address and contact lead on from the plan and from a forgotten password', async () => {
+  const app = await launchSignedIn();
+  const about = { plansUrl: 'https://plans.example/buy', contact: 'Mei in IT' };
+  interceptCalls(app, '/about', async (send) => {
+    return { ...(await send()), data: JSON.stringify({ version: 'any', ...about }) };
+  });
+  await user.openTab('Settings');
+  await user.tap('Manage plan');
+  expect(Linking.openURL).toHaveBeenCalledWith(about.plansUrl);
+  await user.tap('Sign out');
+  await user.tap('Sign out');
+  await user.tap('Forgot your password?');
+  await user.see(/^Ask Mei in IT to set a new one/);
 });
 
 test('check 12: typing DELETE signs the user out, and signing in again shows an empty app', async () => {

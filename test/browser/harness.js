@@ -33,12 +33,11 @@ function isRunnable(file) {
   }
 }
 
-function findChromium() {
-  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)),
-  );
-  const found = process.env.CHROMIUM ?? onPath.find(isRunnable);
-  if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM to its path.');
+/** A browser's program, by the names that it has on PATH, or by the environment's `setting`. */
+export function findBrowser(names, setting) {
+  const onPath = process.env.PATH.split(delimiter).flatMap((folder) => names.map((name) => join(folder, name)));
+  const found = process.env[setting] ?? onPath.find(isRunnable);
+  if (!found) throw new Error(`${names[0]} is not on PATH. Install it, or set ${setting} to its path.`);
   return found;
 }
 
@@ -104,10 +103,10 @@ export async function openWorld(test, serverSettings = { DEFAULT_PLAN: 'paid' },
   const contexts = [];
   const faults = [];
 
-  /** `profile` names a folder that a later device can open again. Other options are Playwright's. */
-  async function openDevice({ profile = `profile-${contexts.length}`, args = [], path = '/', ...options } = PHONE) {
+  /** `profile` names a folder that a later device can open again. `prepare(context)` runs before the app loads. Other options are Playwright's. */
+  async function openDevice({ profile = `profile-${contexts.length}`, args = [], path = '/', prepare, ...options } = PHONE) {
     const context = await chromium.launchPersistentContext(join(root, profile), {
-      executablePath: findChromium(),
+      executablePath: findBrowser(['chromium', 'chromium-browser', 'google-chrome'], 'CHROMIUM'),
       args: [
         ...QUIET_FLAGS,
         `--host-resolver-rules=MAP ${OTHER_HOST} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost`,
@@ -124,6 +123,7 @@ export async function openWorld(test, serverSettings = { DEFAULT_PLAN: 'paid' },
         /^https?:\/\/(?!127\.0\.0\.1|localhost|contacts\.test)/.test(request.url()) && faults.push(`Called ${request.url()}`),
     );
     const [page] = context.pages();
+    await prepare?.(context);
     await page.goto(server.url + path);
     return {
       context,

@@ -26,8 +26,6 @@ export async function keepOfflineCopy() {
   if (!workers) return;
   const installed = await workers.getRegistration();
   if (installed?.active && installed.waiting) await takeOver(installed.waiting);
-  // Else a browser that is short of space may clear the queue.
-  navigator.storage.persist();
   const download = () =>
     workers
       .register('/sw.js')

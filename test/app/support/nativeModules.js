@@ -12,11 +12,18 @@ jest.mock('expo-linking', () => ({
   openSettings: jest.fn(async () => {}),
   openURL: jest.fn(async () => true),
 }));
-jest.mock('expo-secure-store', () => ({
-  getItemAsync: async (key) => mockPhone.keychain.get(key) ?? null,
-  setItemAsync: async (key, value) => void mockPhone.keychain.set(key, value),
-  deleteItemAsync: async (key) => void mockPhone.keychain.delete(key),
-}));
+jest.mock('expo-secure-store', () => {
+  // As in the library's Android module, reading and writing need the keystore, and deleting does not.
+  function unlocked() {
+    if (mockPhone.keystoreFault) throw new Error(mockPhone.keystoreFault);
+    return mockPhone.keychain;
+  }
+  return {
+    getItemAsync: async (key) => (mockPhone.keychain.has(key) ? unlocked().get(key) : null),
+    setItemAsync: async (key, value) => void unlocked().set(key, value),
+    deleteItemAsync: async (key) => void mockPhone.keychain.delete(key),
+  };
+});
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: mockPhone.isOnline }),
   addNetworkStateListener: (listener) => mockSubscribe(mockPhone.networkListeners, listener),
@@ -43,5 +50,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+afterEach(() => void (mockPhone.keystoreFault = null));
 
 AppState.addEventListener = (_event, listener) => mockSubscribe(mockPhone.appStateListeners, listener);

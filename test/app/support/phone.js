@@ -3,6 +3,8 @@ export const phone = {
   /** The real SQLite database, kept open across restarts. */
   sqlite: null,
   keychain: new Map(),
+  /** The message with which the keystore fails, if it does. */
+  keystoreFault: null,
   isOnline: true,
   networkListeners: new Set(),
   appStateListeners: new Set(),

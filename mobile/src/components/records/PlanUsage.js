@@ -3,6 +3,7 @@ import { upgradeNote } from '#common/plans.js';
 import { selectUsage } from '#store/records/selectors.js';
 import { Badge } from '../Badge.js';
 import { Notice } from '../Notice.js';
+import { PlanHelp } from '../session/operator.js';
 
 export const useUsage = (entity) => useSelector((state) => selectUsage(state, entity), shallowEqual);
 export const useIsFull = (entity) => useSelector((state) => selectUsage(state, entity).isFull);
@@ -21,6 +22,7 @@ export function PlanUsage({ entity, keepsDraft = true }) {
           message={upgradeNote(entity) + (keepsDraft ? ' What you type here is kept as a draft.' : '')}
         />
       )}
+      {isFull && <PlanHelp />}
     </>
   );
 }

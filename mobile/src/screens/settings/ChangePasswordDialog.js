@@ -1,17 +1,19 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { LIMITS } from '#common/limits.js';
 import { ConfirmDialog } from '#components/Dialog.js';
 import { Notice } from '#components/Notice.js';
 import { PasswordField } from '#components/fields/PasswordField.js';
-import { showToast } from '#store/session/feedback.js';
+import { showError, showToast } from '#store/session/feedback.js';
 import { changePassword } from '#store/session/password.js';
 
-function explain({ code, message }) {
+const IN_DOUBT =
+  'The server’s answer was lost, so the password may have changed. The app keeps asking, and will tell you. If you are asked to sign in again, use the new password.';
+
+function explain({ code, message, details }) {
   if (code === 'wrong_password') return { currentPassword: 'This is not your current password.' };
-  if (code === 'invalid') return { newPassword: message };
-  if (code === 'timeout')
-    return { form: `${message} If you are asked to sign in again, the new password is the one that works.` };
-  return { form: message };
+  if (details.field) return { [details.field]: details.reason };
+  return { form: `The password was not changed. ${message}` };
 }
 
 export function ChangePasswordDialog({ onDismiss }) {
@@ -19,17 +21,26 @@ export function ChangePasswordDialog({ onDismiss }) {
   const [passwords, setPasswords] = useState({ currentPassword: '', newPassword: '' });
   const [errors, setErrors] = useState({});
   const [isBusy, setBusy] = useState(false);
+  const [isInDoubt, setInDoubt] = useState(false);
+  const isOpen = useRef(true);
+
+  function close() {
+    if (isOpen.current) onDismiss();
+    isOpen.current = false;
+  }
 
   async function submit() {
     setBusy(true);
     setErrors({});
     try {
-      await dispatch(changePassword(passwords));
+      if (!(await dispatch(changePassword(passwords, () => setInDoubt(true))))) return;
       dispatch(showToast('Password changed'));
-      onDismiss();
+      close();
     } catch (error) {
+      if (!isOpen.current) dispatch(showError(`The password was not changed. ${error.message}`));
       setErrors(explain(error));
       setBusy(false);
+      setInDoubt(false);
     }
   }
 
@@ -46,10 +57,17 @@ export function ChangePasswordDialog({ onDismiss }) {
       isDanger={false}
       canConfirm={!isBusy && Object.values(passwords).every(Boolean)}
       onConfirm={submit}
-      onDismiss={() => isBusy || onDismiss()}
+      dismissLabel={isInDoubt ? 'Close' : undefined}
+      onDismiss={() => (!isBusy || isInDoubt) && close()}
     >
       <PasswordField label="Current password" {...field('currentPassword')} />
-      <PasswordField label="New password" autoComplete="new-password" hint="At least 8 characters." {...field('newPassword')} />
+      <PasswordField
+        label="New password"
+        autoComplete="new-password"
+        hint={`At least ${LIMITS.shortestPassword} characters.`}
+        {...field('newPassword')}
+      />
+      {isInDoubt && <Notice tone="warning" message={IN_DOUBT} />}
       {errors.form && <Notice tone="error" message={errors.form} />}
     </ConfirmDialog>
   );

@@ -5,6 +5,7 @@ import { Badge } from '#components/Badge.js';
 import { Section } from '#components/Page.js';
 import { useUsage } from '#components/records/PlanUsage.js';
 import { Fill, Row } from '#components/Row.js';
+import { PlanHelp } from '#components/session/operator.js';
 import { Text } from '#components/Text.js';
 import { capitalise } from '#words/labels.js';
 import { selectUser } from '#store/session/slice.js';
@@ -31,7 +32,7 @@ export function PlanSection() {
       {LIMITED_ENTITIES.map((entity) => (
         <Usage key={entity} entity={entity} />
       ))}
-      <Text tone="subtle">Plans are managed on the web.</Text>
+      <PlanHelp />
     </Section>
   );
 }

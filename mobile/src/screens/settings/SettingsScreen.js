@@ -3,6 +3,8 @@ import { Button } from '#components/Button.js';
 import { Chip } from '#components/Chip.js';
 import { Page, Section } from '#components/Page.js';
 import { Row } from '#components/Row.js';
+import { ErasureNotice } from '#components/session/ErasureNotice.js';
+import { UnfinishedSignOut } from '#components/session/UnfinishedSignOut.js';
 import { Text } from '#components/Text.js';
 import { setDevicePreferences } from '#store/session/preferences.js';
 import { SyncStatus } from '../sync/SyncStatus.js';
@@ -29,6 +31,7 @@ export function SettingsScreen({ navigation }) {
   return (
     <Page>
       <UnconfirmedDeletion />
+      <UnfinishedSignOut />
       <AccountSection />
       <PlanSection />
       <ExportSection />
@@ -36,6 +39,7 @@ export function SettingsScreen({ navigation }) {
         <SyncStatus>
           <Button mode="text" label="Sync details" onPress={() => navigation.navigate('Sync')} />
         </SyncStatus>
+        <ErasureNotice />
       </Section>
       <Section title="Theme">
         <ThemeChoice />

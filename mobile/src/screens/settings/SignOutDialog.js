@@ -4,8 +4,8 @@ import { ConfirmDialog } from '#components/Dialog.js';
 import { Notice } from '#components/Notice.js';
 import { Toggle } from '#components/fields/Toggle.js';
 import { countOf } from '#words/format.js';
-import { signOut } from '#store/session/auth.js';
 import { selectIsDeletionUnconfirmed } from '#store/session/deletion.js';
+import { signOut } from '#store/session/signOut.js';
 
 const KEEPS = 'Your data stays on this device for the next time you sign in.';
 const REMOVES =

@@ -6,15 +6,17 @@ import { Section } from '#components/Page.js';
 import { Fill, Row } from '#components/Row.js';
 import { Text } from '#components/Text.js';
 import { Touchable } from '#components/Touchable.js';
-import { countOf, joinParts } from '#words/format.js';
+import { joinParts } from '#words/format.js';
+import { describeOnlyHere } from '#words/onlyHere.js';
 import { removeLocalAccount } from '#store/session/accountLifecycle.js';
 import { listLocalAccounts } from '#store/session/auth.js';
 import { showError } from '#store/session/feedback.js';
 
-const warningFor = ({ unsent }) =>
-  unsent
-    ? `${countOf(unsent, 'change')} never reached the server and will be lost for good. Sign in first to send them.`
-    : 'What is on the server stays there.';
+function warningFor(account) {
+  const onlyHere = describeOnlyHere(account);
+  const loss = onlyHere && `This is only on this device, and will be lost for good: ${onlyHere}. Sign in first to keep it. `;
+  return `${loss}What is on the server stays there.`;
+}
 
 /** The accounts that have data on this device. Choosing one fills in the form. */
 export function LocalAccounts({ onChoose }) {
@@ -42,8 +44,8 @@ export function LocalAccounts({ onChoose }) {
               <Text variant="caption" tone="subtle">
                 {joinParts(account.server, `account id ${account.user.id}`)}
               </Text>
-              <Text variant="caption" tone={account.unsent ? 'warning' : 'subtle'}>
-                {countOf(account.unsent, 'unsent change')}
+              <Text variant="caption" tone={describeOnlyHere(account) ? 'warning' : 'subtle'}>
+                {describeOnlyHere(account) || 'Nothing unsent'}
               </Text>
               {account.deleting && (
                 <Text variant="caption" tone="error">

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { emailSchema } from '#common/records/fieldKinds.js';
 import { LIMITS } from '#common/limits.js';
 import { plainCharacters } from '#common/text.js';
+import { AboveKeyboard } from '#components/AboveKeyboard.js';
 import { Button } from '#components/Button.js';
 import { ConfirmDialog } from '#components/Dialog.js';
 import { TextField } from '#components/fields/Field.js';
@@ -12,13 +13,19 @@ import { VERBATIM } from '#components/form/inputs.js';
 import { Notice } from '#components/Notice.js';
 import { Page } from '#components/Page.js';
 import { PasswordField } from '#components/fields/PasswordField.js';
+import { ErasureNotice } from '#components/session/ErasureNotice.js';
+import { UnfinishedSignOut } from '#components/session/UnfinishedSignOut.js';
 import { Text } from '#components/Text.js';
+import { ApiError } from '#services/api.js';
 import { forgetLocation } from '#services/location';
 import { defaultServer, readServerAddress } from '#services/serverAddress.js';
 import { signIn } from '#store/session/auth.js';
+import { dismissToast } from '#store/session/feedback.js';
 import { makeStyles } from '#theme/index.js';
+import { ForgottenPassword } from './ForgottenPassword.js';
 import { LocalAccounts } from './LocalAccounts.js';
 import { Logo } from './Logo.js';
+import { explainStorageFault } from './storageFaults.js';
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   screen: { flex: 1 },
@@ -42,6 +49,12 @@ function readForm({ email: typedEmail, password, server: typedServer }) {
   return { credentials: { email, password, server }, errors };
 }
 
+function explain(error) {
+  if (!(error instanceof ApiError)) return { form: explainStorageFault(error) };
+  if (error.details.field) return { [error.details.field]: error.details.reason };
+  return { [error.code === 'wrong_password' ? 'password' : 'form']: error.message };
+}
+
 export function SignInScreen() {
   const styles = useStyles();
   const dispatch = useDispatch();
@@ -53,6 +66,8 @@ export function SignInScreen() {
   const [unknownEmail, setUnknownEmail] = useState(null);
   const passwordBox = useRef(null);
   useEffect(forgetLocation, []);
+  // The account's screens may have had a last word as they closed, such as that a draft was kept.
+  useEffect(() => void dispatch(dismissToast()), [dispatch]);
 
   async function submit(isNew = false) {
     const { credentials, errors: found } = readForm(typed);
@@ -62,8 +77,8 @@ export function SignInScreen() {
     setBusy(true);
     try {
       await dispatch(signIn({ ...credentials, isNew }));
-    } catch ({ code, message }) {
-      if (code !== 'no_account') setErrors({ [code === 'wrong_password' ? 'password' : 'form']: message });
+    } catch (error) {
+      if (error.code !== 'no_account') setErrors(explain(error));
       else if (typed.password.length < LIMITS.shortestPassword)
         setErrors({ password: `This email has no account yet. To start one, choose ${LONG_ENOUGH}.` });
       else setUnknownEmail(credentials.email);
@@ -82,13 +97,15 @@ export function SignInScreen() {
 
   return (
     <SafeAreaView role="main" style={styles.screen}>
-      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <AboveKeyboard>
         <Page contentStyle={styles.page}>
           <View style={styles.logo}>
             <Logo />
             <Text variant="title">Trade Show Contact Manager</Text>
           </View>
           {notice && <Notice message={notice} />}
+          <UnfinishedSignOut />
+          <ErasureNotice only="safariTab" />
           <View style={styles.panel}>
             <Text variant="brand" role="heading" aria-level={1} style={styles.title}>
               Sign In
@@ -120,10 +137,12 @@ export function SignInScreen() {
             <Text variant="caption" tone="subtle" style={styles.centred}>
               New here? Enter your email and choose {LONG_ENOUGH}.
             </Text>
+            <ForgottenPassword server={readServerAddress(typed.server).server} />
           </View>
+          <ErasureNotice only="shortOfSpace" />
           <LocalAccounts onChoose={(account) => setTyped({ email: account.user.email, password: '', server: account.server })} />
         </Page>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       {unknownEmail && (
         <ConfirmDialog
           title={`Start a new account for ${unknownEmail}?`}

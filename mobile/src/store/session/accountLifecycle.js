@@ -1,12 +1,12 @@
 // Opening and closing an account: its data, its API client and its sync engine.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApi } from '#services/api.js';
-import { onConnectivity, onForeground } from '#services/connectivity.js';
+import { onConnectivity, onFrontOrBack } from '#services/connectivity.js';
 import { discardExport } from '#services/export/file';
-import { sessionStore } from '#services/sessionStore';
 import { cursorKey } from '#sync/cursor.js';
 import { createSyncEngine } from '#sync/engine.js';
 import { accountClosed, accountOpened, committed, entitiesLoaded } from '../actions.js';
+import { deviceKeyName, forgetSession } from './credentials.js';
 import { accountPreferencesKey, loadAccountPreferences } from './preferences.js';
 import { alignReminders, followReminders } from '../indexes/reminders.js';
 import { warmSearch } from '../indexes/search.js';
@@ -21,13 +21,17 @@ const ACCOUNT_MISSING =
 /** Wipes a closed account's records, queue, drafts and settings from this device. */
 export const removeLocalAccount = (account) => async (_dispatch, _getState, runtime) => {
   await runtime.database.removeAccount(account.id);
-  await AsyncStorage.multiRemove([cursorKey(account), accountPreferencesKey(account.user)]);
+  await AsyncStorage.multiRemove([
+    cursorKey(account),
+    accountPreferencesKey(account.user),
+    deviceKeyName(account.server, account.user.email),
+  ]);
 };
 
 /** Stops all work on the open account and leaves its session stored. */
 export const suspendAccount = () => async (_dispatch, _getState, runtime) => {
   const { api, engine, stoppers } = runtime;
-  Object.assign(runtime, { account: null, stoppers: [] });
+  Object.assign(runtime, { account: null, token: null, stoppers: [] });
   for (const stop of stoppers) stop();
   const stopped = engine?.stop();
   api?.abort();
@@ -42,9 +46,9 @@ export const closeAccount =
     if (!account) return;
     await dispatch(suspendAccount());
     discardExport();
-    // Data first: if the app dies in between, the stored session still leads back here.
+    // Data first: if the app dies in between, the stored session still finishes a deletion.
     if (removeData) await dispatch(removeLocalAccount(account));
-    await sessionStore.clear();
+    await forgetSession();
     dispatch(accountClosed(notice));
     dispatch(alignReminders());
   };
@@ -62,33 +66,30 @@ const loadAndSync = (account, engine) => async (dispatch, _getState, runtime) =>
   for (const entity of await account.storedEntities()) if (entity !== 'exhibition') await account.loadRecords(entity);
   if (runtime.account !== account) return;
   dispatch(entitiesLoaded('all'));
-  runtime.stoppers.push(onConnectivity(engine.setOnline), onForeground(engine.syncNow));
+  runtime.stoppers.push(onConnectivity(engine.setOnline), onFrontOrBack(engine.setInFront));
   runtime.stoppers.push(dispatch(followReminders()), dispatch(warmSearch()));
   engine.start();
 };
 
-export const openAccount =
-  ({ server, token, user }) =>
-  async (dispatch, _getState, runtime) => {
-    const account = await runtime.database.openAccount(server, user);
-    const api = createApi({
-      server,
-      token,
-      adapter: runtime.adapter,
-      onUnauthorized: (error) => dispatch(closeAccount(afterRefusal(account, error))),
-    });
-    const onStatus = (status) => runtime.account === account && dispatch(syncStatusChanged(status));
-    const engine = createSyncEngine({ account, api, storage: AsyncStorage, onStatus });
-    Object.assign(runtime, {
-      account,
-      api,
-      engine,
-      stoppers: [account.subscribe((event) => event.saved || dispatch(committed(event)))],
-    });
+export const openAccount = (account, token) => async (dispatch, _getState, runtime) => {
+  const { server, user } = account;
+  const api = createApi({
+    server,
+    token,
+    adapter: runtime.adapter,
+    onUnauthorized: (error) => dispatch(closeAccount(afterRefusal(account, error))),
+  });
+  const onStatus = (status) => runtime.account === account && dispatch(syncStatusChanged(status));
+  const engine = createSyncEngine({ account, api, storage: AsyncStorage, onStatus });
+  Object.assign(runtime, {
+    account,
+    token,
+    api,
+    engine,
+    stoppers: [account.subscribe((event) => event.saved || dispatch(committed(event)))],
+  });
 
-    await dispatch(loadAccountPreferences(user));
-    dispatch(accountOpened({ server, user: account.user, deleting: account.deleting }));
-    dispatch(loadAndSync(account, engine)).catch((error) =>
-      dispatch(startFailed(`The data on this device could not be read: ${error.message}`)),
-    );
-  };
+  await dispatch(loadAccountPreferences(user));
+  dispatch(accountOpened({ server, user, deleting: account.deleting }));
+  dispatch(loadAndSync(account, engine)).catch((error) => dispatch(startFailed(error)));
+};
