@@ -12,9 +12,7 @@ import { BlockedScreen } from './screens/signIn/BlockedScreen.js';
 import { SignInScreen } from './screens/signIn/SignInScreen.js';
 import { hideSplash } from '#services/splash';
 import { applyTheme } from '#services/systemTheme';
-import { suspendAccount } from '#store/session/accountLifecycle.js';
-import { startApp } from '#store/session/auth.js';
-import { followCalendar } from '#store/session/calendar.js';
+import { runApp } from '#store/session/auth.js';
 import { ThemeContext, THEMES } from '#theme/index.js';
 
 const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} /> };
@@ -43,14 +41,7 @@ function ThemedApp() {
 }
 
 export function App({ store }) {
-  useEffect(() => {
-    store.dispatch(startApp());
-    const stopCalendar = store.dispatch(followCalendar());
-    return () => {
-      stopCalendar();
-      store.dispatch(suspendAccount());
-    };
-  }, [store]);
+  useEffect(() => store.dispatch(runApp()), [store]);
 
   return (
     <Provider store={store}>
