@@ -46,6 +46,19 @@ it(
 );
 
 it(
+  'sends a save that is made during a long download after the page under way',
+  story(async ({ phone, laptop }) => {
+    await laptop.addContacts(200, { notes: 'x'.repeat(20_000) });
+    await laptop.sync();
+    const finish = await phone.syncUpToAnswer();
+    const started = phone.engine.start();
+    await phone.add('contact', { name: 'Inês' });
+    await Promise.all([finish(), started]);
+    assert.deepEqual([phone.requests.map(({ url }) => url).indexOf('/sync/push'), phone.count('contact')], [1, 201]);
+  }),
+);
+
+it(
   "hears of an operator's change of plan, and of a restore",
   story(async ({ phone, backend, session, time, onServer }) => {
     const backup = await backend.snapshot();

@@ -91,6 +91,35 @@ it(
 );
 
 it(
+  'keeps the reason of a full server, offers it one change a sync, and sends all once that is taken',
+  story(async ({ phone, onServer }) => {
+    let isFull = true;
+    phone.link = async (config, send) => {
+      if (!isFull || !config.data) return send(config);
+      const { changes, ...push } = JSON.parse(config.data);
+      const answer = await send({ ...config, data: JSON.stringify({ ...push, changes: [] }) });
+      const results = changes.map(() => ({ status: 'over_limit', message: 'Full.' }));
+      return { ...answer, data: JSON.stringify({ ...JSON.parse(answer.data), results }) };
+    };
+    const [contactId] = await phone.addContacts(30);
+    await phone.add('meeting', { contactId });
+    await phone.sync();
+    await phone.sync();
+    assert.deepEqual(
+      new Set(phone.pending().map(({ status, lastError }) => `${status} ${lastError}`)),
+      new Set(['over_limit Full.']),
+    );
+    isFull = false;
+    await phone.sync();
+    assert.deepEqual(
+      phone.requests.flatMap(({ changes }) => changes?.length ?? []),
+      [31, 1, 1, 1, 30],
+    );
+    assert.deepEqual([phone.pending(), (await onServer()).meeting.length], [[], 1]);
+  }),
+);
+
+it(
   'sets a rejected change aside with its reason, and sends it once corrected',
   story(async ({ phone, onServer }) => {
     const [bad] = await phone.addContacts(3);

@@ -107,10 +107,26 @@ it(
     await laptop.addContacts(2, { notes: 'x'.repeat(20_000) });
     await laptop.sync();
     const makeRoom = fillDisk(phone);
-    assert.match((await phone.engine.syncNow()).error.message, /disk is full/);
+    assert.match((await phone.engine.syncNow()).error.message, /^This device is out of storage/);
     makeRoom();
     await phone.sync();
     assert.equal(phone.count('contact'), 2);
+  }),
+);
+
+it(
+  'sends its whole queue although a full disk cannot take the pages, and misses nothing once there is room',
+  story(async ({ phone, laptop, onServer }) => {
+    await phone.sync();
+    await laptop.addContacts(45, { notes: 'x'.repeat(20_000) });
+    await laptop.sync();
+    await phone.addContacts(1200);
+    const makeRoom = fillDisk(phone);
+    assert.match((await phone.engine.syncNow()).error.message, /^This device is out of storage/);
+    assert.deepEqual([phone.pending(), (await onServer()).contact.length], [[], 1245]);
+    makeRoom();
+    await phone.sync();
+    assert.equal(phone.count('contact'), 1245);
   }),
 );
 

@@ -9,6 +9,7 @@ const NEARLY = 0.95;
 export class ApiError extends Error {
   constructor(code, message, details = {}) {
     super(message);
+    this.name = 'ApiError';
     this.code = code;
     this.details = details;
   }

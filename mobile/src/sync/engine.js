@@ -23,6 +23,13 @@ export const FIRST_STATUS = {
   nextTryAt: null,
 };
 
+const deviceError = ({ message }) => ({
+  code: 'device',
+  message: /full|quota/i.test(message)
+    ? 'This device is out of storage, so changes from your other devices cannot be stored.'
+    : 'This device could not store what the server sent.',
+});
+
 export const systemClock = {
   now: () => Date.now(),
   setTimeout: (work, ms) => setTimeout(work, ms),
@@ -42,7 +49,7 @@ export function createSyncEngine({ account, api, storage, clock = systemClock, o
   let isStarted = false;
   let isStopped = false;
   let isInFront = true;
-  let hasUnseenSave = false;
+  const saves = { isUnseen: false };
   let timer = null;
   let current = null;
   let following = null;
@@ -70,7 +77,7 @@ export function createSyncEngine({ account, api, storage, clock = systemClock, o
     try {
       await run({
         heard,
-        onLook: () => (hasUnseenSave = false),
+        saves,
         // The system is sometimes wrong about being offline, and an answer proves it.
         onProgress: (progress) =>
           report({ progress, online: true, ...(progress.sent + progress.received > 0 && { failures: 0, error: null }) }),
@@ -78,9 +85,10 @@ export function createSyncEngine({ account, api, storage, clock = systemClock, o
         countsAsFailure: () => status.online && !isStopped,
       });
       report({ ...ended, failures: 0, error: null, lastSyncedAt: account.seenAt });
-      schedule(hasUnseenSave ? 0 : INTERVAL_MS);
-      if (!hasUnseenSave && !following) listen();
-    } catch ({ code = 'device', message }) {
+      schedule(saves.isUnseen ? 0 : INTERVAL_MS);
+      if (!saves.isUnseen && !following) listen();
+    } catch (error) {
+      const { code, message } = error.name === 'ApiError' ? error : deviceError(error);
       if (code === 'unauthorized') isStopped = true;
       const failures = status.failures + Number(status.online);
       const wait = backoffMs(Math.max(failures, 1));
@@ -100,7 +108,7 @@ export function createSyncEngine({ account, api, storage, clock = systemClock, o
   }
 
   function afterWrite() {
-    hasUnseenSave = true;
+    saves.isUnseen = true;
     if (!status.running && !status.failures) schedule(0);
   }
 

@@ -27,19 +27,31 @@ const toPushed = ({ entity, id, payload, deleted, updatedAt, seq, baseUpdatedAt,
 export function createExchange({ account, api, storage, clock }) {
   const cursor = createCursor(account, storage);
 
-  async function position(maxBytes) {
-    const since = await cursor.read();
+  async function position(maxBytes, after) {
+    const since = after ?? (await cursor.read());
     return {
       protocol: PROTOCOL,
       since,
-      ...(account.seen !== since && { seen: account.seen }),
+      ...(!after && account.seen !== since && { seen: account.seen }),
       ...(maxBytes < MOST_BYTES && { maxBytes }),
     };
   }
 
+  /**
+   * A device that is too full for the page can still clear its queue. It keeps the server's head, so that a restore
+   * would be noticed, and gives up its cursor, so that the pull starts again.
+   */
+  async function storeResultsAlone(batch, { card, ...answer }) {
+    const results = { ...answer, records: [], cursor: answer.head, hasMore: true };
+    await cursor.write('');
+    await storeAnswer(account, batch, results, clock.now());
+    return results;
+  }
+
   return {
-    async send(batch, maxBytes) {
-      const from = await position(maxBytes);
+    /** The page follows the stored cursor, or `after`: that of a page which is still being stored. */
+    async send(batch, maxBytes, after) {
+      const from = await position(maxBytes, after);
       return batch.length
         ? api.sync.push({ deviceId: account.deviceId, ...from, changes: batch.map(toPushed) })
         : api.sync.pull(from);
@@ -48,9 +60,16 @@ export function createExchange({ account, api, storage, clock }) {
     /** A pull that the server holds until there is news. */
     wait: async (signal) => api.sync.wait({ ...(await position(WAIT_BYTES)), wait: WAIT_SECONDS }, signal),
 
+    /** Resolves with what it stored of the answer. */
     async store(batch, answer) {
-      await storeAnswer(account, batch, answer, clock.now());
+      try {
+        await storeAnswer(account, batch, answer, clock.now());
+      } catch (error) {
+        if (!answer.records.length || !answer.results?.some(({ status }) => status !== 'superseded')) throw error;
+        return storeResultsAlone(batch, answer);
+      }
       await cursor.write(answer.cursor);
+      return answer;
     },
   };
 }

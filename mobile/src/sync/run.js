@@ -10,23 +10,45 @@ const CUTS = ['unreachable', 'timeout'];
 const STORAGE_TRIALS = [1, Infinity];
 
 /**
- * Gives `run({ heard, onLook, onProgress, isStopped, countsAsFailure })`, which rejects with the error that ended it early.
- * `heard` is the answer to a wait, if that began the run. `onLook` is called before each look at the queue.
+ * Gives `run({ heard, saves, onProgress, isStopped, countsAsFailure })`, which rejects with the error that ended it early.
+ * `heard` is the answer to a wait, if that began the run. `saves.isUnseen` is set by a save, and cleared by each look at the queue.
  */
 export const createRunner = ({ account, api, exchange, gauge, clock }) =>
-  async function run({ heard, onLook, onProgress, isStopped, countsAsFailure }) {
+  async function run({ heard, saves, onProgress, isStopped, countsAsFailure }) {
     const progress = { sent: 0, received: 0 };
     let isPulled = false;
     let requeues = 0;
     let wasOverLimit = false;
+    // The request for the next page, which travels while the last one is being stored.
+    let ahead = null;
 
-    async function store(batch, answer) {
-      await exchange.store(batch, answer);
+    function ask(batch, since) {
+      const { maxBytes } = gauge;
+      const answer = exchange.send(batch, maxBytes, since);
+      // It can fail before its turn, or never get one.
+      answer.catch(() => {});
+      return { batch, maxBytes, sentAt: clock.now(), answer };
+    }
+
+    async function nextRequest(waiting) {
+      const batch = await nextBatch(account, gauge.maxBytes, waiting);
+      return isPulled && !batch.length ? null : ask(batch);
+    }
+
+    async function store(batch, received) {
+      const answer = await exchange.store(batch, received);
       isPulled = !answer.hasMore;
       wasOverLimit ||= answer.results?.some(({ status }) => status === 'over_limit');
       progress.sent += batch.length;
       progress.received += answer.records.length;
       onProgress({ ...progress });
+    }
+
+    /** A cut after stored progress is no failure: that is how a bad link carries a long sync. */
+    function isWorthRepeating({ code }, bytes, ms) {
+      if (code === 'cursor_unknown' || code === 'too_large') return false;
+      const hadCarried = gauge.failed(bytes, ms, { isTooSlow: code === 'timeout' });
+      return hadCarried && CUTS.includes(code);
     }
 
     /** Deals with an error if the sync can go straight on, and throws it if not. `refusals` blame the one change sent. */
@@ -43,7 +65,7 @@ export const createRunner = ({ account, api, exchange, gauge, clock }) =>
     // Each phase is given the survey of what waits, and resolves with whether it had work.
 
     async function pushCard({ hasCard }) {
-      const [card] = hasCard ? await queuedCard(account) : [];
+      const [card] = hasCard && !ahead ? await queuedCard(account) : [];
       if (!card) return false;
       isPulled = false;
       await sendCard(account, api, card).catch((error) => overcome(error, [card], ['too_large', 'invalid']));
@@ -51,30 +73,24 @@ export const createRunner = ({ account, api, exchange, gauge, clock }) =>
     }
 
     async function pushAndPull(waiting) {
-      const { maxBytes } = gauge;
-      const batch = await nextBatch(account, maxBytes, waiting);
-      if (isPulled && !batch.length) return false;
-      isPulled = false;
+      const request = ahead ?? (await nextRequest(waiting));
+      if (!request) return false;
+      const { batch, maxBytes, sentAt } = request;
       const sentBytes = batch.reduce((sum, change) => sum + sizeOf(change), 0);
-      const sentAt = clock.now();
+      [ahead, isPulled] = [null, false];
       try {
-        const answer = await exchange.send(batch, maxBytes);
-        await store(batch, answer);
+        const answer = await request.answer;
         gauge.carried(Math.max(sentBytes, answer.hasMore ? maxBytes : 0), clock.now() - sentAt);
+        if (answer.hasMore && !waiting.hasQueued && !waiting.hasCard && !saves.isUnseen) ahead = ask([], answer.cursor);
+        await store(batch, answer);
       } catch (error) {
+        ahead = null;
         // A request that could not be made smaller may have failed for the size of its page.
         const bytes = batch.length > 1 ? sentBytes : maxBytes;
         if (error.code === 'too_large' && batch.length > 1) gauge.refused(bytes);
         else if (!isWorthRepeating(error, bytes, clock.now() - sentAt)) await overcome(error, batch, ['too_large']);
       }
       return true;
-    }
-
-    /** A cut after stored progress is no failure: that is how a bad link carries a long sync. */
-    function isWorthRepeating({ code }, bytes, ms) {
-      if (code === 'cursor_unknown' || code === 'too_large') return false;
-      const hadCarried = gauge.failed(bytes, ms, { isTooSlow: code === 'timeout' });
-      return hadCarried && CUTS.includes(code);
     }
 
     // Not again after a refusal, so that a server that counts differently cannot keep the run going.
@@ -89,7 +105,7 @@ export const createRunner = ({ account, api, exchange, gauge, clock }) =>
     const settleDisputedDeletes = ({ hasUnsettledDeletes }) => hasUnsettledDeletes && settleDeletes(account);
 
     async function doFirstPhaseWithWork() {
-      onLook();
+      saves.isUnseen = false;
       const waiting = await survey(account);
       for (const phase of [pushCard, pushAndPull, requeueHeld, settleDisputedDeletes]) if (await phase(waiting)) return true;
       return false;

@@ -15,9 +15,7 @@ function explain({ running, online, error, failures, nextTryAt, isDownloaded }, 
   if (running) return 'Syncing…';
   if (!online) return `There is no connection. ${SAFE} It goes up by itself once you are back online.`;
   if (error) {
-    const cause =
-      error.code === 'device' ? 'This device could not store what the server sent. It may be out of storage.' : error.message;
-    return `${cause} ${SAFE} Failed ${countOf(failures, 'time')}${nextTryAt ? `; the next try is at ${formatTime(nextTryAt)}` : ''}.`;
+    return `${error.message} ${SAFE} Failed ${countOf(failures, 'time')}${nextTryAt ? `; the next try is at ${formatTime(nextTryAt)}` : ''}.`;
   }
   if (!isDownloaded) return 'Your records are about to download.';
   if (queued) return 'Your changes are about to go up.';
