@@ -29,13 +29,19 @@ async function confirmDeletion() {
   await user.tap('Delete account');
 }
 
-/** The connection drops during the deletion, before or after the server got it. */
-const dropConnection = (app, { isApplied }) =>
-  interceptCalls(app, '/account', async (send) => {
+/** The connection drops during the next call to `url`, before or after the server got it. */
+async function dropConnection(app, url, { isApplied }) {
+  // Or the pull that is held open would outlive the connection.
+  await app.background();
+  let hasDropped = false;
+  interceptCalls(app, url, async (send) => {
+    if (hasDropped) return send();
+    hasDropped = true;
     if (isApplied) await send();
     phone.isOnline = false;
     throw new Error('Connection lost');
   });
+}
 
 test('Settings shows the plan with its usage, and keeps the chosen theme', async () => {
   const app = await openSettings({ plan: 'free', records: [fair, ...people(fair, 3)] });
@@ -105,7 +111,8 @@ test('a password change keeps this phone signed in, even when a sync is refused 
 async function changePassword(newPassword) {
   await user.tap('Change password');
   await user.fill({ 'Current password': PASSWORD, 'New password': newPassword });
-  await user.tap('Change');
+  // A tap resolves only when its work is done, which a lost answer puts off.
+  user.tap('Change');
 }
 
 test('a password that is too short, or a change with no connection, is refused in plain words', async () => {
@@ -122,14 +129,7 @@ test.each([
   ['its request', false],
 ])('a password change that loses %s ends as changed, and signed in', async (_what, isApplied) => {
   const app = await openSettings();
-  let isLost = false;
-  interceptCalls(app, '/auth/password', async (send) => {
-    if (isLost) return send();
-    isLost = true;
-    if (isApplied) await send();
-    phone.isOnline = false;
-    throw new Error('Connection lost');
-  });
+  await dropConnection(app, '/auth/password', { isApplied });
   await changePassword('battery staple');
   await user.see(/the password may have changed/);
   await user.tap('Close');
@@ -144,11 +144,10 @@ test.each([
 });
 
 test('the operator’s address and contact lead on from the plan and from a forgotten password', async () => {
-  const app = await launchSignedIn();
   const about = { plansUrl: 'https://plans.example/buy', contact: 'Mei in IT' };
-  interceptCalls(app, '/about', async (send) => {
-    return { ...(await send()), data: JSON.stringify({ version: 'any', ...about }) };
-  });
+  const app = await launchSignedIn();
+  interceptCalls(app, '/about', async (send) => ({ ...(await send()), data: JSON.stringify({ version: 'any', ...about }) }));
+  Linking.openURL.mockResolvedValue(true);
   await user.openTab('Settings');
   await user.tap('Manage plan');
   expect(Linking.openURL).toHaveBeenCalledWith(about.plansUrl);
@@ -202,7 +201,7 @@ test('a deletion fails visibly and changes nothing without a connection, or when
 
 test('after a lost answer the doubt shows, also after a restart, and the next connection wipes the phone', async () => {
   const app = await openSettings();
-  dropConnection(app, { isApplied: true });
+  await dropConnection(app, '/account', { isApplied: true });
   await confirmDeletion();
   await user.see(/has not confirmed the deletion/);
   await app.restart();
@@ -216,7 +215,7 @@ test('after a lost answer the doubt shows, also after a restart, and the next co
 
 test('a deletion that never arrived is withdrawn once the server answers', async () => {
   const app = await openSettings();
-  dropConnection(app, { isApplied: false });
+  await dropConnection(app, '/account', { isApplied: false });
   await confirmDeletion();
   await user.see(/has not confirmed the deletion/);
   await user.tap('Cancel');
@@ -229,7 +228,7 @@ test('a deletion that never arrived is withdrawn once the server answers', async
 
 test('signing out during the doubt offers to wipe, and Sign In flags data that was kept', async () => {
   const app = await openSettings();
-  dropConnection(app, { isApplied: true });
+  await dropConnection(app, '/account', { isApplied: true });
   await confirmDeletion();
   await user.see(/has not confirmed the deletion/);
   await user.tap('Cancel');
