@@ -1,7 +1,7 @@
-// The follow-up board as data: for each state, its cards in order. A card is `{ id, contact, column, action, due, metAt }`.
+// The follow-up board as data: for each state, its cards in order. A card is `{ id, contact, meetings, column, action, due, metAt }`.
 import { FOLLOW_UP_STATES } from '../records/entities.js';
 import { columnOf, compareDue, isOverdue, lastMetAt, nextActionOf } from './rules.js';
-import { compareText, tagKey } from '../text.js';
+import { compareText } from '../text.js';
 
 export const byState = (valueOf) => Object.fromEntries(FOLLOW_UP_STATES.map((state) => [state, valueOf(state)]));
 
@@ -12,6 +12,7 @@ export function toCard(contact, meetings) {
   return {
     id: contact.id,
     contact,
+    meetings,
     column: columnOf(contact),
     action,
     due: action?.nextActionDue ?? null,
@@ -19,8 +20,9 @@ export function toCard(contact, meetings) {
   };
 }
 
-/** Earliest due first, which puts the overdue on top whatever the day, then the most recently met. No edit time counts. */
-export const compareCards = (a, b) => compareDue(a.due, b.due) || compareText(b.metAt, a.metAt) || compareText(a.id, b.id);
+/** Earliest due first, which puts the overdue on top whatever the day. Those with no action last, then the most recently met. */
+export const compareCards = (a, b) =>
+  compareDue(a.due, b.due) || Number(!a.action) - Number(!b.action) || compareText(b.metAt, a.metAt) || compareText(a.id, b.id);
 
 /** The length of the leading run of `cards` that pass `test`. */
 function countLeading(cards, test) {
@@ -34,7 +36,7 @@ function countLeading(cards, test) {
 }
 
 /** Where `card` stands in a column, or would stand. */
-export const placeOf = (cards, card) => countLeading(cards, (other) => compareCards(other, card) < 0);
+const placeOf = (cards, card) => countLeading(cards, (other) => compareCards(other, card) < 0);
 
 export const countOverdue = (cards, today) => countLeading(cards, ({ contact, action }) => isOverdue(contact, action, today));
 
@@ -42,6 +44,8 @@ export const countDueOn = (cards, day) =>
   countLeading(cards, ({ due }) => compareDue(due, day) <= 0) - countLeading(cards, ({ due }) => compareDue(due, day) < 0);
 
 export const sumOver = (columns, count) => Object.values(columns).reduce((sum, cards) => sum + count(cards), 0);
+
+export const countUnplanned = (cards) => cards.length - countLeading(cards, ({ action }) => action);
 
 const FEW = 20;
 
@@ -63,22 +67,14 @@ export function updateColumns(columns, leaving, arriving) {
   return byState((state) => updateColumn(columns[state], within(leaving, state), within(arriving, state)));
 }
 
-export const DUE_FILTERS = {
-  overdue: ({ contact, action }, today) => isOverdue(contact, action, today),
-  today: ({ due }, today) => due === today,
-  none: ({ action }) => !action,
-};
-
-/** A test of whether a card has any of `tags`, however they are spelled. */
-export function hasAnyTag(tags) {
-  const wanted = new Set(tags.map(tagKey));
-  const verdicts = new Map();
-  const isWanted = (tag) => verdicts.get(tag) ?? verdicts.set(tag, wanted.has(tagKey(tag))).get(tag);
-  return ({ contact }) => contact.tags.some(isWanted);
-}
-
-/** A test of whether a card passes any of the named `DUE_FILTERS`. */
-export function isAnyDue(names, today) {
-  const tests = names.map((name) => DUE_FILTERS[name]);
-  return (card) => tests.some((test) => test(card, today));
-}
+/** What is overdue or due today in any column, the longest waiting first. */
+export const dueByToday = (columns, today) =>
+  Object.values(columns)
+    .flatMap((cards) =>
+      cards.slice(
+        0,
+        countLeading(cards, ({ due }) => compareDue(due, today) <= 0),
+      ),
+    )
+    .filter(({ contact, action, due }) => due === today || isOverdue(contact, action, today))
+    .sort(compareCards);

@@ -1,13 +1,7 @@
 // A contact's story. Each logged contact is a meeting record of its own, and `lastContactedAt` follows the latest of them.
-import { v5 as nameBasedUuid } from 'uuid';
-import { adding, changing, removing } from '../records/edits.js';
+import { adding, changing, derivedId, removing } from '../records/edits.js';
 import { compareText } from '../text.js';
-import { hasAction, wasMet } from './rules.js';
-
-const NAMESPACE = '0b7c3f6e-52d1-4a98-8e47-c1a9d3f05b26';
-
-/** The same id on every device, so that doing a thing twice makes one record. */
-export const derivedId = (...parts) => nameBasedUuid(parts.join('/'), NAMESPACE);
+import { hasAction, isOpen, planEdit, wasMet } from './rules.js';
 
 /** When the user was last in touch, or null. */
 export function lastContacted(contact, meetings) {
@@ -66,3 +60,9 @@ export function correctEdits(contact, meetings, entry, fields) {
 
 export const eraseEdits = (contact, meetings, entry) =>
   keepingInStep(contact, meetings, entry.id, null, [removing('meeting', entry)]);
+
+/** The edits that keep the open actions of the meetings that `removals` delete, as when their show goes. */
+export const keepOpenActions = (removals) =>
+  removals
+    .filter(({ entity, original }) => entity === 'meeting' && isOpen(original))
+    .map(({ original }) => planEdit(derivedId(original.id, 'action'), original.contactId, original));

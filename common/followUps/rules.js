@@ -1,5 +1,5 @@
 // The rules of following up. Days are `YYYY-MM-DD` text on the device's calendar, so they compare as text.
-import { adding, changing } from '../records/edits.js';
+import { adding, changing, removing } from '../records/edits.js';
 import { FOLLOW_UP_STATES } from '../records/entities.js';
 import { compareText, uniqueTags } from '../text.js';
 
@@ -60,26 +60,19 @@ export function reminderOf(contact, meetings) {
 
 export const moveEdit = (contact, followUpState) => changing('contact', contact, { followUpState });
 
-/** "Log contact" moves New to Contacted, and leaves other states alone. */
-export const logContactEdit = (contact, now) =>
-  changing('contact', contact, ({ followUpState }) => ({
-    lastContactedAt: now,
-    ...(followUpState === 'New' && { followUpState: 'Contacted' }),
-  }));
-
-export const doneEdit = (action, now) => changing('meeting', action, { nextActionDoneAt: now });
-
 export const tagEdit = (contact, added) =>
   changing('contact', contact, ({ tags }) => ({ tags: uniqueTags([...tags, ...added]) }));
 
-/**
- * Lays `fields` (`nextAction`, `nextActionDue` or both) over a contact's next action. If there is none, they go on the
- * latest meeting, or on a new one when that would overwrite an action that was done.
- */
-export function planEdit(contactId, meetings, fields, newId) {
-  const open = nextActionOf(meetings);
-  if (open) return changing('meeting', open, fields);
-  const [latest] = newestFirst(meetings);
-  if (latest && !hasAction(latest)) return changing('meeting', latest, { ...fields, nextActionDoneAt: null });
-  return adding('meeting', newId(), { ...fields, contactId });
-}
+/** An action that was closed meanwhile keeps that date. */
+export const doneEdit = (action, now) =>
+  changing('meeting', action, ({ nextActionDoneAt }) => ({ nextActionDoneAt: nextActionDoneAt ?? now }));
+
+/** A next step is a record of its own, so it overwrites no other. */
+export const planEdit = (id, contactId, { nextAction, nextActionDue }) =>
+  adding('meeting', id, { contactId, nextAction, nextActionDue });
+
+export const NO_ACTION = { nextAction: null, nextActionDue: null, nextActionDoneAt: null };
+
+/** Corrects an action. A record that would then say nothing is deleted. */
+export const actionEdit = (action, fields) =>
+  isBlank({ ...action, ...fields }) ? removing('meeting', action) : changing('meeting', action, fields);

@@ -92,7 +92,8 @@ test('a failed save puts the card back and says why, and a dialog keeps what was
   expect(stateOf(app, ana)).toBe('New');
 
   await user.tap('Dismiss');
-  await user.tap(/^Snooze or edit: Ben/);
+  await user.tap(/^Snooze: Ben/);
+  await user.tap('Correct the wording');
   await user.fill({ 'Next action': 'Send the contract' });
   await user.tap('Save');
   await user.see(/out of storage/);
@@ -119,11 +120,10 @@ test('a screen reader moves a card by its actions', async () => {
 test('"Done" offers the next step, which keeps the finished action in the history', async () => {
   const app = await launchBoard(TRIO);
   await user.tap('Done: Ana');
-  await seeColumn('New', ['Ben', 'Cem', 'Ana']);
   await user.tap('Next step');
   await user.tap('Request samples');
   await user.tap('In 3 days');
-  await seeColumn('New', ['Ben', 'Ana', 'Cem']);
+  await user.see('Ana: “Request samples” due in 3 days');
   expect(app.records('meeting').filter(({ contactId }) => contactId === ana.id)).toMatchObject([
     { nextAction: 'Ask for a quote', nextActionDoneAt: expect.any(String) },
     { nextAction: 'Request samples', nextActionDue: daysFromNow(3), nextActionDoneAt: null },
@@ -137,7 +137,8 @@ test('a whole column is given a due date at once, though only the cards near the
   await user.tap('Select cards');
   fireEvent.press(drawn[0]);
   await user.tap('Select all in New');
-  await user.tap('Due date for selected');
+  await user.tap('More for selected');
+  await user.tap('Set the due date');
   await user.pickDate('Due date', daysFromNow(9));
   await user.tap('Save');
   await user.see('60 contacts: due in 9 days');
@@ -146,24 +147,31 @@ test('a whole column is given a due date at once, though only the cards near the
   await waitFor(() => expect(app.records('meeting')).toHaveLength(0));
 });
 
-test('a double tap on "Log contact" does not reach the card that slides into its place', async () => {
-  await launchBoard(TRIO);
+test('a card keeps its place from "Log contact" to "Done", and a double tap logs once', async () => {
+  const app = await launchBoard(TRIO);
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
   await user.tap('Log contact: Ana');
-  await user.tap('Log contact: Ben');
-  clock.mockReturnValue(Date.now() + 1000);
-  await user.tap('Log contact: Cem');
+  await user.tap('Log contact: Ana');
   clock.mockRestore();
-  await seeColumn('Contacted', ['Ana', 'Cem']);
+  await user.see('Contact with Ana logged');
+  await seeColumn('New', ['Ana', 'Ben', 'Cem']);
+  await user.tap('Done: Ana');
+  await user.see('Ana: “Ask for a quote” done');
+  expect(app.records('meeting').filter(({ contactedAt }) => contactedAt)).toHaveLength(1);
+
+  await user.openTab('Contacted 1');
+  await seeColumn('Contacted', ['Ana']);
+  await seeColumn('New', ['Ben', 'Cem']);
 });
 
 test('a next action that was typed is not dropped without a question', async () => {
   await launchBoard(TRIO);
-  await user.tap(/^Snooze or edit: Ben/);
+  await user.tap(/^Snooze: Ben/);
+  await user.tap('Correct the wording');
   await user.fill({ 'Next action': 'Send the contract' });
   await user.tap('Cancel');
   await user.see('Save what you typed, or discard it?');
   await user.tap('Discard');
-  await user.seeNo('Snooze');
+  await user.seeNo('Snooze: Ben');
   expect(await card('Ben')).toHaveProp('accessibilityLabel', expect.stringContaining('Ask for a quote'));
 });

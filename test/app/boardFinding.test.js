@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { linkEdit } from '#common/records/edits.js';
-import { contact, edited, exhibitor, meeting, product, show } from '../support/samples.js';
+import { contact, daysFromNow, edited, exhibitor, meeting, product, show } from '../support/samples.js';
 import { user } from './support/app.js';
 import { launchBoard, seeColumn } from './support/board.js';
 
@@ -50,11 +50,53 @@ test('a show filter takes in people met there, survives a restart, and ends with
   await user.tap('Show 1 contact');
   await app.restart();
   await user.openTab('Follow-ups');
-  await screen.findByLabelText('Remove filter Ambiente');
+  await user.seeScreen('Ambiente');
   await seeColumn('New', ['Ben']);
 
   await app.account.seed([{ ...other, remove: true }]);
   await app.foreground();
   await seeColumn('New', ['Ana', 'Ben', 'Cem']);
-  expect(screen.queryByText('Clear filters')).toBeNull();
+  expect(screen.queryByLabelText('Clear filters')).toBeNull();
+});
+
+test('cards show their best product, and are filtered and ordered by its interest', async () => {
+  const booth = exhibitor(fair);
+  const [lamp, vase, bowl] = [
+    product(fair, { name: 'Lamp', interest: 2 }),
+    product(fair, { name: 'Vase', interest: 4, price: '2.35', currency: 'USD' }),
+    product(fair, { name: 'Bowl', interest: 5, supplierExhibitorId: booth.id }),
+  ];
+  const links = [linkEdit(ben.id, lamp.id), linkEdit(ben.id, vase.id)];
+  await launchBoard([fair, booth, ana, ben, edited(cem, { exhibitorId: booth.id }), lamp, vase, bowl, ...links]);
+  await screen.findByLabelText(/^Ben, Vase · USD 2.35, interest 4/);
+  await user.tap('Filters');
+  await user.tap('By interest');
+  await seeColumn('New', ['Cem', 'Ben', 'Ana']);
+  await user.tap('Interest 4+');
+  await user.tap('Show 2 contacts');
+  await seeColumn('New', ['Cem', 'Ben']);
+});
+
+test('the counts in Filters are those of the search, and "Gone quiet" finds who has slipped away', async () => {
+  const called = (person, days) => meeting(person, { exhibitionId: null, contactedAt: `${daysFromNow(-days)}T12:00:00.000Z` });
+  await launchBoard([
+    fair,
+    ana,
+    ben,
+    cem,
+    called(ana, 16),
+    called(ben, 3),
+    meeting(cem, { nextAction: 'Call', createdAt: cem.fields.createdAt }),
+  ]);
+  await user.fill({ 'Search contacts': 'ben' });
+  await seeColumn('New', ['Ben']);
+  await user.tap('Filters');
+  await user.see('No next action (1)');
+  await user.see('Gone quiet (0)');
+  await user.tap('Show 1 contact');
+
+  await user.tap('Clear search');
+  await user.tap('Filters');
+  await user.tap('Gone quiet (1)');
+  await seeColumn('New', ['Ana']);
 });

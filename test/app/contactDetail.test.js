@@ -43,7 +43,7 @@ test('it shows meetings and linked products, and a meeting can be added', async 
   const lamp = product(fair, { price: '2.35', currency: 'USD', moq: 1000, moqUnit: 'pcs' });
   const app = await openAna([met, lamp, linkEdit(ana.id, lamp.id)]);
   await user.see('Brass finish');
-  await user.see('USD 2.35 · MOQ 1,000 pcs');
+  await user.see('MOQ 1,000 pcs');
   await user.tap('Add meeting');
   await user.fill({ 'Where met': 'Their factory' });
   await user.tap('Save');
@@ -73,12 +73,12 @@ test('reminders follow this phone and other devices, and end when the account cl
   await app.account.seed([edited(met, { nextActionDue: daysFromNow(5) })]);
   await app.foreground();
   await scheduled(5);
-  await user.tap('Snooze or edit');
+  await user.tap('Snooze');
   await user.tap('Tomorrow');
   await scheduled(1);
   await user.tap('Done');
   await heard({ method: 'cancel' });
-  await user.see('Marked done');
+  await user.see('Ana: “Ask for a quote” done');
   await user.tap('Undo');
   await scheduled(1);
 

@@ -61,7 +61,7 @@ test('offline, a card dropped low in a column moves once; Escape and Undo take m
 test('the keyboard works a column from the top, however fast it is typed on', async (t) => {
   const board = await openBoard(t, [fair, ...inOrder([...FOUR, 'Eli', 'Fay'])], LAPTOP);
   await board.card('Ana').waitFor();
-  await board.press('ArrowDown', '4', 'l', '5');
+  await board.press('ArrowDown', '4', 'l', 'ArrowDown', '5');
   await board.seeFocusOn('Dee');
   await board.seeColumn('Won', ['Ana']);
   await board.seeColumn('Contacted', ['Ben']);
@@ -69,7 +69,7 @@ test('the keyboard works a column from the top, however fast it is typed on', as
   await board.press('Control+z');
   await board.seeColumn('New', ['Cem', 'Dee', 'Eli', 'Fay']);
 
-  await board.press('Shift+ArrowRight', 'Shift+ArrowRight');
+  await board.press('ArrowDown', 'Shift+ArrowRight', 'Shift+ArrowRight');
   await board.seeColumn('In Talks', ['Dee']);
   await board.seeFocusOn('Dee');
   await board.press('s');
@@ -93,7 +93,8 @@ test('offline, a range of cards is tagged, dragged together and put back by one 
   await board.card('Ana').click({ modifiers: ['Control'] });
   await board.card('Cem').click({ modifiers: ['Shift'] });
   await board.see('3 selected');
-  await board.tap('Tag selected');
+  await board.tap('More for selected');
+  await board.tap('Add tags');
   await board.fill({ Tag: 'LED' });
   await board.tap('Add tag');
   await board.see('3 contacts tagged LED');
@@ -132,7 +133,7 @@ test('filters combine, survive a reload and clear in one tap', async (t) => {
   await board.choose('Exhibition', 'Canton Fair');
   await board.tap('Show 1 contact');
   await board.page.reload();
-  await board.button('Remove filter Canton Fair').waitFor();
+  await board.seeScreen(/^led · Canton Fair$/i);
   await board.seeColumn('New', ['Ana']);
   await board.tap('Clear filters');
   await board.seeColumn('New', FOUR);
@@ -144,7 +145,7 @@ test('finishing the last overdue card by key ends on "All caught up", from where
   await board.seeColumn('New', ['Ana']);
   await board.press('ArrowDown', 'd', 'ArrowDown');
   await board.see('All caught up');
-  await board.see('Marked done');
+  await board.see('Ana: “Ask for a quote” done');
   await board.press('Control+z');
   await board.seeColumn('New', ['Ana']);
 });
@@ -154,7 +155,9 @@ test('a due date set in Shanghai stands when saved again in Los Angeles, where m
   const day = daysFromNow(10);
   const shanghai = await openBoard(t, [fair, ana, meeting(ana)], { ...LAPTOP, timezoneId: 'Asia/Shanghai' });
   const storedAction = async () =>
-    (await shanghai.account.stored('meeting')).map(({ nextAction, nextActionDue }) => [nextAction, nextActionDue]);
+    (await shanghai.account.stored('meeting'))
+      .filter(({ nextAction }) => nextAction)
+      .map(({ nextAction, nextActionDue }) => [nextAction, nextActionDue]);
   await shanghai.tap(/Set next action: Ana/);
   await shanghai.fill({ 'Next action': 'Call', 'Due date': day });
   await shanghai.tap('Save');
@@ -162,7 +165,8 @@ test('a due date set in Shanghai stands when saved again in Los Angeles, where m
 
   const west = await shanghai.world.signedIn(shanghai.account, { ...LAPTOP, timezoneId: 'America/Los_Angeles' });
   await west.openTab('Follow-ups');
-  await west.tap(/^Snooze or edit: Ana/);
+  await west.tap(/^Snooze: Ana/);
+  await west.tap('Correct the wording');
   await west.fill({ 'Next action': 'Call again' });
   await west.tap('Save');
   await eventually(storedAction, [['Call again', day]]);

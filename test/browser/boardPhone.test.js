@@ -108,7 +108,7 @@ for (const [name, options] of Object.entries({
     const first = (pattern) => board.page.getByRole('button', { name: pattern }).first();
     await first(/^Move or reach/).waitFor();
     await board.assertAccessible();
-    for (const opener of [/^Move or reach/, /^Snooze or edit/, /^Filters/]) {
+    for (const opener of [/^Move or reach/, /^Snooze/, /^Filters/]) {
       await first(opener).click();
       await board.page.getByRole('dialog').waitFor();
       await board.assertAccessible();

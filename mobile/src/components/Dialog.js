@@ -34,7 +34,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   actions: { justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingTop: space.sm },
 }));
 
-function Panel({ title, onDismiss, dismissLabel = 'Cancel', actions, holdsList = false, isCovered, children }) {
+function Panel({ title, onDismiss, dismissLabel = 'Cancel', actions, notice, holdsList = false, isCovered, children }) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
@@ -53,6 +53,7 @@ function Panel({ title, onDismiss, dismissLabel = 'Cancel', actions, holdsList =
                 {children}
               </ScrollView>
             )}
+            {notice ? <View style={styles.body}>{notice}</View> : null}
             <Row wraps style={styles.actions}>
               <Button mode="text" label={dismissLabel} onPress={onDismiss} />
               {actions}
@@ -95,7 +96,7 @@ function DialogWindow({ own }) {
 
 /**
  * Shown for as long as it is mounted, over any dialog that is already open. Back, Escape and a tap outside call `onDismiss`.
- * Its body scrolls, unless `holdsList` says that it does so by itself.
+ * Its body scrolls, unless `holdsList` says that it does so by itself. A `notice` stays in view, above the buttons.
  */
 export function Dialog(props) {
   const id = useId();

@@ -30,13 +30,16 @@ let isComposing = false;
 listen('keydown', (event) => {
   isComposing = event.isComposing || event.keyCode === INPUT_METHOD_KEY;
   if (event.altKey || isComposing || !event.key) return;
-  const [name, how] = [nameOf(event), { isTyping: event.target.matches(FIELDS), isRepeat: event.repeat }];
+  const [name, how] = [
+    nameOf(event),
+    { isTyping: event.target.matches(FIELDS), isSearching: event.target.matches('[role=searchbox]'), isRepeat: event.repeat },
+  ];
   if (!shortcutListeners.some((listener) => listener(name, how))) return;
   event.preventDefault();
   event.stopPropagation();
 });
 
-/** Calls `listener(name, { isTyping, isRepeat })` at each key. The latest listener goes first, and true takes the key. */
+/** Calls `listener(name, { isTyping, isSearching, isRepeat })` at each key. The latest listener goes first, and true takes the key. */
 export function onShortcut(listener) {
   shortcutListeners.unshift(listener);
   return () => void shortcutListeners.splice(shortcutListeners.indexOf(listener), 1);

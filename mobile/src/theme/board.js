@@ -5,6 +5,8 @@ export const board = {
   gap: space.sm,
   narrowestColumn: 232,
   narrowestPage: 280,
+  /** A narrower card shortens "Log contact", to leave room for its due date. */
+  tightCard: 290,
   peek: 32,
   /** How near the side a dragged card turns the page. */
   edge: 36,
@@ -22,10 +24,11 @@ export const board = {
   liftedOpacity: 0.3,
 };
 
-/** The heights of a card's two parts at the system's text size. */
+/** The heights of a card's parts at the system's text size. */
 export function cardHeights(fontScale) {
   const lines = (...styles) => Math.ceil(styles.reduce((sum, { lineHeight }) => sum + lineHeight, 0) * Math.max(1, fontScale));
-  const body = space.md + lines(type.title, type.body, type.caption, type.caption) + 2 * space.xs + space.sm;
+  const facts = lines(type.body, type.body, type.body);
+  const body = space.md + lines(type.title, type.caption) + facts + 2 * space.xs + space.xxs;
   const foot = Math.max(size.touch + size.line, lines(type.badge, type.body) + space.sm);
-  return { body, foot, whole: body + foot + 2 * size.line };
+  return { facts, body, foot, whole: body + foot + 2 * size.line };
 }

@@ -2,7 +2,8 @@ import { useSelector } from 'react-redux';
 import { addDays } from '#common/days.js';
 import { selectToday } from '#store/session/calendar.js';
 import { useRecord } from '#store/records/selectors.js';
-import { Chip, ChipStrip } from '../Chip.js';
+import { Chip } from '../Chip.js';
+import { Row } from '../Row.js';
 
 /** The usual due dates, one tap each. "After the show" is offered while the show has yet to end. */
 export function DueDateChips({ exhibitionId, value, onChange }) {
@@ -14,10 +15,10 @@ export function DueDateChips({ exhibitionId, value, onChange }) {
     ['In a week', addDays(today, 7)],
   ];
   return (
-    <ChipStrip>
+    <Row wraps>
       {choices.filter(Boolean).map(([label, day]) => (
         <Chip key={label} label={label} selected={day === value} onPress={() => onChange(day)} />
       ))}
-    </ChipStrip>
+    </Row>
   );
 }

@@ -1,11 +1,14 @@
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectWhereabouts } from '#store/indexes/contactFacts.js';
 import { waysToReach } from '#store/commands/reach.js';
+import { inReadingOrder } from '#words/followUpWords.js';
 import { ActionRow } from '../ActionRow.js';
 
 /** A row for each phone, email and handle of a contact. `onToast` hears when the outcome is a toast, which a dialog would cover. */
 export function ReachRows({ contact, onToast }) {
   const dispatch = useDispatch();
+  const country = useSelector((state) => selectWhereabouts(state, contact).country);
   async function choose(reach) {
     const toast = await reach();
     if (!toast) return;
@@ -14,8 +17,8 @@ export function ReachRows({ contact, onToast }) {
   }
   return (
     <View>
-      {waysToReach(contact).map(({ icon, verb, value, reach }, index) => (
-        <ActionRow key={index} icon={icon} label={verb} detail={value} onPress={() => choose(reach)} />
+      {waysToReach(contact, country).map(({ icon, verb, value, reach }, index) => (
+        <ActionRow key={index} icon={icon} label={verb} detail={inReadingOrder(value)} onPress={() => choose(reach)} />
       ))}
     </View>
   );

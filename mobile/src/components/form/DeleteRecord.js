@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
+import { keepOpenActions } from '#common/followUps/history.js';
 import { removingWithDependents } from '#common/records/edits.js';
 import { ENTITIES } from '#common/records/entities.js';
 import { descriptionOf } from '#common/records/reading.js';
@@ -11,12 +12,19 @@ import { ConfirmDialog } from '../Dialog.js';
 
 const WHAT_STAYS = { exhibition: 'Its contacts stay, unlinked.', exhibitor: 'Its people and products stay, unlinked.' };
 
-function describeLoss(entity, dependents) {
+function describeLoss(entity, [_record, ...edits]) {
+  const dependents = edits.filter(({ remove }) => remove);
+  const kept = edits.length - dependents.length;
   const counts = Object.entries(ENTITIES)
     .map(([name, { label }]) => [dependents.filter((dependent) => dependent.entity === name).length, label.toLowerCase()])
     .filter(([count]) => count)
     .map(([count, noun]) => countOf(count, noun));
-  return [counts.length && `This also deletes ${counts.join(', ')}.`, WHAT_STAYS[entity], 'It cannot be undone.']
+  return [
+    counts.length && `This also deletes ${counts.join(', ')}.`,
+    WHAT_STAYS[entity],
+    kept && `They keep their ${countOf(kept, 'open action')}.`,
+    'It cannot be undone.',
+  ]
     .filter(Boolean)
     .join(' ');
 }
@@ -25,7 +33,8 @@ function describeLoss(entity, dependents) {
 export function DeleteRecord({ entity, record, onDelete, ...button }) {
   const store = useStore();
   const [edits, setEdits] = useState(null);
-  const { label } = descriptionOf(entity);
+  const { label, titleField } = descriptionOf(entity);
+  const name = entity !== 'meeting' && record[titleField];
 
   function confirm() {
     setEdits(null);
@@ -33,7 +42,8 @@ export function DeleteRecord({ entity, record, onDelete, ...button }) {
   }
 
   function ask() {
-    setEdits(removingWithDependents(store.getState().records, entity, record));
+    const removals = removingWithDependents(store.getState().records, entity, record);
+    setEdits(entity === 'exhibition' ? removals.concat(keepOpenActions(removals)) : removals);
   }
 
   return (
@@ -41,8 +51,8 @@ export function DeleteRecord({ entity, record, onDelete, ...button }) {
       <Button mode="text" isDanger icon="delete-outline" label={`Delete ${label.toLowerCase()}`} onPress={ask} {...button} />
       {edits && (
         <ConfirmDialog
-          title={`Delete this ${label.toLowerCase()}?`}
-          message={describeLoss(entity, edits.slice(1))}
+          title={name ? `Delete “${name}”?` : `Delete this ${label.toLowerCase()}?`}
+          message={describeLoss(entity, edits)}
           confirmLabel="Delete"
           onConfirm={confirm}
           onDismiss={() => setEdits(null)}
@@ -58,7 +68,7 @@ export function DeleteFromForm({ form }) {
   async function remove(edits, message) {
     if (!(await form.commit(edits, message))) return;
     const beneath = navigation.getState().routes.at(-2);
-    navigation.pop(beneath?.name === RECORD_SCREENS[form.entity].open && beneath.params.id === form.id ? 2 : 1);
+    navigation.pop(beneath?.name === RECORD_SCREENS[form.entity]?.open && beneath.params.id === form.id ? 2 : 1);
   }
   return <DeleteRecord entity={form.entity} record={form.originalOf(form.entity)} onDelete={remove} />;
 }

@@ -1,6 +1,7 @@
 import { memo, useEffect, useMemo, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { locate } from '#common/followUps/places.js';
 import { FOLLOW_UP_STATES } from '#common/records/entities.js';
 import { useLatest } from '#components/useLatest.js';
 import { selectToday } from '#store/session/calendar.js';
@@ -28,36 +29,39 @@ function useLayout() {
   return [useMemo(() => layOut({ width, height, fontScale }), [fontScale, height, width]), onLayout];
 }
 
-/** The five columns. `view` names the search and filters that gave `columns`, and is empty when there are none. */
-export const Board = memo(function Board({ columns: latest, view, selected, actions, takesKeys }) {
+/** The five columns. `counted`, `view` and `isNarrowed` are from `useShownColumns`, and the rest from `useCardWork`. */
+export const Board = memo(function Board({ columns: latest, counted, view, isNarrowed, selected, actions, besideId, takesKeys }) {
   const styles = useStyles();
   const today = useSelector(selectToday);
   const [layout, onLayout] = useLayout();
   const { scroller, ...pager } = usePager(layout);
-  const { drag, target, grip, takeAim } = useDrag({ columns: latest, layout, pager, selected, actions });
+  const { drag, target, grip } = useDrag({ columns: latest, layout, pager, selected, actions });
   const columns = drag?.columns ?? latest;
-  useCardKeys({ isOn: takesKeys && !drag, columns, view, pager, selected, actions });
+  const reveal = useLatest(({ lane, index }) => {
+    pager.show(lane);
+    pager.stacks[lane].current?.reveal(index);
+  });
+  useCardKeys({ isOn: takesKeys && !drag, lanes: columns, view, reveal, selected, actions, besideId });
+  useEffect(() => actions.release(), [actions, pager.page]);
+
+  // The board narrows when a contact opens beside it.
+  const showBeside = useLatest(() => besideId && pager.show(locate(columns, besideId)?.lane));
+  useEffect(() => void showBeside(), [layout, showBeside]);
 
   const showMatches = useLatest(() => {
     const hasCards = (state) => columns[state].length > 0;
     const first = FOLLOW_UP_STATES.find(hasCards);
     if (first && !FOLLOW_UP_STATES.slice(pager.page, pager.page + layout.inView).some(hasCards)) pager.show(first);
   });
-  useEffect(() => void (view && showMatches()), [showMatches, view]);
-
-  function onScroll(event) {
-    pager.onScroll(event);
-    takeAim();
-  }
+  useEffect(() => void (isNarrowed && showMatches()), [isNarrowed, showMatches, view]);
 
   // The card under the finger must stay drawn, or its gesture ends.
-  const isNear = (state, index) =>
-    (index >= pager.page - 1 && index <= pager.page + layout.inView) || state === drag?.card.column;
+  const isNear = (state, index) => (index >= pager.page - 1 && index <= pager.page + layout.inView) || state === drag?.state;
   return (
     <View style={styles.board} onLayout={onLayout}>
       {layout.isPaged && (
         <StateChips
-          columns={columns}
+          columns={counted}
           today={today}
           layout={layout}
           page={pager.page}
@@ -77,7 +81,7 @@ export const Board = memo(function Board({ columns: latest, view, selected, acti
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         contentContainerStyle={styles.pages}
-        onScroll={onScroll}
+        onScroll={pager.onScroll}
       >
         {FOLLOW_UP_STATES.map((state, index) => (
           <Column
@@ -85,11 +89,13 @@ export const Board = memo(function Board({ columns: latest, view, selected, acti
             ref={pager.stacks[state]}
             state={state}
             cards={columns[state]}
+            counted={counted[state]}
+            besideId={besideId}
             today={today}
             layout={layout}
             isNear={isNear(state, index)}
             isTarget={state === target}
-            isNarrowed={Boolean(view)}
+            isNarrowed={isNarrowed}
             startsOverOn={view}
             selected={selected}
             lifted={drag?.ids}

@@ -1,58 +1,59 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useRef, useState } from 'react';
-import { useSelector } from 'react-redux';
-import { NextActionDialog } from '#components/followUp/NextActionDialog.js';
+import { useDispatch, useSelector } from 'react-redux';
+import { DownloadNotice } from '#components/sync/DownloadNotice.js';
+import { changeFilters, NO_FILTERS, selectFilters } from '#store/indexes/boardFilters.js';
+import { describeFilters } from '#words/followUpWords.js';
 import { Board } from './Board.js';
-import { CardMenu, MoveDialog } from './CardMenu.js';
 import { NoContacts, NoMatch } from './EmptyBoard.js';
-import { FilterDialog } from './FilterDialog.js';
-import { KeysDialog } from './KeysDialog.js';
-import { SelectionBar } from './SelectionBar.js';
-import { TagDialog } from './TagDialog.js';
 import { Toolbar } from './Toolbar.js';
-import { useBoardActions } from './useBoardActions.js';
+import { useCardWork } from './useCardWork.js';
 import { useScreenKeys } from './useScreenKeys.js';
-import { useSelection } from './useSelection.js';
 import { useShownColumns } from './useShownColumns.js';
+import { WorkTools } from './WorkTools.js';
 
-const DIALOGS = {
-  menu: CardMenu,
-  move: MoveDialog,
-  plan: NextActionDialog,
-  tag: TagDialog,
-  filters: FilterDialog,
-  keys: KeysDialog,
-};
+/** The header names the filters that are on and clears them, so that they take no room from the cards. */
+function useFilterHeader(navigation) {
+  const dispatch = useDispatch();
+  const filters = useSelector((state) => describeFilters(selectFilters(state), state.records));
+  useLayoutEffect(() => {
+    const action = filters
+      ? { icon: 'filter-variant-remove', label: 'Clear filters', onPress: () => dispatch(changeFilters(NO_FILTERS)) }
+      : { icon: 'account-plus-outline', label: 'Add contact', onPress: () => navigation.navigate('ContactEdit') };
+    navigation.setOptions({ title: filters || 'Follow-ups', action });
+  }, [dispatch, filters, navigation]);
+}
 
 export function BoardScreen({ navigation }) {
   const hasContacts = useSelector((state) => state.records.contact.size > 0);
-  const searchBox = useRef(null);
+  const box = useRef(null);
   const [query, setQuery] = useState('');
-  const [dialog, openDialog] = useState(null);
-  const { columns, view } = useShownColumns(query);
-  const selection = useSelection(columns);
-  const actions = useBoardActions(selection, openDialog);
-  const takesKeys = useIsFocused() && !dialog;
-  useScreenKeys({ isOn: takesKeys, searchBox, selection, openDialog, clearSearch: () => setQuery('') });
-
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      action: { icon: 'account-plus-outline', label: 'Add contact', onPress: () => navigation.navigate('ContactEdit') },
-    });
-  }, [navigation]);
+  const shown = useShownColumns(query);
+  const work = useCardWork(shown.ordered, shown.view);
+  const { lanes, selection, actions, besideId, takesKeys } = work;
+  const clear = () => setQuery('');
+  useScreenKeys(work, { box, query, clear });
+  useFilterHeader(navigation);
 
   if (!hasContacts) return <NoContacts onAdd={() => navigation.navigate('ContactEdit')} />;
-  const OpenDialog = DIALOGS[dialog?.kind];
   return (
     <>
-      <Toolbar searchBox={searchBox} query={query} onSearch={setQuery} selection={selection} openDialog={openDialog} />
-      {Object.values(columns).some((cards) => cards.length) ? (
-        <Board columns={columns} view={view} selected={selection.selected} actions={actions} takesKeys={takesKeys} />
+      <Toolbar searchBox={box} query={query} onSearch={setQuery} found={shown.found} selection={selection} actions={actions} />
+      <DownloadNotice />
+      {Object.values(lanes).some((cards) => cards.length) ? (
+        <Board
+          columns={lanes}
+          counted={shown.counted}
+          view={shown.view}
+          isNarrowed={shown.isNarrowed}
+          selected={selection.selected}
+          actions={actions}
+          besideId={besideId}
+          takesKeys={takesKeys}
+        />
       ) : (
-        <NoMatch query={query.trim()} onClearSearch={() => setQuery('')} />
+        <NoMatch query={query.trim()} onClearSearch={clear} />
       )}
-      {selection.selected && <SelectionBar selection={selection} openDialog={openDialog} />}
-      {OpenDialog && <OpenDialog ids={dialog.ids} actions={actions} onClose={() => openDialog(null)} />}
+      <WorkTools work={work} shown={shown} />
     </>
   );
 }

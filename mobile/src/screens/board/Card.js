@@ -1,24 +1,26 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { FOLLOW_UP_STATES } from '#common/records/entities.js';
-import { Draggable } from './Draggable';
+import { Box } from '#components/primitives/elements';
 import { Touchable } from '#components/Touchable.js';
-import { useLatest } from '#components/useLatest.js';
 import { STATES } from '#words/labels.js';
 import { board } from '#theme/board.js';
 import { makeStyles } from '#theme/index.js';
 import { CardFoot, MenuButton, SelectionMark } from './CardButtons.js';
 import { CardFace, useCardWords } from './CardFace.js';
+import { Draggable } from './Draggable';
 
 const useStyles = makeStyles(({ card, colors, radius, size }) => ({
   card,
+  open: { borderColor: colors.primary, boxShadow: `0 0 0 ${size.line}px ${colors.primary}` },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   lifted: { opacity: board.liftedOpacity },
   // The focus ring is drawn inside, where the column cannot clip it.
   face: { borderRadius: radius.card, outlineOffset: -size.focusLine },
 }));
 
-export const cardElementId = (id) => `card-${id}`;
+const PREFIX = 'card-';
+export const cardElementId = (id) => PREFIX + id;
+export const idOfCardElement = (elementId) => (elementId?.startsWith(PREFIX) ? elementId.slice(PREFIX.length) : undefined);
 
 /** What a screen reader offers on the card, beside opening it. */
 const spokenActions = ({ contact, action }) => [
@@ -30,12 +32,13 @@ const spokenActions = ({ contact, action }) => [
   ...(action ? [{ name: 'finish', label: 'Done' }] : []),
 ];
 
-/** `isSelected` is undefined unless cards are being selected. `actions` and `grip` keep their identity, so only a changed card redraws. */
-export const Card = memo(function Card({ card, today, heights, isSelected, isLifted, actions, grip }) {
+/**
+ * `isSelected` is undefined unless cards are being selected, and without a `grip` it cannot be dragged.
+ * `actions` and `grip` keep their identity, so only a changed card redraws.
+ */
+export const Card = memo(function Card({ card, today, measures, isSelected, isLifted, isOpen, actions, grip }) {
   const styles = useStyles();
   const words = useCardWords(card, today);
-  const onLift = useLatest((point) => grip.lift(card, point));
-  const isSelecting = isSelected !== undefined;
 
   function onSpokenAction({ nativeEvent: { actionName } }) {
     if (actionName === 'log') actions.log(card.id);
@@ -43,34 +46,35 @@ export const Card = memo(function Card({ card, today, heights, isSelected, isLif
     else if (actionName in STATES) actions.move([card.id], actionName);
   }
 
+  const face = (
+    <Touchable
+      id={cardElementId(card.id)}
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      aria-label={words.spoken}
+      accessibilityActions={spokenActions(card)}
+      onAccessibilityAction={onSpokenAction}
+      style={styles.face}
+      onPress={(event) => actions.press(card, event?.nativeEvent)}
+    >
+      <CardFace words={words} measures={measures} />
+    </Touchable>
+  );
   return (
-    <View style={[styles.card, isSelected && styles.selected, isLifted && styles.lifted]}>
-      <Draggable
-        testID={cardElementId(card.id)}
-        travel={grip.travel}
-        onLift={onLift}
-        onTravel={grip.follow}
-        onRelease={grip.release}
-      >
-        <Touchable
-          id={cardElementId(card.id)}
-          aria-pressed={isSelected}
-          accessibilityState={{ selected: isSelected }}
-          aria-label={words.spoken}
-          accessibilityActions={spokenActions(card)}
-          onAccessibilityAction={onSpokenAction}
-          style={styles.face}
-          onPress={(event) => actions.press(card, event?.nativeEvent)}
-        >
-          <CardFace words={words} height={heights.body} />
-        </Touchable>
-      </Draggable>
-      {isSelecting ? (
-        <SelectionMark isSelected={isSelected} />
+    <Box style={[styles.card, isOpen && styles.open, isSelected && styles.selected, isLifted && styles.lifted]}>
+      {grip ? (
+        <Draggable id={card.id} testID={cardElementId(card.id)} grip={grip}>
+          {face}
+        </Draggable>
       ) : (
-        <MenuButton contact={card.contact} onPress={() => actions.openMenu(card.id)} />
+        face
       )}
-      <CardFoot card={card} words={words} height={heights.foot} actions={actions} />
-    </View>
+      {isSelected === undefined ? (
+        <MenuButton contact={card.contact} onPress={() => actions.open({ kind: 'menu', ids: [card.id] })} />
+      ) : (
+        <SelectionMark isSelected={isSelected} />
+      )}
+      <CardFoot card={card} words={words} measures={measures} actions={actions} />
+    </Box>
   );
 });

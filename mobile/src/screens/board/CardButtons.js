@@ -1,4 +1,6 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { TapShield } from '#components/TapShield.js';
+import { Box } from '#components/primitives/elements';
 import { Icon } from '#components/Icon.js';
 import { Text } from '#components/Text.js';
 import { Touchable } from '#components/Touchable.js';
@@ -46,12 +48,12 @@ export function MenuButton({ contact, onPress }) {
   const { label, tone } = describeState(contact.followUpState);
   return (
     <Touchable aria-label={`Move or reach ${contact.name}, now ${label}`} style={styles.corner} onPress={onPress}>
-      <View style={[styles.state, { backgroundColor: colors.tones[tone].fill }]}>
+      <Box style={[styles.state, { backgroundColor: colors.tones[tone].fill }]}>
         <Text variant="tab" tone={tone} maxFontSizeMultiplier={board.tightTextScale}>
           {label}
         </Text>
         <Icon name="dots-vertical" size={size.smallIcon} color={colors.tones[tone].text} />
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -59,17 +61,17 @@ export function MenuButton({ contact, onPress }) {
 export function SelectionMark({ isSelected }) {
   const { colors } = useTheme();
   return (
-    <View style={[useStyles().corner, { pointerEvents: 'none' }]}>
+    <Box style={[useStyles().corner, { pointerEvents: 'none' }]}>
       <Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} color={colors.primary} />
-    </View>
+    </Box>
   );
 }
 
-function QuickButton({ icon, label, name, onPress }) {
+function QuickButton({ icon, label, spoken, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={`${label}: ${name}`} style={styles.quick} onPress={onPress}>
+    <Touchable aria-label={spoken} style={styles.quick} onPress={onPress}>
       <Icon name={icon} size={board.cardIcon} color={colors.primary} />
       <Text variant="tab" maxFontSizeMultiplier={board.tightTextScale} style={styles.accent}>
         {label}
@@ -78,18 +80,23 @@ function QuickButton({ icon, label, name, onPress }) {
   );
 }
 
-/** The lower part of a card: the next action, which opens to be snoozed or changed, then "Done" and "Log contact". */
-export function CardFoot({ card, words: { name, urgency, action }, height, actions }) {
+/** The lower part of a card: the next action, which opens to be snoozed, then "Done" and "Log contact". */
+export function CardFoot({ card, words: { name, urgency, action }, measures, actions }) {
   const styles = useStyles();
+  const [finishedId, noteFinished] = useState(null);
   const tone = urgency.tone === 'neutral' ? 'subtle' : urgency.tone;
+
+  function finish() {
+    noteFinished(card.action.id);
+    actions.finish(card.action);
+  }
+
   return (
-    <View style={[styles.foot, urgency.tone === 'error' && styles.overdue, { height }]}>
+    <Box style={[styles.foot, urgency.tone === 'error' && styles.overdue, { height: measures.foot }]}>
       <Touchable
-        aria-label={
-          action ? `Snooze or edit: ${name}, ${urgency.label}, ${action}` : `${urgency.label}. Set next action: ${name}`
-        }
+        aria-label={action ? `Snooze: ${name}, ${urgency.label}, ${action}` : `${urgency.label}. Set next action: ${name}`}
         style={styles.plan}
-        onPress={() => actions.plan(card.id)}
+        onPress={() => actions.plan(card.id, card.action)}
       >
         <Text variant="badge" tone={tone} numberOfLines={1}>
           {urgency.label}
@@ -98,20 +105,14 @@ export function CardFoot({ card, words: { name, urgency, action }, height, actio
           {action ?? 'Set next action'}
         </Text>
       </Touchable>
-      {action && (
-        <QuickButton
-          icon="check-circle-outline"
-          label="Done"
-          name={name}
-          onPress={() => actions.once(() => actions.finish(card.action))}
-        />
-      )}
+      {action && <QuickButton icon="check-circle-outline" label="Done" spoken={`Done: ${name}`} onPress={finish} />}
+      {finishedId && <TapShield key={finishedId} />}
       <QuickButton
         icon="message-check-outline"
-        label="Log contact"
-        name={name}
-        onPress={() => actions.once(() => actions.log(card.id))}
+        label={measures.isTight ? 'Log' : 'Log contact'}
+        spoken={`Log contact: ${name}`}
+        onPress={() => actions.log(card.id)}
       />
-    </View>
+    </Box>
   );
 }

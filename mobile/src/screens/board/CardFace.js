@@ -1,20 +1,26 @@
-import { View } from 'react-native';
+import { Box } from '#components/primitives/elements';
+import { shallowEqual, useSelector } from 'react-redux';
 import { actionText } from '#common/followUps/rules.js';
-import { Icon } from '#components/Icon.js';
-import { useSyncMark } from '#components/sync/SyncMark.js';
+import { oncePerRecord } from '#common/records/perRecord.js';
+import { isEveryday, MarkIcon, useSyncMark } from '#components/sync/SyncMark.js';
 import { Text } from '#components/Text.js';
 import { describeLastContact, describeUrgency, NO_SHOW } from '#words/followUpWords.js';
-import { formatStand, joinParts } from '#words/format.js';
+import { formatPrice, formatStand, joinParts } from '#words/format.js';
 import { describeState } from '#words/labels.js';
-import { useRecord } from '#store/records/selectors.js';
-import { makeStyles, useTheme } from '#theme/index.js';
+import { selectProductsOf, selectWhereabouts } from '#store/indexes/contactFacts.js';
+import { makeStyles } from '#theme/index.js';
 
 const MOST_TAGS = 2;
 
-const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
   face: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xxs },
   // The corner button lies over the end of the first line.
   name: { marginRight: size.touch * 2 },
+  // Three lines of equal height. A long company takes two, and whole lines drop out below.
+  facts: { overflow: 'hidden' },
+  line: { flexShrink: 0, lineHeight: type.body.lineHeight },
+  product: { flexDirection: 'row', flexShrink: 0, gap: space.xs },
+  productName: { flexShrink: 1 },
   last: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, overflow: 'hidden' },
   standing: { flexShrink: 0, flexGrow: 1, maxWidth: '100%' },
   tag: {
@@ -31,22 +37,30 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 const shortStand = (exhibitor) =>
   exhibitor?.hall && exhibitor.booth ? `${exhibitor.hall} ${exhibitor.booth}` : formatStand(exhibitor);
 
+// Selectors run at every action, and most of those change no record.
+const factsAt = oncePerRecord((records) =>
+  oncePerRecord((contact) => ({
+    ...selectWhereabouts({ records }, contact),
+    product: selectProductsOf({ records }, contact)[0],
+  })),
+);
+
 /** All that a card says. `spoken` is the same for a screen reader. */
-export function useCardWords({ id, contact, action }, today) {
-  const exhibition = useRecord('exhibition', contact.exhibitionId);
-  const exhibitor = useRecord('exhibitor', contact.exhibitorId);
+export function useCardWords(card, today) {
+  const { id, contact, action } = card;
+  const { booth, show, company, product } = useSelector((state) => factsAt(state.records)(contact), shallowEqual);
   const [ownMark, actionMark] = [useSyncMark('contact', id), useSyncMark('meeting', action?.id)];
   const mark = ownMark ?? actionMark;
-  // Waiting to sync is everyday, and gets only its icon. Any other mark is spelled out.
-  const warning = mark?.tone === 'neutral' ? undefined : mark;
+  const warning = isEveryday(mark) ? undefined : mark;
   const words = {
     name: contact.name,
-    company: contact.company ?? exhibitor?.company ?? contact.role,
+    company: company ?? contact.role,
+    product: product && { name: product.name, price: formatPrice(product), interest: product.interest },
     // The booth comes first, so that a long show name does not cut it off.
-    place: joinParts(shortStand(exhibitor), exhibition?.name ?? NO_SHOW),
+    place: joinParts(shortStand(booth), show?.name ?? NO_SHOW),
     tags: contact.tags.slice(0, MOST_TAGS),
     moreTags: Math.max(0, contact.tags.length - MOST_TAGS),
-    standing: warning ?? { label: describeLastContact(contact, today), tone: 'subtle' },
+    standing: warning ?? { label: describeLastContact(card, today), tone: 'subtle' },
     urgency: describeUrgency(contact, action, today),
     action: action && actionText(action),
     mark,
@@ -55,6 +69,7 @@ export function useCardWords({ id, contact, action }, today) {
   const spoken = [
     words.name,
     words.company,
+    product && `${joinParts(product.name, words.product.price)}, interest ${product.interest}`,
     words.place,
     words.standing.label,
     ...words.tags,
@@ -68,20 +83,38 @@ export function useCardWords({ id, contact, action }, today) {
 }
 
 /** The upper part of a card: who this is. */
-export function CardFace({ words: { name, company, place, standing, tags, moreTags, mark }, height }) {
+export function CardFace({ words: { name, company, product, place, standing, tags, moreTags, mark }, measures }) {
   const styles = useStyles();
-  const { colors, size } = useTheme();
   return (
-    <View style={[styles.face, { height }]}>
+    <Box style={[styles.face, { height: measures.body }]}>
       <Text variant="title" numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      {company ? <Text numberOfLines={1}>{company}</Text> : null}
-      <Text variant="caption" tone="subtle" numberOfLines={1}>
-        {place}
-      </Text>
-      <View style={styles.last}>
-        {mark && <Icon name={mark.icon} size={size.smallIcon} color={colors.tones[mark.tone].text} />}
+      <Box style={[styles.facts, { height: measures.facts }]}>
+        {company ? (
+          <Text numberOfLines={2} style={styles.line}>
+            {company}
+          </Text>
+        ) : null}
+        {product && (
+          <Box style={styles.product}>
+            <Text variant="badge" tone="primary" style={styles.line}>{`★${product.interest}`}</Text>
+            <Text variant="caption" numberOfLines={1} style={[styles.line, styles.productName]}>
+              {product.name}
+            </Text>
+            {product.price && (
+              <Text variant="badge" style={styles.line}>
+                {product.price}
+              </Text>
+            )}
+          </Box>
+        )}
+        <Text variant="caption" tone="subtle" numberOfLines={1} style={styles.line}>
+          {place}
+        </Text>
+      </Box>
+      <Box style={styles.last}>
+        {mark && <MarkIcon mark={mark} />}
         <Text variant="caption" tone={standing.tone} numberOfLines={1} style={styles.standing}>
           {standing.label}
         </Text>
@@ -95,7 +128,7 @@ export function CardFace({ words: { name, company, place, standing, tags, moreTa
             +{moreTags}
           </Text>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

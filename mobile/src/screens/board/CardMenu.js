@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { FOLLOW_UP_STATES } from '#common/records/entities.js';
 import { ActionRow } from '#components/ActionRow.js';
 import { Dialog } from '#components/Dialog.js';
@@ -8,11 +7,11 @@ import { ReachRows } from '#components/followUp/ReachRows.js';
 import { Row } from '#components/Row.js';
 import { Text } from '#components/Text.js';
 import { Touchable } from '#components/Touchable.js';
-import { countOf } from '#words/format.js';
+import { namesOf } from '#words/followUpWords.js';
 import { STATES } from '#words/labels.js';
+import { addToCalendar } from '#store/commands/addToCalendar.js';
 import { selectCard } from '#store/indexes/board.js';
 import { makeStyles, useTheme } from '#theme/index.js';
-import { TagDialog } from './TagDialog.js';
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
   state: {
@@ -55,16 +54,34 @@ const closing = (onClose, act) => (choice) => {
   act(choice);
 };
 
-export const MoveDialog = ({ ids, actions, onClose }) => (
-  <Dialog title={`Move ${countOf(ids.length, 'contact')} to`} onDismiss={onClose}>
+const useNames = (ids) => useSelector((state) => namesOf(state.records, ids));
+
+export const MoveDialog = ({ dialog: { ids }, actions, onClose }) => (
+  <Dialog title={`Move ${useNames(ids)} to`} onDismiss={onClose}>
     <StateButtons onPress={closing(onClose, (state) => actions.move(ids, state))} />
   </Dialog>
 );
 
+/** What does not fit on the selection's bar. */
+export function SelectionMenu({ dialog: { ids }, onOpen, onClose }) {
+  const store = useStore();
+  const toCalendar = () => store.dispatch(addToCalendar(ids.flatMap((id) => selectCard(store.getState(), id)?.meetings ?? [])));
+  return (
+    <Dialog title={useNames(ids)} dismissLabel="Close" onDismiss={onClose}>
+      <View>
+        <ActionRow icon="tag-outline" label="Add tags" onPress={() => onOpen({ kind: 'tag', ids })} />
+        <ActionRow icon="calendar-clock" label="Set the due date" onPress={() => onOpen({ kind: 'due', ids })} />
+        <ActionRow icon="calendar-plus" label="Next step" onPress={() => onOpen({ kind: 'next', ids })} />
+        <ActionRow icon="calendar-export" label="Add to calendar" onPress={closing(onClose, toCalendar)} />
+        <ActionRow icon="share-variant-outline" label="Share" onPress={() => onOpen({ kind: 'share', ids })} />
+      </View>
+    </Dialog>
+  );
+}
+
 /** It stays open behind a call or an email, so that "Log contact" is at hand on return. */
-export function CardMenu({ ids, actions, onClose }) {
+export function CardMenu({ dialog: { ids }, actions, onOpen, onClose }) {
   const card = useSelector((state) => selectCard(state, ids[0]));
-  const [isTagging, setTagging] = useState(false);
   if (!card) {
     return <Dialog title="This contact has been deleted" dismissLabel="Close" onDismiss={onClose} />;
   }
@@ -73,17 +90,18 @@ export function CardMenu({ ids, actions, onClose }) {
       <Text variant="strong">Move to</Text>
       <StateButtons except={card.contact.followUpState} onPress={closing(onClose, (state) => actions.move(ids, state))} />
       <View>
-        <ReachRows contact={card.contact} onToast={onClose} />
+        <ActionRow icon="email-edit-outline" label="Write" onPress={closing(onClose, () => actions.write(ids))} />
+        <ActionRow icon="message-reply-text-outline" label="Note an answer" onPress={() => onOpen({ kind: 'answer', ids })} />
         <ActionRow icon="message-check-outline" label="Log contact" onPress={closing(onClose, () => actions.log(card.id))} />
-        <ActionRow icon="tag-outline" label="Add tags" onPress={() => setTagging(true)} />
+        <ReachRows contact={card.contact} onToast={onClose} />
+        <ActionRow icon="calendar-plus" label="Next step" onPress={() => onOpen({ kind: 'next', ids })} />
+        <ActionRow icon="tag-outline" label="Add tags" onPress={() => onOpen({ kind: 'tag', ids })} />
         <ActionRow
           icon="checkbox-multiple-marked-outline"
           label="Select"
           onPress={closing(onClose, () => actions.toggle(card))}
         />
       </View>
-      {/* Nested, since iOS cannot swap one dialog for another in a single step. */}
-      {isTagging && <TagDialog ids={ids} onClose={onClose} />}
     </Dialog>
   );
 }

@@ -62,10 +62,12 @@ function Heading({ words: { label, tone, count, overdue, spoken }, height }) {
   );
 }
 
-/** `selected` is a Set of ids, or null. `lifted` is the Set that is being dragged, or null. */
+/** `counted` are its cards in due order, with none held in place. `selected` is a Set of ids, or null. `lifted` is the Set that is being dragged, or null. */
 export const Column = memo(function Column({
   state,
   cards,
+  counted,
+  besideId,
   today,
   layout,
   isTarget,
@@ -78,7 +80,7 @@ export const Column = memo(function Column({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const words = describeColumn(state, cards, today);
+  const words = describeColumn(state, counted, today);
   const empty = (
     <View style={[styles.empty, { marginHorizontal: layout.inset }]}>
       <Text variant="strong" style={styles.centred}>
@@ -95,7 +97,8 @@ export const Column = memo(function Column({
     <Card
       card={card}
       today={today}
-      heights={layout.card}
+      measures={layout.card}
+      isOpen={card.id === besideId}
       isSelected={selected?.has(card.id)}
       isLifted={Boolean(lifted?.has(card.id))}
       actions={actions}
@@ -103,7 +106,12 @@ export const Column = memo(function Column({
     />
   );
   return (
-    <View role="region" aria-label={words.label} style={[styles.slot, { width: layout.pitch }]}>
+    <View
+      role="region"
+      aria-label={words.label}
+      onPointerLeave={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && actions.release()}
+      style={[styles.slot, { width: layout.pitch }]}
+    >
       <View
         style={[styles.column, !layout.isPaged && styles.lane, isTarget && { backgroundColor: colors.tones[words.tone].fill }]}
       >

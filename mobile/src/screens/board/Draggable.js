@@ -6,11 +6,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { board } from '#theme/board.js';
 
 /**
- * Lifts after a long press, so that a swipe still scrolls. `travel` is a shared value that follows the finger as `{ x, y }`.
- * `onLift` hears where within this view it was gripped, `onTravel` how far it has gone, and `onRelease` whether it was let go
- * rather than interrupted. The three must keep their identity.
+ * Lifts after a long press, so that a swipe still scrolls. In `grip`, `travel` follows the finger as `{ x, y }`,
+ * `lift` hears the `id` and where within this view it was gripped, `follow` how far it has gone, and `release` whether it was
+ * let go rather than interrupted.
  */
-export function Draggable({ testID, travel, onLift, onTravel, onRelease, children }) {
+export function Draggable({ id, testID, grip: { travel, lift, follow, release }, children }) {
   const start = useSharedValue({ x: 0, y: 0 });
   const gesture = useMemo(
     () =>
@@ -22,20 +22,20 @@ export function Draggable({ testID, travel, onLift, onTravel, onRelease, childre
           'worklet';
           start.set({ x: absoluteX, y: absoluteY });
           travel.set({ x: 0, y: 0 });
-          scheduleOnRN(onLift, { x, y });
+          scheduleOnRN(lift, id, { x, y });
         })
         .onUpdate(({ absoluteX, absoluteY }) => {
           'worklet';
           // Measured against the window, since the view itself moves when the board scrolls under the finger.
           const moved = { x: absoluteX - start.get().x, y: absoluteY - start.get().y };
           travel.set(moved);
-          scheduleOnRN(onTravel, moved);
+          scheduleOnRN(follow, moved);
         })
         .onEnd((_event, isDropped) => {
           'worklet';
-          scheduleOnRN(onRelease, isDropped);
+          scheduleOnRN(release, isDropped);
         }),
-    [onLift, onRelease, onTravel, start, testID, travel],
+    [follow, id, lift, release, start, testID, travel],
   );
   return (
     <GestureDetector gesture={gesture}>

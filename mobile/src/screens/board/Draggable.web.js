@@ -1,6 +1,7 @@
 // In a browser, gesture-handler must choose between dragging and scrolling before the touch begins. This waits and sees.
-import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { Box } from '#components/primitives/elements';
 import { board } from '#theme/board.js';
 
 const styles = StyleSheet.create({ handle: { userSelect: 'none', WebkitTouchCallout: 'none' } });
@@ -11,7 +12,7 @@ function swallow(event) {
 }
 
 /** Follows one press. A mouse lifts as soon as it moves, and a finger once it has rested. Gives a function that calls off a lift still to come. */
-function followPress(down, { travel, onLift, onTravel, onRelease }) {
+function followPress(down, id, grip) {
   const listeners = new AbortController();
   const listen = (type, listener) =>
     window.addEventListener(type, listener, { capture: true, passive: false, signal: listeners.signal });
@@ -24,15 +25,15 @@ function followPress(down, { travel, onLift, onTravel, onRelease }) {
 
   function lift() {
     phase = 'lifted';
-    travel.set({ x: 0, y: 0 });
-    onLift({ x: down.clientX - left, y: down.clientY - top });
+    grip.travel.set({ x: 0, y: 0 });
+    grip.lift(id, { x: down.clientX - left, y: down.clientY - top });
     for (const type of ['click', 'contextmenu']) listen(type, swallow);
     for (const type of ['touchmove', 'touchend']) listen(type, (event) => event.cancelable && event.preventDefault());
   }
 
   function release(isDropped) {
     clearTimeout(timer);
-    if (phase === 'lifted') onRelease(isDropped);
+    if (phase === 'lifted') grip.release(isDropped);
     phase = 'over';
   }
 
@@ -49,8 +50,8 @@ function followPress(down, { travel, onLift, onTravel, onRelease }) {
       else end(false);
     }
     if (phase !== 'lifted') return;
-    travel.set(moved);
-    onTravel(moved);
+    grip.travel.set(moved);
+    grip.follow(moved);
   });
   listenToPointer('pointerup', () => end(true));
   listenToPointer('pointercancel', () => end(false));
@@ -62,26 +63,24 @@ function followPress(down, { travel, onLift, onTravel, onRelease }) {
   return () => phase === 'pressed' && end(false);
 }
 
-export function Draggable({ travel, onLift, onTravel, onRelease, children }) {
-  const handle = useRef(null);
-  useEffect(() => {
-    const element = handle.current;
-    const listeners = new AbortController();
-    let callOff;
-    const onPress = (down) => {
-      if (down.button === 0 && down.isPrimary) callOff = followPress(down, { travel, onLift, onTravel, onRelease });
-    };
-    element.addEventListener('pointerdown', onPress, { signal: listeners.signal });
-    // A touch can be kept from scrolling only if it began on something that might do so.
-    element.addEventListener('touchmove', () => {}, { passive: false, signal: listeners.signal });
-    return () => {
-      listeners.abort();
-      callOff?.();
-    };
-  }, [onLift, onRelease, onTravel, travel]);
+const ignore = () => {};
+
+export function Draggable({ id, grip, children }) {
+  const attach = useCallback(
+    (element) => {
+      let callOff;
+      element.onpointerdown = (down) => {
+        if (down.button === 0 && down.isPrimary) callOff = followPress(down, id, grip);
+      };
+      // A touch can be kept from scrolling only if it began on something that might do so.
+      element.addEventListener('touchmove', ignore, { passive: false });
+      return () => callOff?.();
+    },
+    [grip, id],
+  );
   return (
-    <View ref={handle} style={styles.handle}>
+    <Box ref={attach} style={styles.handle}>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Travelling } from '#components/primitives/travel';
 import { Text } from '#components/Text.js';
 import { countOf } from '#words/format.js';
 import { STATES } from '#words/labels.js';
@@ -28,21 +28,17 @@ export function DraggedCard({ drag: { card, ids, corner }, target, travel, today
   const styles = useStyles();
   const { colors } = useTheme();
   const words = useCardWords(card, today);
-  const { tilt } = board;
-  const following = useAnimatedStyle(() => ({
-    transform: [{ translateX: travel.get().x }, { translateY: travel.get().y }, { rotate: tilt }],
-  }));
   const { label, tone = 'neutral' } = STATES[target] ?? {};
   const what = ids.size > 1 ? ` ${countOf(ids.size, 'contact')}` : '';
   const place = { left: corner.x, top: corner.y, width: layout.pitch - board.gap - 2 * layout.inset };
   return (
-    <Animated.View aria-hidden style={[styles.ghost, place, following]}>
-      <CardFace words={words} height={layout.card.body} />
+    <Travelling aria-hidden travel={travel} tilt={board.tilt} style={[styles.ghost, place]}>
+      <CardFace words={words} measures={layout.card} />
       <View style={[styles.banner, { height: layout.card.foot, backgroundColor: colors.tones[tone].fill }]}>
         <Text variant="strong" tone={tone} numberOfLines={1}>
           {target ? `Move${what} to ${label}` : `Drag${what} to a state`}
         </Text>
       </View>
-    </Animated.View>
+    </Travelling>
   );
 }

@@ -2,14 +2,22 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '#components/Button.js';
 import { EmptyState } from '#components/EmptyState.js';
 import { Page } from '#components/Page.js';
+import { DownloadNotice } from '#components/sync/DownloadNotice.js';
 import { Skeleton } from '#components/Skeleton.js';
-import { changeFilters, countFilters, NO_FILTERS, selectFilters } from '#store/indexes/board.js';
-import { selectSyncSummary } from '#store/session/sync.js';
+import { changeFilters, countFilters, NO_FILTERS, selectFilters } from '#store/indexes/boardFilters.js';
+import { selectIsDownloaded, selectIsDownloadStalled } from '#store/session/sync.js';
 
 export function NoContacts({ onAdd }) {
   // A device that has yet to finish its first pull does not know that the account is empty.
-  const isWaiting = useSelector((state) => selectSyncSummary(state).kind === 'syncing');
-  if (isWaiting) return <Skeleton />;
+  const [isDownloaded, isStalled] = [useSelector(selectIsDownloaded), useSelector(selectIsDownloadStalled)];
+  if (!isDownloaded)
+    return isStalled ? (
+      <Page>
+        <DownloadNotice />
+      </Page>
+    ) : (
+      <Skeleton />
+    );
   return (
     <Page>
       <EmptyState

@@ -1,22 +1,28 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { sumOver } from '#common/followUps/board.js';
 import { tagKey } from '#common/text.js';
-
+import { ChoiceChips } from '#components/followUp/ChoiceChips.js';
 import { Chip } from '#components/Chip.js';
 import { Dialog } from '#components/Dialog.js';
 import { Row } from '#components/Row.js';
 import { SearchBar } from '#components/SearchBar.js';
 import { SelectField } from '#components/fields/SelectField';
 import { Text } from '#components/Text.js';
-import { NO_SHOW } from '#words/followUpWords.js';
+import { describeLeastInterest, NO_SHOW } from '#words/followUpWords.js';
 import { countOf } from '#words/format.js';
-import { changeFilters, selectFilteredColumns, selectFilters } from '#store/indexes/board.js';
+import { changeFilters, selectFilters } from '#store/indexes/boardFilters.js';
 import { NO_EXHIBITION, selectExhibitionList } from '#store/records/selectors.js';
 import { selectTags, tagsMatching } from '#store/indexes/tags.js';
 import { DueFilterChips } from './DueFilterChips.js';
 
 const EVERY_SHOW = 'all';
 const MOST_TAGS = 20;
+const INTERESTS = [5, 4, 3].map((value) => ({ value, label: describeLeastInterest(value) }));
+const ORDERS = [
+  { value: 'due', label: 'By due date' },
+  { value: 'interest', label: 'By interest' },
+];
 
 function TagChoices({ chosen, onChange }) {
   const known = useSelector(selectTags);
@@ -42,14 +48,12 @@ function TagChoices({ chosen, onChange }) {
   );
 }
 
-const selectShownCount = (state) => Object.values(selectFilteredColumns(state)).reduce((sum, cards) => sum + cards.length, 0);
-
 /** Each choice takes effect at once. */
-export function FilterDialog({ onClose }) {
+export function FilterDialog({ shown: { found, counted }, onClose }) {
   const dispatch = useDispatch();
   const filters = useSelector(selectFilters);
   const exhibitions = useSelector(selectExhibitionList);
-  const count = useSelector(selectShownCount);
+  const count = sumOver(counted, (cards) => cards.length);
   const change = (changes) => dispatch(changeFilters(changes));
   const shows = [
     { value: EVERY_SHOW, label: 'All shows' },
@@ -66,8 +70,18 @@ export function FilterDialog({ onClose }) {
       />
       <Text variant="strong">Next action</Text>
       <Row wraps>
-        <DueFilterChips />
+        <DueFilterChips found={found} />
       </Row>
+      <Text variant="strong">Best product</Text>
+      <ChoiceChips
+        canClear
+        label="Best product"
+        options={INTERESTS}
+        value={filters.interest}
+        onChange={(least) => change({ interest: least || 0 })}
+      />
+      <Text variant="strong">Order</Text>
+      <ChoiceChips label="Order" options={ORDERS} value={filters.order} onChange={(order) => change({ order })} />
       <TagChoices chosen={filters.tags} onChange={(tags) => change({ tags })} />
     </Dialog>
   );

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { Icon } from '#components/Icon.js';
-import { IconButton } from '#components/Button.js';
 import { Text } from '#components/Text.js';
 import { Touchable } from '#components/Touchable.js';
 import { STATES } from '#words/labels.js';
@@ -21,30 +20,24 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     maxWidth: size.dialog,
     minHeight: size.floatingButton,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    paddingRight: space.xs,
+    paddingHorizontal: space.xs,
     borderRadius: radius.card,
     backgroundColor: colors.selectionBar,
     boxShadow: `0 3px 8px ${colors.shadow}`,
   },
-  count: { flex: 1, color: colors.onHeader },
-  button: {
-    minWidth: size.touch,
-    minHeight: size.touch,
-    paddingHorizontal: space.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: { flexGrow: 1, minWidth: size.touch, minHeight: size.floatingButton, alignItems: 'center', justifyContent: 'center' },
   label: { color: colors.onHeader },
 }));
 
-function BarButton({ icon, label, spoken, ...rest }) {
+function BarButton({ icon, label, spoken = `${label} selected`, isLive, ...rest }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <Touchable aria-label={spoken} style={styles.button} {...rest}>
       <Icon name={icon} color={colors.onHeader} />
-      <Text variant="tab" maxFontSizeMultiplier={board.tightTextScale} style={styles.label}>
+      <Text variant="tab" aria-live={isLive && 'polite'} maxFontSizeMultiplier={board.tightTextScale} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -52,28 +45,25 @@ function BarButton({ icon, label, spoken, ...rest }) {
 }
 
 /** What can be done to all the selected cards at once. */
-export function SelectionBar({ selection: { selected, state, selectColumn, clear }, openDialog }) {
+export function SelectionBar({ selection: { selected, lane, selectLane, clear }, actions }) {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const opening = (kind) => ({ disabled: !selected.size, onPress: () => openDialog({ kind, ids: [...selected] }) });
+  const doing = (act) => ({ disabled: !selected.size, onPress: () => act([...selected]) });
+  const opening = (kind) => doing((ids) => actions.open({ kind, ids }));
   return (
     <View style={styles.anchor}>
       <View role="toolbar" aria-label="Selected cards" style={styles.bar}>
-        <IconButton icon="close" label="Stop selecting" color={colors.onHeader} onPress={clear} />
-        <Text variant="strong" aria-live="polite" maxFontSizeMultiplier={board.tightTextScale} style={styles.count}>
-          {selected.size ? `${selected.size} selected` : 'Choose cards'}
-        </Text>
-        {state && (
-          <BarButton
-            icon="select-all"
-            label="All"
-            spoken={`Select all in ${STATES[state].label}`}
-            onPress={() => selectColumn(state)}
-          />
-        )}
-        <BarButton icon="arrow-right-bold-box-outline" label="Move" spoken="Move selected" {...opening('move')} />
-        <BarButton icon="tag-outline" label="Tag" spoken="Tag selected" {...opening('tag')} />
-        <BarButton icon="calendar-clock" label="Due" spoken="Due date for selected" {...opening('plan')} />
+        <BarButton isLive icon="close" label={`${selected.size} selected`} spoken="Stop selecting" onPress={clear} />
+        <BarButton
+          icon="select-all"
+          label="All"
+          spoken={lane ? `Select all in ${STATES[lane]?.label ?? lane}` : 'Select all'}
+          disabled={!lane}
+          onPress={() => selectLane(lane)}
+        />
+        <BarButton icon="email-edit-outline" label="Write" spoken="Write to selected" {...doing(actions.write)} />
+        <BarButton icon="arrow-right-bold-box-outline" label="Move" {...opening('move')} />
+        <BarButton icon="check-circle-outline" label="Done" spoken="Done for selected" {...doing(actions.finishAll)} />
+        <BarButton icon="dots-horizontal" label="More" spoken="More for selected" {...opening('more')} />
       </View>
     </View>
   );

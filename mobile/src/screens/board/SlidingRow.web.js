@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '#components/primitives/elements';
 import { board } from '#theme/board.js';
 
 const prefersStillness = window.matchMedia('(prefers-reduced-motion: reduce)').matches;
@@ -13,5 +14,5 @@ const styles = StyleSheet.create({
 });
 
 export const SlidingRow = ({ top, style, children }) => (
-  <View style={[style, styles.row, { transform: `translateY(${top}px)` }]}>{children}</View>
+  <Box style={[style, styles.row, { transform: `translateY(${top}px)` }]}>{children}</Box>
 );

@@ -8,27 +8,30 @@ const COUNT = FOLLOW_UP_STATES.length;
 const LEAST_CHROME = size.header + size.tabBar + 2 * size.touch;
 const clamp = (value, most) => Math.max(0, Math.min(most, value));
 
+/** One list of cards. `rows` is the most of them in view before it is scrolled, and `inset` lies between them and its side. */
+export function layOutList({ height, fontScale }) {
+  const card = cardHeights(fontScale);
+  const rowHeight = card.whole + board.gap;
+  return { card, rowHeight, rows: Math.max(1, Math.ceil((height - LEAST_CHROME) / rowHeight)), inset: board.gap };
+}
+
 /** All five columns side by side if they fit, or else pages of them under the state chips. `pitch` is a column and its gap. */
 export function layOut({ width, height, fontScale }) {
   const fifth = (width - board.gap) / COUNT;
   const isPaged = fifth - board.gap < board.narrowestColumn * fontScale;
   const inView = isPaged ? Math.max(1, Math.floor((width - board.peek) / (board.narrowestPage * fontScale))) : COUNT;
   const pitch = isPaged ? (width - board.peek) / inView : fifth;
-  const card = cardHeights(fontScale);
-  const rowHeight = card.whole + board.gap;
+  const list = layOutList({ height, fontScale });
 
   return {
+    ...list,
     width,
     isPaged,
     pitch,
     inView,
-    card,
-    rowHeight,
-    /** The most cards in view in a column that is not scrolled. */
-    rows: Math.max(1, Math.ceil((height - LEAST_CHROME) / rowHeight)),
+    card: { ...list.card, isTight: pitch - board.gap < board.tightCard * fontScale },
     /** The state chips, or a column's heading. */
     headHeight: Math.ceil(size.touch * Math.max(1, Math.min(fontScale, board.tightTextScale))) + (isPaged ? board.gap : 0),
-    /** Between a column's side and its cards. */
     inset: isPaged ? 0 : board.gap,
     lastPage: COUNT - inView,
     farthest: isPaged ? Math.max(0, COUNT * pitch + board.gap - width) : 0,
@@ -48,12 +51,11 @@ export const cardCorner = (layout, { state, index, across, down }) => ({
   y: layout.headHeight + index * layout.rowHeight - down,
 });
 
-/** The state that a card dropped here takes: that of the chip or of the column, however far below its last card. */
-export function stateAt(layout, { x, y }, across) {
-  const isOnChips = layout.isPaged && y < layout.headHeight;
-  return FOLLOW_UP_STATES[
-    clamp(Math.floor(isOnChips ? (x * COUNT) / layout.width : (x + across - board.gap / 2) / layout.pitch), COUNT - 1)
-  ];
+/** The state that a card dropped here takes: that of the chip, or of a column on this `page`. The sliver of the next is none. */
+export function stateAt(layout, { x, y }, page) {
+  if (layout.isPaged && y < layout.headHeight) return FOLLOW_UP_STATES[clamp(Math.floor((x * COUNT) / layout.width), COUNT - 1)];
+  const column = Math.floor((x + pageOffset(layout, page) - board.gap / 2) / layout.pitch);
+  return FOLLOW_UP_STATES[page + clamp(column - page, layout.inView - 1)];
 }
 
 /** -1 or 1 at the side of the columns, where a dragged card turns the page. Otherwise 0. */

@@ -30,6 +30,7 @@ export function usePager(layout) {
 
   function show(state) {
     const index = FOLLOW_UP_STATES.indexOf(state);
+    if (index < 0) return;
     if (index < page) turnTo(index);
     else if (index >= page + layout.inView) turnTo(index - layout.inView + 1);
   }

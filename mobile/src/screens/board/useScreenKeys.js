@@ -1,24 +1,27 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useStore } from 'react-redux';
+import { useRouteBeside } from '#components/beside.js';
 import { useLatest } from '#components/useLatest.js';
 import { onBackKey, onShortcut } from '#services/keyboard';
 
-/** The keys that need no card. */
-export function useScreenKeys({ isOn, searchBox, selection, openDialog, clearSearch }) {
-  const store = useStore();
+/** The keys that need no card. A screen with a search box passes `search`, as `{ box, query, clear }`. */
+export function useScreenKeys({ takesKeys: isOn, selection, actions }, search) {
+  const [navigation, route, beside] = [useNavigation(), useRoute(), useRouteBeside()];
 
-  const onKey = useLatest((name, { isTyping, isRepeat }) => {
+  const onKey = useLatest((name, { isTyping, isSearching, isRepeat }) => {
+    const end =
+      (search?.query && search.clear) ||
+      (selection.selected && selection.clear) ||
+      (beside && (() => navigation.popTo(route.name)));
     const commands = isTyping
-      ? { Escape: clearSearch }
+      ? { Escape: isSearching && search?.clear }
       : {
-          '/': () => searchBox.current?.focus(),
-          '?': () => openDialog({ kind: 'keys' }),
-          f: () => openDialog({ kind: 'filters' }),
-          n: () => store.getState().toast?.offers[0]?.onPress(),
-          ...(selection.selected && { Escape: selection.clear }),
+          Escape: end,
+          '?': () => actions.open({ kind: 'keys' }),
+          ...(search && { '/': () => search.box.current?.focus(), f: () => actions.open({ kind: 'filters' }) }),
         };
-    if (!isRepeat) commands[name]?.();
-    return name in commands;
+    if (commands[name] && !isRepeat) commands[name]();
+    return Boolean(commands[name]);
   });
   useEffect(() => (isOn ? onShortcut(onKey) : undefined), [isOn, onKey]);
 

@@ -1,37 +1,37 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { placeOf } from '#common/followUps/board.js';
+import { locate } from '#common/followUps/places.js';
 import { selectAll } from '#store/records/selectors.js';
 
 /** `selected` is null, or the Set of selected contacts that still exist. It outlasts a search, so several can add to it. */
-export function useSelection(columns) {
+export function useSelection(lanes) {
   const [chosen, setChosen] = useState(null);
   const contacts = useSelector((state) => chosen && selectAll('contact')(state));
   const selected = useMemo(() => chosen && new Set(chosen.ids.filter((id) => contacts.has(id))), [chosen, contacts]);
-  const add = (cards, anchor) =>
-    setChosen((last) => ({ ids: [...new Set([...(last?.ids ?? []), ...cards.map(({ id }) => id)])], anchor }));
+  const add = (cards, anchorId, lane) =>
+    setChosen((last) => ({ ids: [...new Set([...(last?.ids ?? []), ...cards.map(({ id }) => id)])], anchorId, lane }));
 
   function toggle(card) {
-    if (!selected?.has(card.id)) return add([card], card);
+    if (!selected?.has(card.id)) return add([card], card.id, locate(lanes, card.id)?.lane);
     const ids = chosen.ids.filter((id) => id !== card.id);
     setChosen(ids.length ? { ...chosen, ids } : null);
   }
 
   /** Adds the cards from the one last selected to this one. */
   function extendTo(card) {
-    const state = card.column;
-    if (chosen?.anchor?.column !== state) return toggle(card);
-    const ends = [chosen.anchor, card].map((end) => placeOf(columns[state], end));
-    add(columns[state].slice(Math.min(...ends), Math.max(...ends) + 1), card);
+    const [from, to] = [locate(lanes, chosen?.anchorId), locate(lanes, card.id)];
+    if (!from || from.lane !== to?.lane) return toggle(card);
+    add(lanes[to.lane].slice(Math.min(from.index, to.index), Math.max(from.index, to.index) + 1), card.id, to.lane);
   }
 
   return {
     selected,
-    /** The column that "All" would select. */
-    state: chosen?.anchor?.column,
+    /** The lane that "All" would select. */
+    lane: chosen?.lane,
     toggle,
     extendTo,
-    selectColumn: (state) => add(columns[state], columns[state][0] ?? chosen?.anchor),
+    selectLane: (lane) => add(lanes[lane], lanes[lane][0]?.id, lane),
+    replace: (ids) => setChosen({ ids }),
     start: () => setChosen({ ids: [] }),
     clear: () => setChosen(null),
   };

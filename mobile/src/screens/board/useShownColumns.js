@@ -1,8 +1,11 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { byState } from '#common/followUps/board.js';
-import { countFilters, selectFilteredColumns, selectFilters } from '#store/indexes/board.js';
+import { isAnyDue, narrow, sortByInterest } from '#common/followUps/filters.js';
+import { countFilters, selectColumnsInScope, selectFilters } from '#store/indexes/boardFilters.js';
+import { selectInterestOf } from '#store/indexes/contactFacts.js';
 import { useMatching } from '#store/indexes/search.js';
+import { selectToday } from '#store/session/calendar.js';
 
 function toColumns(cards) {
   const columns = byState(() => []);
@@ -10,13 +13,30 @@ function toColumns(cards) {
   return columns;
 }
 
-/** The columns that the filters and the search leave, and `view`, which names the two and is empty when there are none. */
+/**
+ * The board's columns at three stages: `found` by the search within the show, tags and interest; `counted` once the due
+ * filters have narrowed those; and `ordered` as the user chose. `view` names all of that, and `isNarrowed` is whether it hides any.
+ */
 export function useShownColumns(typed) {
   const query = useDeferredValue(typed).trim();
-  const filters = useSelector(selectFilters);
-  const filtered = useSelector(selectFilteredColumns);
-  const cards = useMemo(() => [].concat(...Object.values(filtered)), [filtered]);
-  const found = useMatching('contact', cards, query);
-  const columns = useMemo(() => (found === cards ? filtered : toColumns(found)), [cards, filtered, found]);
-  return { columns, view: found !== cards || countFilters(filters) ? JSON.stringify([query, filters]) : '' };
+  const [filters, today, inScope] = [useSelector(selectFilters), useSelector(selectToday), useSelector(selectColumnsInScope)];
+  const interestOf = useSelector((state) => filters.order === 'interest' && selectInterestOf(state));
+  const cards = useMemo(() => [].concat(...Object.values(inScope)), [inScope]);
+  const matching = useMatching('contact', cards, query);
+  const found = useMemo(() => (matching === cards ? inScope : toColumns(matching)), [cards, inScope, matching]);
+  const counted = useMemo(
+    () => narrow(found, filters.due.length > 0 && isAnyDue(filters.due, today)),
+    [filters.due, found, today],
+  );
+  const ordered = useMemo(
+    () => (interestOf ? byState((state) => sortByInterest(counted[state], interestOf)) : counted),
+    [counted, interestOf],
+  );
+  return {
+    found,
+    counted,
+    ordered,
+    view: JSON.stringify([query, filters]),
+    isNarrowed: matching !== cards || countFilters(filters) > 0,
+  };
 }

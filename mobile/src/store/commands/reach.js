@@ -1,31 +1,27 @@
 // Getting in touch through the device's own apps.
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
-import { mailtoLink, telLink } from '#common/followUps/links.js';
+import { LONGEST_LINK, mailtoLink, messageLink, telLink } from '#common/followUps/links.js';
+import { openLink } from '#services/openLink';
 import { showError, showToast } from '../session/feedback.js';
 
-async function open(link, failure) {
-  const isOpened =
-    link &&
-    (await openURL(link).then(
-      () => true,
-      () => false,
-    ));
-  return isOpened ? null : showError(failure);
-}
+const opens = async (link) =>
+  Boolean(link) &&
+  openLink(link).then(
+    () => true,
+    () => false,
+  );
+const copies = (text) => setStringAsync(text).catch(() => false);
 
-async function copy(text) {
-  const isCopied = await setStringAsync(text).catch(() => false);
-  return isCopied ? showToast(`Copied ${text}`) : showError(`${text} could not be copied.`);
-}
+const open = async (link, failure) => ((await opens(link)) ? null : showError(failure));
+const copy = async (text) => ((await copies(text)) ? showToast(`Copied ${text}`) : showError(`${text} could not be copied.`));
 
 /** Each way to reach a contact. `reach()` resolves with a toast to dispatch, or with null once another app has opened. */
-export const waysToReach = ({ phones, emails, handle }) => [
+export const waysToReach = ({ phones, emails, handle }, country) => [
   ...phones.map((value) => ({
     verb: 'Call',
     value,
     icon: 'phone-outline',
-    reach: () => open(telLink(value), `This device cannot call ${value}.`),
+    reach: () => open(telLink(value, country), `This device cannot call ${value}.`),
   })),
   ...emails.map((value) => ({
     verb: 'Email',
@@ -35,3 +31,16 @@ export const waysToReach = ({ phones, emails, handle }) => [
   })),
   ...(handle ? [{ verb: 'Copy messaging handle', value: handle, icon: 'content-copy', reach: () => copy(handle) }] : []),
 ];
+
+/**
+ * Hands a message to the app of `route`, or to the clipboard if it has no link or is too long for one.
+ * Resolves with `{ isCopied }`, or with `{ failure }` in words.
+ */
+export async function handOver(route, message) {
+  const link = messageLink(route, message);
+  const isCopied = !link || link.length > LONGEST_LINK;
+  if (isCopied && !(await copies(message.body))) return { failure: 'The text could not be copied.' };
+  if (link && !(await opens(isCopied ? messageLink(route, { ...message, body: '' }) : link)))
+    return { failure: 'This device has no app set up for that. Choose another way, or copy the text.' };
+  return { isCopied };
+}

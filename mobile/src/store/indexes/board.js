@@ -1,29 +1,9 @@
-// The board's columns, kept up to date by the contacts that each commit touches, and its filters.
-import {
-  byState,
-  countDueOn,
-  countOverdue,
-  DUE_FILTERS,
-  EMPTY_COLUMNS,
-  hasAnyTag,
-  isAnyDue,
-  sumOver,
-  toCard,
-  updateColumns,
-} from '#common/followUps/board.js';
+// The board's columns, kept up to date by the contacts that each commit touches.
+import { countDueOn, countOverdue, dueByToday, EMPTY_COLUMNS, sumOver, toCard, updateColumns } from '#common/followUps/board.js';
 import { selectToday } from '../session/calendar.js';
 import { changedContactIds } from '../records/versions.js';
 import { NO_RECORDS } from '../records/mirror.js';
-import { setAccountPreferences } from '../session/preferences.js';
-import {
-  derive,
-  NO_EXHIBITION,
-  NONE,
-  selectAll,
-  selectContactIdsByExhibition,
-  selectIsLoaded,
-  selectMeetingsByContact,
-} from '../records/selectors.js';
+import { derive, NONE, selectIsLoaded, selectMeetingsByContact } from '../records/selectors.js';
 import { following } from './following.js';
 
 const boardOf = following({ cardsById: new Map(), columns: EMPTY_COLUMNS }, ({ cardsById, columns }, before, records) => {
@@ -53,47 +33,4 @@ export const selectDueTodayCount = derive([selectColumns, selectToday], (columns
   sumOver(columns, (cards) => countDueOn(cards, today)),
 );
 
-/** `due` holds names of `DUE_FILTERS`. */
-export const NO_FILTERS = { exhibitionId: null, tags: NONE, due: NONE };
-
-/** The filters that are on. One for a show that has been deleted is off. */
-export const selectFilters = derive(
-  [(state) => state.preferences.account.boardFilters, selectAll('exhibition')],
-  (stored, exhibitions) => {
-    const { exhibitionId, tags, due } = { ...NO_FILTERS, ...stored };
-    const isKnown = exhibitionId === NO_EXHIBITION || exhibitions.has(exhibitionId);
-    return { exhibitionId: isKnown ? exhibitionId : null, tags, due: due.filter((name) => name in DUE_FILTERS) };
-  },
-);
-
-export const countFilters = ({ exhibitionId, tags, due }) => Number(Boolean(exhibitionId)) + tags.length + due.length;
-
-export const changeFilters = (changes) => (dispatch, getState) =>
-  dispatch(setAccountPreferences({ boardFilters: { ...selectFilters(getState()), ...changes } }));
-
-/** The cards that pass `test`, which may be null. */
-const narrow = (columns, test) => (test ? byState((state) => columns[state].filter(test)) : columns);
-
-function selectShowMembers(state) {
-  const { exhibitionId } = selectFilters(state);
-  return exhibitionId && selectContactIdsByExhibition(state).get(exhibitionId);
-}
-
-const selectShowColumns = derive([selectColumns, selectShowMembers], (columns, members) =>
-  narrow(columns, members && (({ id }) => members.has(id))),
-);
-
-const selectTaggedColumns = derive([selectShowColumns, (state) => selectFilters(state).tags], (columns, tags) =>
-  narrow(columns, tags.length > 0 && hasAnyTag(tags)),
-);
-
-export const selectFilteredColumns = derive([selectTaggedColumns, selectFilters, selectToday], (columns, { due }, today) =>
-  narrow(columns, due.length > 0 && isAnyDue(due, today)),
-);
-
-/** How many cards each of the `DUE_FILTERS` would leave, given the show and tags that are chosen. */
-export const selectDueCounts = derive([selectTaggedColumns, selectToday], (columns, today) => {
-  const count = (test) =>
-    Object.values(columns).reduce((sum, cards) => cards.reduce((found, card) => found + test(card, today), sum), 0);
-  return Object.fromEntries(Object.entries(DUE_FILTERS).map(([name, test]) => [name, count(test)]));
-});
+export const selectDueByToday = derive([selectColumns, selectToday], dueByToday);
