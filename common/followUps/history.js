@@ -61,8 +61,10 @@ export function correctEdits(contact, meetings, entry, fields) {
 export const eraseEdits = (contact, meetings, entry) =>
   keepingInStep(contact, meetings, entry.id, null, [removing('meeting', entry)]);
 
+export const keptActionId = (meetingId) => derivedId(meetingId, 'action');
+
 /** The edits that keep the open actions of the meetings that `removals` delete, as when their show goes. */
 export const keepOpenActions = (removals) =>
   removals
     .filter(({ entity, original }) => entity === 'meeting' && isOpen(original))
-    .map(({ original }) => planEdit(derivedId(original.id, 'action'), original.contactId, original));
+    .map(({ original }) => planEdit(keptActionId(original.id), original.contactId, original));
