@@ -10,6 +10,7 @@ import { createServices } from './services/index.js';
 // Outlasts the minute between two syncs, so that a device need not shake hands again.
 const KEEP_ALIVE_MS = 130_000;
 const STOP_GRACE_MS = 8000;
+const ERASE_EVERY_MS = 60_000;
 // A whole hall reconnects at once when its Wi-Fi comes back.
 const WAITING_CONNECTIONS = 4096;
 
@@ -39,8 +40,12 @@ export async function serve(config) {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(services, config));
   await listen(server, config);
 
+  // A deletion may have been cut short, here or in another process.
+  services.erasure.carryOn();
+  setInterval(services.erasure.carryOn, ERASE_EVERY_MS).unref();
+
   let stopped;
-  const stop = () => (stopped ??= Promise.all([drain(server), services.waits.close()]).then(database.close));
+  const stop = () => (stopped ??= Promise.all([drain(server), services.stop()]).then(database.close));
   process.on('SIGTERM', stop).on('SIGINT', stop);
 
   const host = isIPv6(config.host) ? `[${config.host}]` : config.host;

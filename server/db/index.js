@@ -1,20 +1,25 @@
-import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { privateFile, removeLeftovers, sqliteFile } from './files.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
+import { watchingRoom } from './room.js';
 import { openSqlite } from './sqlite.js';
 
-export const sqliteFile = (dataDir) => join(dataDir, 'server.sqlite');
+export { sqliteFile };
 
 /** Where the data is, without a password. */
 export const describeDatabase = ({ databaseUrl, dataDir }) => (databaseUrl ? 'PostgreSQL' : sqliteFile(dataDir));
 
-/** Only the server's user may read the data. SQLite gives its journal the same mode. */
-function privateFile(dataDir) {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const file = sqliteFile(dataDir);
-  if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
-  return file;
+function openEmbedded(dataDir) {
+  const file = privateFile(dataDir);
+  removeLeftovers(dataDir);
+  const database = openSqlite(file);
+  return {
+    ...database,
+    scrub(signal) {
+      removeLeftovers(dataDir);
+      return database.scrub(signal);
+    },
+  };
 }
 
 /**
@@ -25,16 +30,17 @@ function privateFile(dataDir) {
  * - `write(work)`: a transaction that may write, in which `locking(select)` holds the selected rows;
  * - `news.announce(accountId)`, after a commit, and `news.listen(onNews)`, which hears from every process the ids of
  *   accounts that may have changed, or nothing if any may have;
- * - `eraseDeleted()`: clears deleted rows out of the files, where that is ours to do;
+ * - `scrub(signal)`: clears deleted rows out of the files, where that is ours to do, or gives false if it cannot just now;
+ * - `checkRoom()`: throws if writes find no room;
  * - `close()`.
  */
 export async function openDatabase({ databaseUrl, dataDir }) {
-  const database = databaseUrl ? openPostgres(databaseUrl) : openSqlite(privateFile(dataDir));
+  const database = databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir);
   try {
     await migrate(database);
   } catch (error) {
     await database.close();
     throw error;
   }
-  return database;
+  return watchingRoom(database);
 }

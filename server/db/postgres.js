@@ -34,7 +34,7 @@ export function openPostgres(url) {
     write: (work) => query.transaction().setIsolationLevel('read committed').execute(work),
     locking: (select) => select.forUpdate(),
     // Dead rows are for PostgreSQL's own vacuum to clear.
-    eraseDeleted: async () => {},
+    scrub: async () => true,
     close: () => news.close().then(() => query.destroy()),
   };
 }

@@ -1,13 +1,26 @@
-import Sqlite from 'better-sqlite3';
+import { statfsSync } from 'node:fs';
 import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
-import { createEraser } from './sqliteEraser.js';
+import { openLink } from './sqliteLink.js';
 import { createSqliteNews } from './sqliteNews.js';
-
-const BUSY_TIMEOUT_MS = 5000;
-// Longer statements are bulk ones, whose text differs with every row count.
-const LONGEST_CACHED_STATEMENT = 1000;
+import { scrub } from './sqliteScrub.js';
 
 class LockFirstDriver extends SqliteDriver {
+  constructor(link) {
+    super({ database: link });
+    this.link = link;
+  }
+
+  async acquireConnection() {
+    const connection = await super.acquireConnection();
+    try {
+      await this.link.follow();
+    } catch (error) {
+      await this.releaseConnection();
+      throw error;
+    }
+    return connection;
+  }
+
   // A deferred transaction fails at its first write, without waiting, if another process wrote meanwhile.
   async beginTransaction(connection, { accessMode }) {
     await connection.executeQuery(CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'));
@@ -20,35 +33,18 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-function withStatementCache(connection) {
-  const statements = new Map();
-  return {
-    close: () => connection.close(),
-    prepare(text) {
-      if (text.length > LONGEST_CACHED_STATEMENT) return connection.prepare(text);
-      return statements.get(text) ?? statements.set(text, connection.prepare(text)).get(text);
-    },
-  };
-}
-
-function dialectFor(connection) {
-  const config = { database: withStatementCache(connection) };
-  return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new LockFirstDriver(config),
+const dialectFor = (link) =>
+  Object.assign(new SqliteDialect({ database: link }), {
+    createDriver: () => new LockFirstDriver(link),
     createAdapter: () => new AtomicMigrationAdapter(),
   });
-}
 
 /** `source` is a file, `:memory:` or what `serialize` gave. */
 export function openSqlite(source) {
-  const connection = new Sqlite(source, { timeout: BUSY_TIMEOUT_MS });
-  connection.exec(
-    'pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma temp_store = memory; pragma foreign_keys = on',
-  );
-  const query = new Kysely({ dialect: dialectFor(connection) });
-  const betweenTransactions = (work) => query.connection().execute(work);
-  const eraser = createEraser(connection, betweenTransactions);
-  const news = createSqliteNews(connection);
+  const link = openLink(source);
+  const query = new Kysely({ dialect: dialectFor(link) });
+  const betweenTransactions = (work) => query.connection().execute(async () => work());
+  const news = createSqliteNews(link);
 
   return {
     query,
@@ -57,11 +53,15 @@ export function openSqlite(source) {
     write: (work) => query.transaction().execute(work),
     // A write transaction already holds the whole database.
     locking: (select) => select,
-    eraseDeleted: eraser.erase,
-    serialize: () => betweenTransactions(async () => connection.serialize()),
+    scrub: async (signal) => link.isInMemory || scrub(link, betweenTransactions, signal),
+    freeBytes() {
+      const { bavail, bsize } = statfsSync(source);
+      return bavail * bsize;
+    },
+    serialize: () => betweenTransactions(() => link.connection.serialize()),
     async close() {
       news.close();
-      await eraser.finish();
+      await link.close();
       await query.destroy();
     },
   };

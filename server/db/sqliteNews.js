@@ -3,8 +3,7 @@ import { logFailure } from '../log.js';
 
 const LOOK_EVERY_MS = 100;
 
-export function createSqliteNews(connection) {
-  const dataVersion = connection.prepare('pragma data_version').pluck();
+export function createSqliteNews(link) {
   let listener = () => {};
   let seen;
   let timer;
@@ -12,7 +11,7 @@ export function createSqliteNews(connection) {
   function look() {
     try {
       const before = seen;
-      seen = dataVersion.get();
+      seen = link.connection?.pragma('data_version', { simple: true });
       if (seen !== before) listener();
     } catch (error) {
       logFailure('Looking for news', error);
@@ -23,7 +22,7 @@ export function createSqliteNews(connection) {
     announce: (accountId) => listener([accountId]),
     listen(onNews) {
       listener = onNews;
-      if (!connection.memory) timer = setInterval(look, LOOK_EVERY_MS);
+      if (!link.isInMemory) timer = setInterval(look, LOOK_EVERY_MS);
     },
     close: () => clearInterval(timer),
   };

@@ -1,8 +1,11 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { ANSWER_TYPE, encodeAnswer } from '#common/wire/index.js';
 import { Refusal } from '../refusal.js';
 import { failureAnswer } from '../routes/index.js';
 
 const JSON_TYPE = 'application/json';
+const STALLED_READER_MS = 60_000;
 
 /** Only a caller that names the compact encoding gets it, and never for an error. */
 function represent(body, status, { locals, req: request }) {
@@ -20,11 +23,26 @@ export function sendAnswer(response, { status = 200, headers, body }) {
   response.end(content);
 }
 
+/** Sends JSON text as fast as the caller reads it. A failure before the first piece still gets its own status. */
+export async function sendPieces(response, pieces) {
+  try {
+    const { done, value } = await pieces.next();
+    if (done) return;
+    response.setTimeout(STALLED_READER_MS).set('Cache-Control', 'no-store').setHeader('Content-Type', JSON_TYPE).write(value);
+    await pipeline(Readable.from(pieces, { objectMode: false }), response);
+  } catch (error) {
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  } finally {
+    await pieces.return();
+  }
+}
+
 export const answerNotFound = (_request, response) => sendAnswer(response, new Refusal('not_found').answer);
 
 export function answerError(error, request, response, _next) {
-  if (response.headersSent) return request.socket.destroy();
   // Express's own refusals, such as of an address that it cannot decode.
   const isBadRequest = error.status >= 400 && error.status < 500;
-  sendAnswer(response, failureAnswer(isBadRequest ? new Refusal('invalid') : error, response.locals.route));
+  const answer = failureAnswer(isBadRequest ? new Refusal('invalid') : error, response.locals.route);
+  if (response.headersSent) request.socket.destroy();
+  else sendAnswer(response, answer);
 }

@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { rateLimit } from 'express-rate-limit';
 import { Refusal } from '../refusal.js';
 import { ROUTES } from '../routes/index.js';
-import { sendAnswer } from './answers.js';
+import { sendAnswer, sendPieces } from './answers.js';
 import { bodyReaders, decodeBody } from './body.js';
 import { createTurns } from './turns.js';
 
@@ -37,7 +37,8 @@ export function apiRouter(services) {
         params: request.params,
         onHangUp,
       };
-      sendAnswer(response, await route.handle(services, input));
+      const answer = await route.handle(services, input);
+      return answer.pieces ? sendPieces(response, answer.pieces) : sendAnswer(response, answer);
     };
     const answer = route.takesTurns ? (request, response) => inTurn(request, () => answerNow(request, response)) : answerNow;
     router[route.method](route.path, admit, route.perMinute ? limitPerAddress(route.perMinute) : [], bodyReaders(route), answer);

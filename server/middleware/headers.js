@@ -16,7 +16,7 @@ export const compressLargeAnswers = compression({
   // Its own threshold would still add a Vary header.
   threshold: 0,
   filter: (request, response) =>
-    response.getHeader('Content-Length') >= SMALLEST_COMPRESSED &&
+    (response.getHeader('Content-Length') ?? Infinity) >= SMALLEST_COMPRESSED &&
     (response.getHeader('Content-Type') === ANSWER_TYPE || compression.filter(request, response)),
   // The next step that saves much, 10, takes twenty times as long.
   brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } },

@@ -2,12 +2,17 @@ import { toUser } from '../services/accountRow.js';
 
 export const accountRoutes = [
   { method: 'get', path: '/me', handle: (_services, { account }) => ({ body: toUser(account) }) },
-  { method: 'get', path: '/export', handle: async ({ exportAccount }, { account }) => ({ body: await exportAccount(account) }) },
+  {
+    method: 'get',
+    path: '/export',
+    handle: ({ exportAccount }, { account, onHangUp }) => ({ pieces: exportAccount(account, onHangUp) }),
+  },
   {
     method: 'delete',
     path: '/account',
-    async handle({ accounts }, { account }) {
+    async handle({ accounts, erasure }, { account }) {
       await accounts.remove(account);
+      await erasure.carryOn();
       return { status: 204 };
     },
   },

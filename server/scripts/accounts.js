@@ -1,4 +1,5 @@
 // The commands on accounts. Each gives the text to print.
+import { read } from 'read';
 import { describeDatabase } from '../db/index.js';
 import { askNewPassword } from './password.js';
 import { withServices } from './withServices.js';
@@ -36,4 +37,22 @@ export const resetPassword = (config, email) =>
     await accounts.find(email);
     const user = await accounts.resetPassword(email, await askNewPassword());
     return `${user.email} has a new password. Its devices must sign in again, and keep their data.`;
+  });
+
+async function confirmDeletion(email) {
+  if (!process.stdin.isTTY) throw new Error('Add --yes to delete without being asked. Nothing was changed.');
+  const answer = await read({
+    prompt: `This erases ${email} and all its records. Type DELETE to go on:`,
+    output: process.stderr,
+  });
+  if (answer.trim() !== 'DELETE') throw new Error('Nothing was changed.');
+}
+
+export const deleteAccount = (config, email, { yes }) =>
+  withServices(config, async ({ accounts, erasure }) => {
+    const account = await accounts.find(email);
+    if (!yes) await confirmDeletion(account.email);
+    await accounts.remove(account);
+    await erasure.finish();
+    return `Deleted ${account.email}. Its devices are signed out, and backups made before now still hold it.`;
   });

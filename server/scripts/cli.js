@@ -5,7 +5,7 @@ import { PLANS } from '#common/plans.js';
 import { loadConfig, SETTING_NAMES } from '../config/index.js';
 import { description, name, version } from '../release.js';
 import { serve } from '../serve.js';
-import { createAccount, listAccounts, resetPassword, setPlan } from './accounts.js';
+import { createAccount, deleteAccount, listAccounts, resetPassword, setPlan } from './accounts.js';
 import { backUp, restore } from './backups.js';
 import { createDemo } from './demo.js';
 
@@ -67,6 +67,13 @@ program
   .argument('<email>')
   .addHelpText('after', ASKS_PASSWORD)
   .action(printing(resetPassword));
+
+program
+  .command('delete-account')
+  .description('delete an account and erase all that it stored')
+  .argument('<email>')
+  .option('--yes', 'do not ask first')
+  .action(printing(deleteAccount));
 
 program
   .command('backup')

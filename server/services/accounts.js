@@ -16,6 +16,9 @@ const planInput = z.object({ plan: z.enum(PLANS, `Choose ${PLANS.join(' or ')}.`
 const idInput = z.object({ id: z.string().regex(/^[\w-]{16}$/, 'An account id has 16 letters, digits, - or _.') });
 const accountInput = z.object({ ...emailInput.shape, ...passwordInput.shape, displayName: lineSchema.trim().nullish() });
 
+// An email is unique, and must be free for a new account.
+const erasedColumns = (id) => ({ email: id, display_name: '', password_hash: '', card: null });
+
 export function createAccounts({ database, clock, randomText, passwords, sessions, defaultPlan }) {
   /** The account's row, as the other services take it. */
   async function find(address) {
@@ -40,8 +43,11 @@ export function createAccounts({ database, clock, randomText, passwords, session
       password_hash: await passwords.hash(password),
     };
     return database.write(async (transaction) => {
-      const holder = await transaction.selectFrom('accounts').select('email').where('id', '=', id).executeTakeFirst();
-      if (holder) throw new Refusal('invalid', { message: `This id belongs to ${holder.email}.` });
+      const holder = await transaction.selectFrom('accounts').selectAll().where('id', '=', id).executeTakeFirst();
+      if (holder) {
+        const name = holder.deleted_at === null ? holder.email : 'a deleted account that is still being erased';
+        throw new Refusal('invalid', { message: `This id belongs to ${name}.` });
+      }
       const account = await transaction
         .insertInto('accounts')
         .values(row)
@@ -82,13 +88,12 @@ export function createAccounts({ database, clock, randomText, passwords, session
     return toUser(account);
   }
 
-  /** Sessions, commits and records go with the row. */
-  async function remove(known) {
-    await changeAccount(database, known, (transaction, { id }) =>
-      transaction.deleteFrom('accounts').where('id', '=', id).execute(),
-    );
-    await database.eraseDeleted();
-  }
+  /** Ends the account at once, and leaves its records to the erasure. */
+  const remove = (known) =>
+    changeAccount(database, known, async (transaction, account) => {
+      await updateAccount(transaction, account, { ...erasedColumns(account.id), deleted_at: clock.now() });
+      await sessions.endAll(transaction, account);
+    });
 
   return { find, list, create, setPlan, replacePassword, resetPassword, remove };
 }

@@ -1,7 +1,9 @@
 import { randomBytes as secureRandomBytes } from 'node:crypto';
+import { liveAccounts } from './accountRow.js';
 import { createAccounts } from './accounts.js';
 import { createCards } from './cards.js';
-import { exportAccount } from './exportAccount.js';
+import { createErasure } from './erasure.js';
+import { createExporter } from './exportAccount.js';
 import { createPasswords } from './passwords.js';
 import { DEFAULT_QUOTAS } from './quota.js';
 import { createSessions } from './sessions.js';
@@ -34,16 +36,22 @@ export async function createServices({
   const signer = await createSigner(context);
   const sessions = createSessions({ ...context, signer });
   const accounts = createAccounts({ ...context, passwords, sessions, defaultPlan });
+  const erasure = createErasure(context);
   const waits = createWaits(context);
   return {
     about: { version, plansUrl, contact },
-    waits,
     accounts,
     sessions,
     auth: createSignIn({ ...context, signer, passwords, sessions, accounts, isSignUpOpen }),
     sync: createSync({ ...context, sessions, waits, quotas }),
     cards: createCards(context),
-    exportAccount: (account) => exportAccount(database, account),
-    checkHealth: () => database.query.selectFrom('settings').select('name').limit(1).execute(),
+    exportAccount: createExporter(context),
+    erasure,
+    async checkHealth() {
+      await liveAccounts(database.query).limit(1).execute();
+      await database.checkRoom?.();
+    },
+    /** Ends the waits and the work in the background. */
+    stop: () => Promise.all([waits.close(), erasure.stop()]),
   };
 }

@@ -85,9 +85,11 @@ const inOrder = (query, account, after, upTo) =>
     .where('version', '<=', upTo)
     .orderBy('version');
 
-/** The records with a version after `after`, up to and with `upTo`. */
-export const readRange = async (query, account, after, upTo) =>
-  (await inOrder(query, account, after, upTo).select(['key', 'stamp', 'payload']).execute()).map(contentOf);
+/** The rows with a version after `after`, up to and with `upTo`. Their payloads are still text. */
+export const readRows = (query, account, after, upTo) =>
+  inOrder(query, account, after, upTo).select(['key', 'version', 'stamp', 'payload']).execute();
+
+export const readRange = async (...range) => (await readRows(...range)).map(contentOf);
 
 /** The version at which a page from `after` must end to fit in `maxBytes`: `upTo` if all fits. It holds at least one record. */
 export async function endOfPage(query, account, after, upTo, maxBytes) {

@@ -79,6 +79,18 @@ onEachDatabase('The commands on accounts', (backend, kind) => {
     assert.equal((await owner.signIn(owner.user.email, 'another password')).status, 200);
   });
 
+  it('deletes an account, but not unasked', async () => {
+    const [owner, neighbour] = await Promise.all([signUp(backend), signUp(backend)]);
+    await Promise.all([owner, neighbour].map(({ push }) => push(contacts(3))));
+    await operator().isRefused(['delete-account', owner.user.email], /--yes/, 'DELETE\n');
+    await operator().isRefused(['delete-account', newEmail(), '--yes'], /no account/);
+    await operator().run(['delete-account', owner.user.email, '--yes']);
+    assert.equal((await owner.pull()).data.accountDeleted, true);
+    const rows = backend.database.query.selectFrom('records').select('key');
+    assert.deepEqual(await rows.where('account_id', '=', owner.user.id).execute(), []);
+    assert.equal((await pullAll(neighbour)).records.length, 3);
+  });
+
   it('fills a demo account, and never one that exists', async () => {
     const [, password] = /password +(\S+)/.exec(await operator().run(['demo', '--contacts', '400']));
     const { token } = (await clientOf(backend).signIn('demo@example.com', password)).data;

@@ -1,5 +1,6 @@
 // Backup and restore, beside a server that keeps running.
 import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { watch } from 'node:fs';
 import { mkdtemp, readdir, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
@@ -9,10 +10,12 @@ import { it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { sqliteFile } from '../../server/db/index.js';
+import { pinnedVersions } from '../formats/pinned.js';
 import { assertRefused, clientOf, PASSWORD, signUp } from '../support/backends.js';
-import { contact, contacts, namesIn, pullAll } from '../support/changes.js';
-import { operatorOf } from '../support/operator.js';
-import { startServer } from '../support/serverProcess.js';
+import { contact, contacts, edit, namesIn, pullAll } from '../support/changes.js';
+import { CLI, operatorOf } from '../support/operator.js';
+import { PASSWORD as PINNED_PASSWORD } from '../support/seeding.js';
+import { envWith, startServer } from '../support/serverProcess.js';
 import { createDevice } from './device.js';
 
 async function setUp(t) {
@@ -43,6 +46,45 @@ it('backs up whole pushes while they arrive, to a private file that it never ove
   await operator.isRefused(['backup', file], /already exists/);
   await operator.isRefused(['backup', join(folder, 'missing', 'file')], /no folder/);
   await operatorOf({ DATA_DIR: join(folder, 'wrong') }).isRefused(['backup', folder], /no database/);
+});
+
+it('backs up no file that is empty or damaged', async (t) => {
+  const folder = await mkdtemp(join(tmpdir(), 'trade-show-data-'));
+  t.after(() => rm(folder, { recursive: true }));
+  for (const content of ['', 'name,email\n'.repeat(100)]) {
+    await writeFile(sqliteFile(folder), content);
+    await operatorOf({ DATA_DIR: folder }).isRefused(['backup', folder], /empty or damaged/);
+  }
+  assert.deepEqual(await readdir(folder), ['server.sqlite']);
+});
+
+it('keeps nothing of a restore that was killed', async (t) => {
+  const { server, file, owner, operator } = await setUp(t);
+  for (let round = 0; round < 4; round++)
+    await owner.push(contacts(300).map((person) => edit(person, { notes: 'n'.repeat(20_000) })));
+  await operator.run(['backup', file]);
+  const restoring = spawn(process.execPath, [CLI, 'restore', file], {
+    env: envWith({ DATA_DIR: server.dataDir }),
+    cwd: tmpdir(),
+  });
+  const watcher = watch(server.dataDir, (_kind, name) => name.endsWith('.partial') && restoring.kill('SIGKILL'));
+  await once(restoring, 'close');
+  watcher.close();
+  const others = async () => (await readdir(server.dataDir)).filter((name) => !name.startsWith('server.sqlite'));
+  assert.notDeepEqual(await others(), []);
+  await owner.http.delete('/account');
+  for (let tries = 0; tries < 600 && (await others()).length; tries++) await sleep(50);
+  assert.deepEqual(await others(), []);
+});
+
+it("brings release 1.0's backup up to date under a running server", async (t) => {
+  const { server, file, operator } = await setUp(t);
+  const { read, expected } = pinnedVersions()[0];
+  await writeFile(file, read('server.sqlite'));
+  await operator.run(['restore', file]);
+  const { token } = (await clientOf(server).signIn(expected.session.user.email, PINNED_PASSWORD)).data;
+  assert.equal((await clientOf(server, token).http.get('/export')).data.contact.length, expected.server.contact.length);
+  assert.match(await operator.run(['list-accounts']), / [1-9]\d{3,} +20/);
 });
 
 it('restores under a running server, and the restore can itself be undone', async (t) => {

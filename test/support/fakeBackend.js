@@ -1,5 +1,6 @@
 // The server's real routes and services over an in-memory database, as an axios adapter. It opens no socket, and
 // sets timers only on its clock.
+import { json } from 'node:stream/consumers';
 import { migrate } from '../../server/db/migrate.js';
 import { openSqlite } from '../../server/db/sqlite.js';
 import { Refusal } from '../../server/refusal.js';
@@ -39,13 +40,14 @@ async function respond(services, { method, url, params, headers, data, signal })
     const query = Object.fromEntries(
       Object.entries(params ?? {}).flatMap(([name, value]) => (value == null ? [] : [[name, String(value)]])),
     );
-    return await route.handle(services, {
+    const { pieces, ...answer } = await route.handle(services, {
       ...caller,
       query,
       params: { ...pattern.exec(url).groups },
       body: parseBody(data, route),
       onHangUp: (listener) => (signal?.aborted ? listener() : signal?.addEventListener('abort', (hangUp = listener))),
     });
+    return pieces ? { body: await json(pieces) } : answer;
   } catch (error) {
     return failureAnswer(error, route);
   } finally {
@@ -90,7 +92,7 @@ export async function createFakeBackend({ random, from, ...settings } = {}) {
   }
 
   async function stop({ database, services, underWay }) {
-    await services.waits.close();
+    await services.stop();
     await Promise.all(underWay);
     await database.close();
   }
