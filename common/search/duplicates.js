@@ -3,7 +3,7 @@ import { phoneKey } from '../input/phones.js';
 import { oncePerRecord } from '../records/perRecord.js';
 import { digitsOf, fold, naturalKey, PHONE_LIKE } from '../text.js';
 
-const wordsOf = (text) => fold(text ?? '').match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+export const wordsOf = (text) => fold(text ?? '').match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 
 const LEGAL_FORM =
   /(?: (?:co|company|corp|corporation|inc|incorporated|ltd|limited|llc|llp|plc|pvt|pte|pty|gmbh|ag|kg|bv|b v|nv|sa|s a|sl|s l|sas|sarl|srl|s r l|spa|s p a|ltda|sdn|bhd|jsc|fze|fzco))+$| ?(?:股份)?(?:有限)?(?:责任)?公司$|株式会社/g;

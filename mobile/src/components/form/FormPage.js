@@ -1,10 +1,10 @@
-import { useHeaderHeight } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
 import { Children, useDeferredValue, useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { ENTITIES } from '#common/records/entities.js';
 import { makeStyles } from '#theme/index.js';
+import { AboveKeyboard } from '../AboveKeyboard.js';
 import { Button } from '../Button.js';
 import { MissingRecord } from '../EmptyState.js';
 import { Notice } from '../Notice.js';
@@ -13,14 +13,13 @@ import { Row } from '../Row.js';
 import { SyncNotice } from '../sync/SyncNotice.js';
 import { Text } from '../Text.js';
 import { DeleteFromForm } from './DeleteRecord.js';
-import { DraftNotice, LostParentNotice } from './formNotices.js';
-import { requiredParent } from './formParts.js';
+import { DraftNotice, LostAnchorNotice } from './formNotices.js';
+import { anchorsOf } from './formParts.js';
 
 // The second half of a double tap lands on the next form's buttons.
 const DOUBLE_TAP_MS = 500;
 
 const useStyles = makeStyles(({ colors, column, size, space }) => ({
-  screen: { flex: 1 },
   bar: { borderTopWidth: size.line, borderTopColor: colors.border, backgroundColor: colors.background },
   buttons: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
   problem: { ...column, paddingHorizontal: space.lg, paddingTop: space.sm },
@@ -82,14 +81,12 @@ export function FormPage({
   notice,
   children,
 }) {
-  const styles = useStyles();
   const navigation = useNavigation();
-  const headerHeight = useHeaderHeight();
   const [openedAt] = useState(Date.now);
   if (form.isMissing) return <MissingRecord noun={form.entity} />;
 
   const [firstSection, ...otherSections] = Children.toArray(children);
-  const parent = form.isNew && requiredParent(form.entity);
+  const anchors = form.isNew ? anchorsOf(form.entity) : [];
   const saveAndGo = ({ go = () => navigation.goBack() }) =>
     form.submit(toEdits, (edits) => {
       onSaved?.(edits);
@@ -105,10 +102,12 @@ export function FormPage({
 
   return (
     <FormScope fields={form.fields}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.screen}>
+      <AboveKeyboard>
         <Page>
-          {form.isRestored && <DraftNotice form={form} />}
-          {parent && <LostParentNotice entity={form.entity} parent={parent} />}
+          {form.draftNote && <DraftNotice form={form} />}
+          {anchors.map((anchor) => (
+            <LostAnchorNotice key={anchor.field} entity={form.entity} anchor={anchor} />
+          ))}
           {form.wasDeleted && <Notice tone="warning" message={`This ${form.entity} has been deleted. Saving brings it back.`} />}
           {form.isNew ? notice : <SyncNotice entity={form.entity} id={form.id} />}
           {firstSection}
@@ -123,7 +122,7 @@ export function FormPage({
           skipsSave={skipsSave}
           onPress={take}
         />
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </FormScope>
   );
 }

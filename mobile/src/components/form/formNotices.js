@@ -2,11 +2,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useRecord } from '#store/records/selectors.js';
+import { useSelector } from 'react-redux';
+import { selectWaitingContact } from '#store/indexes/waiting.js';
 import { Button } from '../Button.js';
 import { ConfirmDialog } from '../Dialog.js';
 import { Notice } from '../Notice.js';
 import { ParentPicker } from '../records/RecordPicker.js';
+import { isLost } from './formParts.js';
 import { besideDraft } from './useDraft.js';
 import { useField } from './useField.js';
 
@@ -15,7 +17,7 @@ export function DraftNotice({ form }) {
   const { name, params } = useRoute();
   const [isAsking, setAsking] = useState(false);
   return (
-    <Notice icon="file-restore-outline" message="What you typed earlier is back. It has not been saved yet.">
+    <Notice icon="file-restore-outline" message={form.draftNote}>
       <Button mode="text" label="Discard draft" onPress={() => setAsking(true)} />
       {form.isNew && <Button mode="text" label="Start another" onPress={() => navigation.replace(name, besideDraft(params))} />}
       {isAsking && (
@@ -31,16 +33,16 @@ export function DraftNotice({ form }) {
   );
 }
 
-/** Asks for another `parent` when a new record's own has been deleted, here or on another device. */
-export function LostParentNotice({ entity, parent }) {
-  const name = `${entity}.${parent.field}`;
+/** Asks for another `anchor` when a new record's own has been deleted, here or on another device. */
+export function LostAnchorNotice({ entity, anchor }) {
+  const name = `${entity}.${anchor.field}`;
   const { value, onChange, look } = useField(name);
   const { trigger } = useFormContext();
-  const isLost = !useRecord(parent.entity, value);
+  const isGone = useSelector((state) => isLost(anchor, value, state.records));
   const [isPicking, setPicking] = useState(false);
-  const isErrorStale = isLost !== Boolean(look.error);
+  const isErrorStale = isGone !== Boolean(look.error);
   useEffect(() => void (isErrorStale && trigger(name)), [isErrorStale, name, trigger]);
-  if (!isLost) return null;
+  if (!isGone) return null;
 
   function pick({ id }) {
     setPicking(false);
@@ -48,9 +50,18 @@ export function LostParentNotice({ entity, parent }) {
   }
 
   return (
-    <Notice tone="warning" message={`This ${entity}’s ${parent.entity} has been deleted. Choose another to save it.`}>
-      <Button mode="text" label={`Choose ${parent.entity}`} onPress={() => setPicking(true)} />
-      {isPicking && <ParentPicker entity={parent.entity} title={look.label} onPick={pick} onDismiss={() => setPicking(false)} />}
+    <Notice tone="warning" message={`This ${entity}’s ${anchor.entity} has been deleted. Choose another to save it.`}>
+      {!anchor.isRequired && <Button mode="text" label={`No ${anchor.entity}`} onPress={() => onChange('')} />}
+      <Button mode="text" label={`Choose ${anchor.entity}`} onPress={() => setPicking(true)} />
+      {isPicking && <ParentPicker entity={anchor.entity} title={look.label} onPick={pick} onDismiss={() => setPicking(false)} />}
     </Notice>
   );
+}
+
+/** Says that a product is for a contact who is still a draft, as when the plan is full. */
+export function WaitingPerson({ id }) {
+  const draft = useSelector((state) => id && selectWaitingContact(state, (contact) => contact.id === id));
+  if (!draft) return null;
+  const name = draft.typed.name || 'The person';
+  return <Notice icon="account-clock-outline" message={`${name} is still a draft, and will be linked once saved.`} />;
 }

@@ -1,5 +1,6 @@
 // A form edits one record of each of its entities. Its values are `{ [entity]: typed fields }`.
-import { ENTITIES, PARENTS } from '#common/records/entities.js';
+import { formerlyAfter } from '#common/records/booths.js';
+import { ENTITIES } from '#common/records/entities.js';
 import { fromTyped, toTyped } from '#common/input/typedInput.js';
 import { sameContent } from '#common/records/validation.js';
 import { newId } from '#services/ids.js';
@@ -14,10 +15,12 @@ export function openPart(entity, { id, defaults = {}, extras }, records, draft) 
   // What was typed for a new record is never laid over a stored one.
   const recordId = drafted ? drafted.original?.id : id;
   const record = records[entity].get(recordId) ?? drafted?.original;
-  const initial = { ...toTyped(entity, record ?? defaults), ...extras };
+  const initial = { ...toTyped(entity, record ?? defaults), ...(typeof extras === 'function' ? extras(record) : extras) };
   const original = record && { ...record, ...(drafted?.original && only(drafted.original, (name) => name in drafted.typed)) };
+  // A draft keeps its id, so that it is one record wherever it is saved, and others can point at it meanwhile.
+  const draftedId = records[entity].has(drafted?.id) ? undefined : drafted?.id;
   return {
-    id: record ? recordId : newId(),
+    id: record ? recordId : (draftedId ?? newId()),
     isMissing: Boolean(recordId) && !record,
     original,
     initial,
@@ -31,8 +34,13 @@ export const changedValues = (part, typed) => only(typed, (name) => !sameContent
 
 export const isTouched = (part, typed) => Object.keys(changedValues(part, typed)).length > 0;
 
-/** The record without which one of this entity cannot be stored, as `{ field, entity }`. */
-export const requiredParent = (entity) => PARENTS[entity].find(({ field }) => ENTITIES[entity].fields[field].isRequired);
+/** What a new record must not lose unnoticed, as `{ field, entity, isRequired }`: its show, and a parent that it needs. */
+export const anchorsOf = (subject) =>
+  Object.entries(ENTITIES[subject].fields)
+    .filter(([, { entity, isParent, isRequired }]) => entity === 'exhibition' || (isParent && isRequired))
+    .map(([field, { entity, isRequired }]) => ({ field, entity, isRequired }));
+
+export const isLost = ({ entity, isRequired }, id, records) => Boolean(id || isRequired) && !records[entity].has(id);
 
 /** The edit that saves a part: all of a new record, and of a stored one only what the user changed. */
 export function toEdit(entity, part, typed, records) {
@@ -43,26 +51,23 @@ export function toEdit(entity, part, typed, records) {
     return fields[name] !== null && (!target || isRequired || records[target].has(fields[name]));
   }
   const changed = changedValues(part, typed);
-  const isChanged = (name) => name in changed;
-  return {
-    entity,
-    id: part.id,
-    original: part.original ?? null,
-    revives: true,
-    fields: only(fields, part.original ? isChanged : isShown),
-  };
+  const saved = only(fields, part.original ? (name) => name in changed : isShown);
+  const stored = records[entity].get(part.id);
+  if (stored && 'formerly' in fields) saved.formerly = formerlyAfter(stored, saved);
+  return { entity, id: part.id, original: part.original ?? null, revives: true, fields: saved };
 }
 
 const readErrors = (values, parts) =>
   mapValues(values, (typed, entity) => fromTyped(entity, typed, parts[entity].original).errors);
 
-/** react-hook-form's resolver, over the rules in `common/`. A new subject's parent must also be among the `records`. */
+/** react-hook-form's resolver, over the rules in `common/`. A new subject's anchors must also be among the `records`. */
 export function resolveForm(values, parts, records) {
   const byEntity = readErrors(values, parts);
   const [[subject, { original }]] = Object.entries(parts);
-  const parent = !original && requiredParent(subject);
-  if (parent && !records[parent.entity].has(values[subject][parent.field]))
-    byEntity[subject] = { ...byEntity[subject], [parent.field]: 'Choose another.' };
+  for (const anchor of original ? [] : anchorsOf(subject)) {
+    if (isLost(anchor, values[subject][anchor.field], records))
+      byEntity[subject] = { ...byEntity[subject], [anchor.field]: 'Choose another.' };
+  }
   const found = Object.entries(byEntity).filter(([, errors]) => errors);
   if (!found.length) return { values, errors: {} };
   return {

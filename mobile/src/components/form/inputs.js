@@ -8,17 +8,19 @@ import { Chip, ChipStrip } from '../Chip.js';
 import { DateField } from '../fields/DateField';
 import { TextField } from '../fields/Field.js';
 import { SelectField } from '../fields/SelectField';
+import { useAutoFocus } from './useAutoFocus';
 import { useField } from './useField.js';
 
 /** For codes and addresses, which a keyboard must not correct. */
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 export const PROPER_NAME = { autoCapitalize: 'words', autoCorrect: false };
 
-export function FormText({ name, checks, next, ...rest }) {
+export function FormText({ name, checks, next, autoFocus, ...rest }) {
   const { kind, value, onChange, attach, look, onEnter } = useField(name, { checks, next });
+  const focusing = useAutoFocus(autoFocus, attach);
   return (
     <TextField
-      ref={attach}
+      {...focusing}
       value={value}
       onChangeText={onChange}
       multiline={kind === 'notes'}

@@ -3,13 +3,17 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { createFormControl } from 'react-hook-form';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { ENTITIES } from '#common/records/entities.js';
+import { newId } from '#services/ids.js';
 import { save } from '#store/commands/save.js';
 import { showToast } from '#store/session/feedback.js';
 import { badlyTyped, changedValues, isTouched, mapValues, openPart, resolveForm, toEdit } from './formParts.js';
 import { draftKeyOf, useDraft } from './useDraft.js';
+import { useHandOver } from './useHandOver.js';
 
 // Long enough not to scold an email address that is still being typed.
 const ERROR_DELAY_MS = 600;
+
+const DRAFT_NOTE = 'What you typed earlier is back. It has not been saved yet.';
 
 const touchedEntities = (parts, values) => Object.keys(parts).filter((entity) => isTouched(parts[entity], values[entity]));
 
@@ -23,6 +27,7 @@ function draftOf(route, parts, values) {
     entity,
     title: values[entity][ENTITIES[entity].titleField],
     parts: mapValues(kept, (part, name) => ({
+      id: part.id,
       original: part.original,
       typed: part.original ? changedValues(part, values[name]) : values[name],
     })),
@@ -33,15 +38,16 @@ function draftOf(route, parts, values) {
  * The state of a form that adds or edits records, with its draft.
  *
  * `describeParts(state)` is called once, and gives `{ [entity]: { id, defaults, extras } }`: the record to edit, or else the
- * fields that a new one starts with, and any values of the form's own. The first entity is the form's subject.
+ * fields that a new one starts with, and any values of the form's own, which may be a function of the record.
+ * The first entity is the form's subject.
  */
 export function useRecordForm(describeParts) {
   const route = useRoute();
   const dispatch = useDispatch();
   const store = useStore();
   const draftKey = draftKeyOf(route);
-  const [isRestored, setRestored] = useState(() => store.getState().drafts.has(draftKey));
-  const [parts] = useState(() => {
+  const [restored, setRestored] = useState(() => store.getState().drafts.get(draftKey));
+  const [parts, setParts] = useState(() => {
     const state = store.getState();
     return mapValues(describeParts(state), (part, entity) => openPart(entity, part, state.records, state.drafts.get(draftKey)));
   });
@@ -66,7 +72,7 @@ export function useRecordForm(describeParts) {
     [draft, fields, parts, route],
   );
 
-  useEffect(() => void (isRestored && fields.trigger(badlyTyped(fields.getValues(), parts))), [fields, isRestored, parts]);
+  useEffect(() => void (restored && fields.trigger(badlyTyped(fields.getValues(), parts))), [fields, restored, parts]);
 
   const hasInput = useCallback(() => touchedEntities(parts, fields.getValues()).length > 0, [fields, parts]);
   useEffect(
@@ -86,6 +92,14 @@ export function useRecordForm(describeParts) {
   }
 
   const [entity, subject] = Object.entries(parts)[0];
+  useHandOver({
+    draftKey,
+    entity,
+    subject,
+    flush: draft.flush,
+    ownDraft: () => draftOf(route, parts, fields.getValues()),
+    close: () => !isClosing.current && (isClosing.current = true),
+  });
   const isStored = useSelector((state) => !subject.original || state.records[entity].has(subject.id));
   const readEdits = () => mapValues(parts, (part, name) => toEdit(name, part, fields.getValues(name), store.getState().records));
   return {
@@ -95,11 +109,12 @@ export function useRecordForm(describeParts) {
     isNew: !subject.original,
     isMissing: subject.isMissing,
     wasDeleted: !isStored,
-    isRestored,
+    draftNote: restored && (restored.note ?? DRAFT_NOTE),
     hasInput,
     readEdits,
     commit,
     originalOf: (name) => parts[name].original,
+    initialOf: (name) => parts[name].initial,
     isTouched: (name) => isTouched(parts[name], fields.getValues(name)),
 
     /** `toEdits` gets each part's edit by entity, and gives those to save. `onSaved` runs after the commit. */
@@ -114,7 +129,9 @@ export function useRecordForm(describeParts) {
       fields.reset(mapValues(parts, ({ initial }) => initial));
       draft.note(() => null);
       draft.flush();
-      setRestored(false);
+      setRestored(null);
+      // What points at the discarded record must not reach the next one typed here.
+      setParts(mapValues(parts, (part) => (part.original ? part : { ...part, id: newId() })));
     },
   };
 }

@@ -1,41 +1,52 @@
 import { useWatch } from 'react-hook-form';
-import { useStore } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { FormPage } from '#components/form/FormPage.js';
-import { FormExhibition } from '#components/form/FormRelations.js';
+import { FormExhibition, FormExhibitor } from '#components/form/FormRelations.js';
+import { useBoothFlow } from '#components/form/useBoothFlow.js';
 import { useRecordForm } from '#components/form/useRecordForm.js';
 import { Section } from '#components/Page.js';
-import { useBoothFlow } from '#components/form/useBoothFlow.js';
+import { offerInTalks } from '#store/commands/meetAgain.js';
 import { useRecord } from '#store/records/selectors.js';
-import { MeetingFields } from './MeetingFields.js';
-import { boothAt, followPlace, keepActionOpen, meetingDefaults } from './meetings.js';
+import { MeetingFields, WhereMet } from './MeetingFields.js';
+import { boothAt, meetingEdits, meetingExtras } from './meetings.js';
 
 /** Takes `{ id }`, or for a new meeting `{ contactId, exhibitionId?, exhibitorId? }`. With an exhibitor, the booth's flow goes on. */
 export function MeetingEditScreen({ route: { params = {} } }) {
+  const dispatch = useDispatch();
   const store = useStore();
-  const form = useRecordForm(({ records }) => ({ meeting: { id: params.id, defaults: meetingDefaults(records, params) } }));
-  const { control, getValues, setValue } = form.fields;
-  const contactId = useWatch({ control, name: 'meeting.contactId' });
+  const form = useRecordForm(({ records }) => ({ meeting: { id: params.id, defaults: params, extras: meetingExtras(records) } }));
+  const { control, setValue } = form.fields;
+  const [contactId, exhibitionId, exhibitorId] = useWatch({
+    control,
+    name: ['meeting.contactId', 'meeting.exhibitionId', 'meeting.exhibitorId'],
+  });
   const contact = useRecord('contact', contactId);
-  const stored = form.originalOf('meeting');
-  const opened = stored ? { exhibitionId: stored.exhibitionId, exhibitorId: contact?.exhibitorId } : params;
-  const { nextProduct, nextBooth } = useBoothFlow().stepsFrom(({ meeting: { fields } }) => ({
-    ...boothAt(opened, fields.exhibitionId ?? opened.exhibitionId),
+  const { nextProduct, nextBooth } = useBoothFlow().stepsFrom(() => ({
+    exhibitionId: exhibitionId || params.exhibitionId,
+    exhibitorId: exhibitorId || undefined,
     contactId,
   }));
   // The meeting is what says that the person was here, so it is saved even with nothing typed.
   const boothFlow = [nextBooth, nextProduct].map((step) => ({ ...step, canSkip: false }));
 
-  function moveTo(show) {
-    const { place, exhibitionId } = getValues('meeting');
-    const move = { from: boothAt(opened, exhibitionId), to: boothAt(opened, show), opened, stored };
-    setValue('meeting.place', followPlace(store.getState().records, place, move));
-  }
-
   return (
-    <FormPage form={form} toEdits={({ meeting }) => [keepActionOpen(meeting)]} nextSteps={params.exhibitorId ? boothFlow : []}>
+    <FormPage
+      form={form}
+      toEdits={({ meeting }) => meetingEdits(store.getState().records, meeting)}
+      onSaved={() => form.isNew && dispatch(offerInTalks(contactId))}
+      nextSteps={params.exhibitorId ? boothFlow : []}
+    >
       <Section title={contact ? `Meeting with ${contact.name}` : 'Meeting'}>
         <MeetingFields form={form} exhibitionField="meeting.exhibitionId" />
-        <FormExhibition name="meeting.exhibitionId" canBeEmpty beforeChange={moveTo} />
+      </Section>
+      <Section title="Where">
+        <WhereMet booth={{ exhibitionId, exhibitorId }} />
+        <FormExhibition
+          name="meeting.exhibitionId"
+          canBeEmpty
+          beforeChange={(show) => setValue('meeting.exhibitorId', boothAt(form.initialOf('meeting'), show).exhibitorId)}
+        />
+        <FormExhibitor name="meeting.exhibitorId" exhibitionField="meeting.exhibitionId" />
       </Section>
     </FormPage>
   );

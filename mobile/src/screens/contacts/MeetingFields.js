@@ -1,40 +1,56 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { DateField } from '#components/fields/DateField';
-import { DueDateChips } from '#components/followUp/DueDateChips.js';
-import { FormText } from '#components/form/inputs.js';
-import { useField } from '#components/form/useField.js';
+import { useSelector } from 'react-redux';
+import { actionText } from '#common/followUps/rules.js';
+import { placeAt } from '#common/records/booths.js';
 import { Toggle } from '#components/fields/Toggle.js';
+import { DueDateChips } from '#components/followUp/DueDateChips.js';
+import { RecentActionChips } from '#components/followUp/RecentActionChips.js';
+import { FormDate, FormText } from '#components/form/inputs.js';
+import { useField } from '#components/form/useField.js';
 import { isDone } from './meetings.js';
 
-/** The due date and, for an action that was done, a switch to open it again. A new due date opens it too. */
-function DueDate({ exhibitionField, original }) {
-  const due = useField('meeting.nextActionDue');
-  const done = useField('meeting.nextActionDoneAt');
-  function setDue(day) {
-    due.onChange(day);
-    if (day && done.value) done.onChange('');
-  }
-  return (
-    <>
-      <DateField value={due.value} onChange={setDue} {...due.look} />
-      <DueDateChips exhibitionId={useWatch({ name: exhibitionField })} value={due.value} onChange={setDue} />
-      {isDone(original) && (
-        <Toggle
-          label="Next action done"
-          isOn={Boolean(done.value)}
-          onChange={(isOn) => done.onChange(isOn ? original.nextActionDoneAt : '')}
-        />
-      )}
-    </>
-  );
+function ActionChips() {
+  const { value, onChange } = useField('meeting.nextAction');
+  return <RecentActionChips value={value} onChange={onChange} />;
 }
 
-/** The meeting block of a `form`. `exhibitionField` names its field that holds the show. */
+function DueChips({ exhibitionField }) {
+  const { value, onChange } = useField('meeting.nextActionDue');
+  return <DueDateChips exhibitionId={useWatch({ name: exhibitionField })} value={value} onChange={onChange} />;
+}
+
+/** Switching it off opens the action again. */
+function FinishedAction({ meeting }) {
+  const { value, onChange } = useField('meeting.nextActionDoneAt');
+  const change = (isOn) => onChange(isOn ? meeting.nextActionDoneAt : '');
+  return <Toggle label={`Done: ${actionText(meeting)}`} isOn={Boolean(value)} onChange={change} />;
+}
+
+/** What was agreed and said, in a `form`. `exhibitionField` names its field that holds the show. */
 export const MeetingFields = ({ form, exhibitionField }) => (
   <>
-    <FormText name="meeting.place" next="meeting.discussion" />
+    {isDone(form.originalOf('meeting')) && <FinishedAction meeting={form.originalOf('meeting')} />}
+    <FormText name="meeting.nextAction" next="meeting.discussion" />
+    <ActionChips />
+    <FormDate name="meeting.nextActionDue" />
+    <DueChips exhibitionField={exhibitionField} />
     <FormText name="meeting.discussion" />
-    <FormText name="meeting.nextAction" />
-    <DueDate exhibitionField={exhibitionField} original={form.originalOf('meeting')} />
   </>
 );
+
+/** Shows the `booth` and its show, as they are named now, until the user writes something else. */
+export function WhereMet({ booth }) {
+  const { value, onChange } = useField('meeting.place');
+  const derived = useSelector((state) => placeAt(state.records, booth));
+  const [isEmptied, setEmptied] = useState(false);
+
+  function change(text) {
+    setEmptied(!text);
+    onChange(text === derived ? '' : text);
+  }
+
+  return (
+    <FormText name="meeting.place" value={value || (isEmptied ? '' : derived)} placeholder={derived} onChangeText={change} />
+  );
+}

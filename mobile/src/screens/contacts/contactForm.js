@@ -1,81 +1,108 @@
-// The contact form edits a person and their latest meeting together.
-import { ENTITIES } from '#common/records/entities.js';
-import { hasAction, newestFirst } from '#common/followUps/rules.js';
-import { digitsOf, fold } from '#common/text.js';
-import { NONE, selectMeetingsByContact } from '#store/records/selectors.js';
-import { followPlace, keepActionOpen, meetingDefaults, placeAt } from './meetings.js';
+// The contact form edits a person and their latest meeting together. A new person may turn out to be known already.
+import { latestMeeting } from '#common/followUps/rules.js';
+import { boothOfMeeting } from '#common/records/booths.js';
+import { withNotes } from '#common/records/combine.js';
+import { changing, linkEdit, removing } from '#common/records/edits.js';
+import { offersFor, updateAfterMeeting } from '#common/records/metAgain.js';
+import { placingEdit } from '#common/records/move.js';
+import { selectCompanyOf } from '#store/indexes/booths.js';
+import { selectTags, spellAsKnown } from '#store/indexes/tags.js';
+import { NONE, selectLinksByContact, selectMeetingsByContact } from '#store/records/selectors.js';
+import { meetingEdits, meetingExtras } from './meetings.js';
 
 // Stands in for the contact until the form is saved.
 const NO_CONTACT_YET = '00000000-0000-0000-0000-000000000000';
 
+/**
+ * The form's own values: the `knownId` of the person who is being met again, the `answers` to the changes offered for them,
+ * text that is `pasted` and not yet placed, and whether a contact that is given another show `wasMisfiled`.
+ */
+const EXTRAS = { knownId: '', answers: {}, pasted: '', wasMisfiled: false };
+
+const meetingsOf = (state, id) => selectMeetingsByContact(state).get(id) ?? NONE;
+
+export const companyAt = (records, { exhibitorId }) => records.exhibitor.get(exhibitorId)?.company;
+
 export function contactParts(state, { id, exhibitionId, exhibitorId }) {
   const { records } = state;
-  if (!id) {
-    return {
-      contact: { defaults: { exhibitionId, exhibitorId, company: records.exhibitor.get(exhibitorId)?.company } },
-      meeting: { defaults: meetingDefaults(records, { contactId: NO_CONTACT_YET, exhibitionId, exhibitorId }) },
-    };
-  }
-  const [latest] = newestFirst(selectMeetingsByContact(state).get(id) ?? NONE);
   return {
-    contact: { id },
-    meeting: { id: latest?.id, defaults: meetingDefaults(records, { ...records.contact.get(id), contactId: id }) },
+    contact: {
+      id,
+      defaults: { exhibitionId, exhibitorId, company: companyAt(records, { exhibitorId }) },
+      extras: (contact) => ({ ...EXTRAS, ...(contact && { company: selectCompanyOf(state, contact) ?? '' }) }),
+    },
+    meeting: {
+      id: id && latestMeeting(meetingsOf(state, id))?.id,
+      defaults: { contactId: id ?? NO_CONTACT_YET },
+      extras: meetingExtras(records),
+    },
   };
 }
 
-/**
- * The form's values that follow when its show or booth becomes `to`, by name: those that were prefilled from the old one, and
- * the show of a meeting that was there. `opened` is the booth that the form started at, and `stored` its meeting then.
- */
-export function followBooth(records, { contact, meeting }, to, { opened, stored }) {
-  const companyAt = ({ exhibitorId }) => records.exhibitor.get(exhibitorId)?.company;
-  const isCompanyPrefilled = ['', companyAt(contact), companyAt(opened)].includes(contact.company);
-  const wasThere = !stored || (stored.exhibitionId && stored.exhibitionId === opened.exhibitionId);
-  return {
-    'contact.exhibitorId': to.exhibitorId,
-    'contact.company': (isCompanyPrefilled && companyAt(to)) || contact.company,
-    ...(wasThere && {
-      'meeting.exhibitionId': to.exhibitionId || (stored?.exhibitionId ?? ''),
-      'meeting.place': followPlace(records, meeting.place, { from: contact, to, opened, stored }),
-    }),
-  };
+/** The company once the form's booth becomes `to`. It follows, unless the user wrote it. `opened` is the form's first booth. */
+export function companyAfterMove(records, typed, to, opened) {
+  const isPrefilled = ['', companyAt(records, typed), companyAt(records, opened)].includes(typed.company);
+  return (isPrefilled && companyAt(records, to)) || typed.company;
 }
 
-/** Whether the meeting block holds more than its prefill. */
-export const isMeetingWritten = (records, { contact, meeting }) =>
-  Boolean(meeting.discussion.trim() || hasAction(meeting)) || !['', placeAt(records, contact)].includes(meeting.place.trim());
+/** Whether a meeting was at the show and booth that the `stored` contact is filed under. */
+export function wasWhereFiled(records, stored, meeting) {
+  const booth = boothOfMeeting(records, meeting);
+  return (
+    Boolean(meeting.exhibitionId) && meeting.exhibitionId === stored.exhibitionId && (!booth || booth.id === stored.exhibitorId)
+  );
+}
 
-/** A new contact gets a meeting if its block says anything. A stored contact's meeting is saved only `withMeeting`. */
-export function toContactEdits(contact, meeting, { withMeeting }) {
-  if (contact.original) return withMeeting ? [contact, keepActionOpen(meeting)] : [contact];
-  const { place, discussion } = meeting.fields;
-  if (!(place || discussion || hasAction(meeting.fields))) return [contact];
+/** Another booth of the same show is a correction. Another show is one only if the user says so: else they met again there. */
+export const isCorrection = (stored, typed) =>
+  typed.exhibitionId === stored.exhibitionId
+    ? typed.exhibitorId !== (stored.exhibitorId ?? '')
+    : Boolean(typed.exhibitionId) && typed.wasMisfiled;
+
+/** The known person as the form shows them, and the changes to them that are on offer. Null if it is a new person. */
+export function selectMetAgain(state, typed, given) {
+  const stored = state.records.contact.get(typed.knownId);
+  if (!stored) return null;
+  const known = { ...stored, company: selectCompanyOf(state, stored) };
+  const offers = offersFor(known, given, { answers: typed.answers, boothCompany: companyAt(state.records, typed) });
+  return { stored, known, offers };
+}
+
+function newContactEdits(state, typed, contact, meeting) {
+  const { exhibitionId, exhibitorId } = contact.fields;
+  const metAgain = selectMetAgain(state, typed, contact.fields);
+  if (!metAgain) return [contact, ...meetingEdits(state.records, meeting, { exhibitionId, exhibitorId, contactId: contact.id })];
+
+  const { stored, known, offers } = metAgain;
+  const { fields, declined } = updateAfterMeeting(known, contact.fields, offers);
+  const discussion = withNotes(meeting.fields.discussion, declined);
+  const waitingLinks = selectLinksByContact(state).get(contact.id) ?? NONE;
   return [
-    contact,
-    { ...meeting, fields: { ...meeting.fields, contactId: contact.id, exhibitionId: contact.fields.exhibitionId ?? null } },
+    changing('contact', stored, fields),
+    ...meetingEdits(state.records, meeting, { exhibitionId, exhibitorId, contactId: stored.id, discussion }),
+    ...waitingLinks.flatMap((link) => [removing('contactProduct', link), linkEdit(stored.id, link.productId)]),
   ];
 }
 
-const CARRIED_FIELDS = Object.keys(ENTITIES.contact.fields).filter((name) =>
-  ['line', 'list'].includes(ENTITIES.contact.fields[name].kind),
-);
+function storedContactEdits(state, typed, contact, meeting) {
+  const { records } = state;
+  const stored = records.contact.get(contact.id) ?? contact.original;
+  const liveId = (entity) => records[entity].get(typed[`${entity}Id`])?.id ?? null;
+  const booth = { exhibitionId: liveId('exhibition'), exhibitorId: liveId('exhibitor') };
+  const isMoved = 'exhibitionId' in contact.fields || 'exhibitorId' in contact.fields;
+  const moves = (isMoved ? meetingsOf(state, contact.id) : NONE)
+    .filter((one) => wasWhereFiled(records, stored, one))
+    .map((one) => placingEdit(records, one, isCorrection(stored, typed) ? booth : {}));
+  return [contact, ...moves, ...(meeting ? meetingEdits(records, meeting, meeting.original ? {} : booth) : [])];
+}
 
-/**
- * The meeting form's values for a person who turned out to be `known` already. What was typed about them that is news goes
- * into the discussion, as does an `earlier` draft of that form.
- */
-export function asMeetingWith(known, { contact, meeting }, earlier = {}) {
-  const news = CARRIED_FIELDS.flatMap((name) => {
-    const keyOf = name === 'phones' ? digitsOf : (value) => fold(value.trim());
-    const had = [known[name] ?? []].flat().map(keyOf);
-    const added = [contact[name]].flat().filter((value) => value.trim() && !had.includes(keyOf(value)));
-    return added.length ? `${ENTITIES.contact.fields[name].label}: ${added.join(', ')}` : [];
-  });
-  const paragraphs = [earlier.discussion, earlier.nextAction, meeting.discussion, contact.notes, news.join('\n')];
-  return {
-    ...meeting,
-    contactId: known.id,
-    exhibitionId: contact.exhibitionId,
-    discussion: paragraphs.filter(Boolean).join('\n\n'),
+/** The edits that save the form, from its `typed` contact and each part's edit. `meeting` is null if it is to stay as it is. */
+export function toContactEdits(state, typed, contact, meeting) {
+  const { tags } = contact.fields;
+  const fields = {
+    ...contact.fields,
+    ...(tags && { tags: spellAsKnown(tags, selectTags(state)) }),
+    ...(typed.pasted && { notes: withNotes(contact.fields.notes, typed.pasted) }),
   };
+  return (contact.original ? storedContactEdits : newContactEdits)(state, typed, { ...contact, fields }, meeting);
 }

@@ -1,16 +1,19 @@
-import { hasAction } from '#common/followUps/rules.js';
-import { formatStand, joinParts } from '#words/format.js';
+// The meeting block, which the contact form and the meeting form share.
+import { hasAction, isBlank } from '#common/followUps/rules.js';
+import { boothOfMeeting, typedPlace } from '#common/records/booths.js';
+import { adding, removing } from '#common/records/edits.js';
+import { placingEdit } from '#common/records/move.js';
+import { newId } from '#services/ids.js';
 
-/** "Where met" as it is prefilled. */
-export const placeAt = (records, { exhibitionId, exhibitorId }) =>
-  joinParts(formatStand(records.exhibitor.get(exhibitorId)), records.exhibition.get(exhibitionId)?.name);
+export const isDone = (meeting) => Boolean(meeting?.nextActionDoneAt) && hasAction(meeting);
 
-/** A new meeting starts at the show and the booth where it is being noted. */
-export const meetingDefaults = (records, { contactId, ...booth }) => ({
-  contactId,
-  exhibitionId: records.exhibition.get(booth.exhibitionId)?.id,
-  place: placeAt(records, booth),
-});
+/** "Where met" holds only what the user wrote. A finished action leaves its boxes free for the next one. */
+export const meetingExtras = (records) => (meeting) =>
+  meeting && {
+    place: typedPlace(records, meeting) ?? '',
+    exhibitorId: boothOfMeeting(records, meeting)?.id ?? '',
+    ...(isDone(meeting) && { nextAction: '', nextActionDue: '' }),
+  };
 
 /** A form's booth once its show is this one: the booth that it `opened` at, or none. */
 export const boothAt = (opened, exhibitionId) => ({
@@ -18,22 +21,22 @@ export const boothAt = (opened, exhibitionId) => ({
   exhibitorId: (exhibitionId === opened.exhibitionId && opened.exhibitorId) || '',
 });
 
-/**
- * "Where met" after a form's move `from` one booth `to` another. It follows, unless the user wrote it. That of a `stored` meeting
- * is never blanked, and comes back when the form returns to where it `opened`.
- */
-export function followPlace(records, place, { from, to, opened, stored }) {
-  function placeFor(booth) {
-    if (!stored) return placeAt(records, booth);
-    const isPrefill = [opened, { exhibitionId: opened.exhibitionId }].some((start) => placeAt(records, start) === stored.place);
-    const hasMoved = ['exhibitionId', 'exhibitorId'].some((name) => booth[name] && booth[name] !== opened[name]);
-    return isPrefill && hasMoved ? placeAt(records, booth) : (stored.place ?? '');
+function storedMeetingEdits(edit) {
+  const { original } = edit;
+  const { nextAction, nextActionDue, ...others } = edit.fields;
+  if (isDone(original)) {
+    const action = { contactId: original.contactId, nextAction, nextActionDue };
+    return [{ ...edit, fields: others }, ...(hasAction(action) ? [adding('meeting', newId(), action)] : [])];
   }
-  return place === placeFor(from) ? placeFor(to) : place;
+  if (isBlank({ ...original, ...edit.fields })) return [removing('meeting', original)];
+  // An action that the form showed as open is open once written, even if another device has closed it meanwhile.
+  return [hasAction(edit.fields) ? { ...edit, fields: { ...edit.fields, nextActionDoneAt: null } } : edit];
 }
 
-export const isDone = (meeting) => Boolean(meeting?.nextActionDoneAt) && hasAction(meeting);
-
-/** An action that the form showed as open is open once written, even if another device has closed it meanwhile. */
-export const keepActionOpen = (edit) =>
-  hasAction(edit.fields) && !isDone(edit.original) ? { ...edit, fields: { ...edit.fields, nextActionDoneAt: null } } : edit;
+/** The edits that save a meeting block, with `fields` laid over it. A meeting that says nothing is not kept. */
+export function meetingEdits(records, edit, fields) {
+  const typed = { ...edit.fields, ...fields };
+  if (!edit.original) return isBlank(typed) ? [] : [{ ...edit, fields: { ...typed, place: typedPlace(records, typed) } }];
+  const isMoved = 'exhibitionId' in typed || 'exhibitorId' in typed;
+  return storedMeetingEdits({ ...edit, fields: isMoved ? placingEdit(records, edit.original, typed).fields : typed });
+}

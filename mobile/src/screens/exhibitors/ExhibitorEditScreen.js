@@ -1,66 +1,119 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useDispatch, useSelector } from 'react-redux';
-import { findSameStand } from '#common/search/duplicates.js';
-import { Button } from '#components/Button.js';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { formatStand } from '#common/records/booths.js';
+import { fillInAndNote } from '#common/records/combine.js';
+import { changing } from '#common/records/edits.js';
+import { moveExhibitorEdits } from '#common/records/move.js';
+import { ConfirmDialog } from '#components/Dialog.js';
 import { FormPage, SideBySide } from '#components/form/FormPage.js';
+import { FormExhibition } from '#components/form/FormRelations.js';
 import { FormCode, FormText, PROPER_NAME, Suggestions, VERBATIM } from '#components/form/inputs.js';
 import { useRecordForm } from '#components/form/useRecordForm.js';
-import { Notice } from '#components/Notice.js';
 import { Section } from '#components/Page.js';
-import { formatStand } from '#words/format.js';
-import { COUNTRY_OPTIONS } from '#words/isoLists.js';
+import { NextPlannedBooth } from '#components/records/NextPlannedBooth.js';
+import { Text } from '#components/Text.js';
+import { selectExhibitorsByExhibition } from '#store/records/selectors.js';
 import { rememberChoices, selectRecent } from '#store/session/preferences.js';
-import { selectExhibitorsByExhibition, useGroup } from '#store/records/selectors.js';
+import { COUNTRY_OPTIONS } from '#words/isoLists.js';
+import { CompanySuggestions, TypedEarlierBooth } from './KnownCompanies.js';
+import { SameStandNotice } from './SameStandNotice.js';
 
 const CODE = { autoCapitalize: 'characters', autoCorrect: false };
 
 // One show's halls mean nothing at the next.
 const hallsAt = (exhibitionId) => `hall/${exhibitionId}`;
 
-function SameStandNotice({ id, onOpen }) {
-  const [exhibitionId, hall, booth] = useWatch({ name: ['exhibitor.exhibitionId', 'exhibitor.hall', 'exhibitor.booth'] });
-  const twin = findSameStand({ id, hall, booth }, useGroup(selectExhibitorsByExhibition, exhibitionId));
-  if (!twin) return null;
-  return (
-    <Notice icon="content-duplicate" message={`${twin.company} is already at ${formatStand(twin)}.`}>
-      <Button mode="text" label="Open it" onPress={() => onOpen(twin)} />
-    </Notice>
-  );
-}
-
+/** Takes `{ id }`, or for a new exhibitor `{ exhibitionId }`. */
 export function ExhibitorEditScreen({ navigation, route }) {
   const dispatch = useDispatch();
+  const store = useStore();
   const { id, exhibitionId: showForNew } = route.params ?? {};
   const form = useRecordForm((state) => ({
     exhibitor: { id, defaults: { exhibitionId: showForNew, hall: selectRecent(state, hallsAt(showForNew))[0] } },
   }));
-  const exhibitionId = useWatch({ control: form.fields.control, name: 'exhibitor.exhibitionId' });
+  const { control, getValues, setFocus, setValue } = form.fields;
+  const exhibitionId = useWatch({ control, name: 'exhibitor.exhibitionId' });
   const isLatest = useSelector((state) => selectExhibitorsByExhibition(state).get(exhibitionId)?.at(-1).id === id);
   const halls = useSelector((state) => selectRecent(state, hallsAt(exhibitionId)));
+  const [handingOver, setHandingOver] = useState(null);
 
-  const boothFlow = {
-    afterSave: { go: () => navigation.replace('ExhibitorDetail', { id: form.id }) },
-    nextSteps: [{ label: 'Next: contact', go: () => navigation.replace('ContactEdit', { exhibitionId, exhibitorId: form.id }) }],
+  const goOn = {
+    toBooth: (exhibitorId) => navigation.replace('ExhibitorDetail', { id: exhibitorId }),
+    toContact: (exhibitorId) => navigation.replace('ContactEdit', { exhibitionId, exhibitorId }),
   };
+
+  async function leaveFor({ twin, go, edits }) {
+    setHandingOver(null);
+    if (await form.commit(edits)) go(twin.id);
+  }
+
+  /** Drops this form for the exhibitor that the show has already. Details that would be lost are offered to it first. */
+  function giveWayTo(twin, go) {
+    const { website, country, notes } = form.readEdits().exhibitor.fields;
+    const fields = fillInAndNote('exhibitor', twin, { website, country, notes });
+    if (Object.keys(fields).length) setHandingOver({ twin, go, edits: [changing('exhibitor', twin, fields)] });
+    else leaveFor({ twin, go, edits: [] });
+  }
+
+  function takeCompany(known) {
+    if (known.exhibitionId === exhibitionId) return giveWayTo(known, goOn.toBooth);
+    setValue('exhibitor.company', known.company, { shouldValidate: true });
+    for (const name of ['website', 'country'])
+      setValue(`exhibitor.${name}`, getValues(`exhibitor.${name}`) || (known[name] ?? ''));
+    return setFocus('exhibitor.hall');
+  }
+
+  function toEdits({ exhibitor }) {
+    const movedTo = exhibitor.original && exhibitor.fields.exhibitionId;
+    return [exhibitor, ...(movedTo ? moveExhibitorEdits(store.getState().records, exhibitor.original, movedTo) : [])];
+  }
+
   // Correcting an earlier booth says nothing about where the user is now.
   const remember = ({ exhibitor: { fields } }) =>
     dispatch(rememberChoices({ [hallsAt(exhibitionId)]: (form.isNew || isLatest) && fields.hall, country: fields.country }));
+  const boothFlow = {
+    afterSave: { go: () => goOn.toBooth(form.id) },
+    nextSteps: [{ label: 'Next: contact', go: () => goOn.toContact(form.id) }],
+    notice: !form.draftNote && (
+      <NextPlannedBooth exhibitionId={exhibitionId} onPick={(planned) => giveWayTo(planned, goOn.toContact)} />
+    ),
+  };
   return (
-    <FormPage form={form} onSaved={remember} {...(form.isNew && boothFlow)}>
+    <FormPage form={form} toEdits={toEdits} onSaved={remember} {...(form.isNew && boothFlow)}>
       <Section title="Booth">
         <FormText name="exhibitor.company" next="exhibitor.hall" {...PROPER_NAME} autoFocus={form.isNew} />
+        {form.isNew && <CompanySuggestions onTake={takeCompany} />}
         <SideBySide>
           <FormText name="exhibitor.hall" next="exhibitor.booth" selectTextOnFocus {...CODE} />
           <FormText name="exhibitor.booth" next="exhibitor.website" {...CODE} />
         </SideBySide>
         {halls.length > 1 && <Suggestions name="exhibitor.hall" values={halls} toLabel={(hall) => formatStand({ hall })} />}
-        <SameStandNotice id={form.id} onOpen={(twin) => navigation.push('ExhibitorDetail', { id: twin.id })} />
+        <SameStandNotice
+          id={form.id}
+          onOpen={(twin) => (form.isNew ? giveWayTo(twin, goOn.toBooth) : navigation.push('ExhibitorDetail', { id: twin.id }))}
+        />
+        {form.isNew && <TypedEarlierBooth />}
       </Section>
       <Section title="Details">
         <FormText name="exhibitor.website" next="exhibitor.notes" inputMode="url" {...VERBATIM} />
         <FormCode name="exhibitor.country" list="country" options={COUNTRY_OPTIONS} />
         <FormText name="exhibitor.notes" />
+        {!form.isNew && <FormExhibition name="exhibitor.exhibitionId" />}
+        {!form.isNew && exhibitionId !== form.initialOf('exhibitor').exhibitionId && (
+          <Text tone="subtle">Its people, their meetings here and its products move with it.</Text>
+        )}
       </Section>
+      {handingOver && (
+        <ConfirmDialog
+          title={`Open ${handingOver.twin.company}?`}
+          message="The website, country and notes that you typed are added to it."
+          confirmLabel="Add and open"
+          isDanger={false}
+          onConfirm={() => leaveFor(handingOver)}
+          onDismiss={() => setHandingOver(null)}
+        />
+      )}
     </FormPage>
   );
 }

@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import { exhibitionOn } from '#common/cards/scannedCard.js';
+import { sameContent } from '#common/records/validation.js';
 import { Button } from '#components/Button.js';
 import { EmptyState } from '#components/EmptyState.js';
 import { Notice } from '#components/Notice.js';
@@ -9,8 +10,13 @@ import { Page } from '#components/Page.js';
 import { selectToday } from '#store/session/calendar.js';
 import { lookUpCard } from '#store/records/ownCard.js';
 import { selectExhibitionList } from '#store/records/selectors.js';
+import { showError } from '#store/session/feedback.js';
+import { detailsToFill } from '../contacts/pastedDetails.js';
+import { cardDraft, contactDraft, drop, keep, selectScanDrafts, withTyped } from './scanDrafts.js';
 import { Scanner } from './Scanner.js';
 import { ScanPreview } from './ScanPreview.js';
+
+const SCANNING = { step: 'scanning' };
 
 /** The show that is on today, unless the user has chosen otherwise today. */
 function useExhibitionChoice() {
@@ -25,52 +31,64 @@ const Checking = () => <EmptyState icon="card-search-outline" title="Card read" 
 
 export function ScanCardScreen({ navigation }) {
   const dispatch = useDispatch();
+  const store = useStore();
   const [exhibitionId, chooseExhibition] = useExhibitionChoice();
-  const [step, setStep] = useState('scanning');
-  const [unsaved, setUnsaved] = useState(null);
-  const [saved, setSaved] = useState(null);
+  const waiting = useSelector(selectScanDrafts, shallowEqual);
+  const [{ step, draft, saved }, setScan] = useState(SCANNING);
   // The camera goes on reporting a code until it is off the screen.
   const isLookingUp = useRef(false);
 
   // Coming back starts at the camera. A card that was not saved is still on offer, as its owner may have walked on.
-  useFocusEffect(useCallback(() => () => setStep('scanning'), []));
+  useFocusEffect(useCallback(() => () => setScan(SCANNING), []));
 
-  async function open(card) {
+  async function open(code) {
     if (isLookingUp.current) return;
     isLookingUp.current = true;
-    setStep('checking');
+    setScan({ step: 'checking' });
     // Nothing shows until the server has had its say, since it may know that a field is now off.
-    setUnsaved(await dispatch(lookUpCard(card)));
-    setStep((now) => (now === 'checking' ? 'preview' : now));
+    const card = await dispatch(lookUpCard(code));
+    const kept = selectScanDrafts(store.getState()).find((one) => sameContent(one.card, card)) ?? cardDraft(card, exhibitionId);
+    await dispatch(keep(kept));
+    setScan((now) => (now.step === 'checking' ? { step: 'preview', draft: kept } : now));
     isLookingUp.current = false;
   }
 
-  function discard() {
-    setUnsaved(null);
-    setStep('scanning');
+  function change(values) {
+    const changed = withTyped(draft, values);
+    if ('exhibitionId' in values) chooseExhibition(values.exhibitionId);
+    dispatch(keep(changed));
+    setScan({ step, draft: changed });
   }
 
-  function finish(contact) {
-    setUnsaved(null);
-    setSaved(contact);
-    setStep('saved');
+  function discard(one) {
+    dispatch(drop(one));
+    setScan(SCANNING);
   }
 
-  function addMeeting({ id }) {
-    discard();
-    navigation.navigate('MeetingEdit', { contactId: id, ...(exhibitionId && { exhibitionId }) });
+  const openForm = ({ route }) => navigation.navigate(route.name, route.params);
+
+  async function continueInForm(one) {
+    if (await dispatch(keep(one))) openForm(one);
+    else dispatch(showError('This device could not store these details. Free some space and try again.'));
+  }
+
+  async function typeIn(code) {
+    if (!code) return openForm({ route: { name: 'ContactEdit', params: exhibitionId ? { exhibitionId } : {} } });
+    const details = await detailsToFill(code).catch(({ message }) => void dispatch(showError(message)));
+    return continueInForm(contactDraft({ ...details, exhibitionId }));
   }
 
   if (step === 'checking') return <Checking />;
   if (step === 'preview') {
     return (
       <ScanPreview
-        fields={unsaved}
-        exhibitionId={exhibitionId}
-        onChooseExhibition={chooseExhibition}
-        onSaved={finish}
-        onAddMeeting={addMeeting}
-        onDiscard={discard}
+        draft={draft}
+        onChange={change}
+        onSaved={(contact) => setScan({ step: 'saved', saved: contact })}
+        onAddMeeting={({ id, name }) =>
+          continueInForm({ ...withTyped(draft, { knownId: id, name: draft.title || name }), card: null })
+        }
+        onDiscard={() => discard(draft)}
       />
     );
   }
@@ -79,19 +97,25 @@ export function ScanCardScreen({ navigation }) {
       <Page>
         <EmptyState icon="account-check-outline" title="Contact saved" hint={`What did you discuss with ${saved.name}?`}>
           <Button icon="pencil-outline" label="Add notes" onPress={() => navigation.navigate('ContactEdit', { id: saved.id })} />
-          <Button mode="text" label="Scan another" onPress={discard} />
+          <Button mode="text" label="Scan another" onPress={() => setScan(SCANNING)} />
         </EmptyState>
       </Page>
     );
   }
   return (
-    <Scanner exhibitionId={exhibitionId} onCard={open}>
-      {unsaved && (
-        <Notice tone="warning" message={`${unsaved.name ?? 'The last card'} has not been saved.`}>
-          <Button mode="text" label="Discard" onPress={discard} />
-          <Button mode="text" label="Open" onPress={() => setStep('preview')} />
+    <Scanner
+      onCard={open}
+      onTypeIn={typeIn}
+      waiting={waiting.map((one) => (
+        <Notice key={one.parts.contact.id} tone="warning" message={`${one.title || 'A card'} has not been saved.`}>
+          {one.card && <Button mode="text" label="Discard" onPress={() => discard(one)} />}
+          <Button
+            mode="text"
+            label="Open"
+            onPress={() => (one.card ? setScan({ step: 'preview', draft: one }) : openForm(one))}
+          />
         </Notice>
-      )}
-    </Scanner>
+      ))}
+    />
   );
 }

@@ -1,10 +1,9 @@
-import { useHeaderHeight } from '@react-navigation/elements';
-import { useMemo, useState } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { cardLine } from '#common/cards/publicCard.js';
 import { contactFromCard } from '#common/cards/scannedCard.js';
+import { derivedId } from '#common/followUps/history.js';
 import { adding } from '#common/records/edits.js';
+import { AboveKeyboard } from '#components/AboveKeyboard.js';
 import { Button } from '#components/Button.js';
 import { CardDetails } from '#components/publicCard/CardDetails.js';
 import { TextField } from '#components/fields/Field.js';
@@ -12,70 +11,65 @@ import { Page, Section } from '#components/Page.js';
 import { PlanUsage, useIsFull } from '#components/records/PlanUsage.js';
 import { Row } from '#components/Row.js';
 import { SelectField } from '#components/fields/SelectField';
-import { newId } from '#services/ids.js';
+import { draftKeyOf } from '#components/form/useDraft.js';
 import { save } from '#store/commands/save.js';
-import { selectExhibitionList } from '#store/records/selectors.js';
+import { selectExhibitionList, useRecord } from '#store/records/selectors.js';
 import { makeStyles } from '#theme/index.js';
-import { meetingDefaults } from '../contacts/meetings.js';
 import { SameContactNotice } from '../contacts/SameContactNotice.js';
 
 const NO_EXHIBITION = { value: '', label: 'No exhibition' };
 
 const useStyles = makeStyles(({ column, space }) => ({
-  screen: { flex: 1 },
   bar: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
   button: { flexGrow: 1 },
 }));
 
-/** A scanned card's approved `fields`, to be saved as a new contact who was met at the chosen exhibition. */
-export function ScanPreview({ fields, exhibitionId, onChooseExhibition, onSaved, onAddMeeting, onDiscard }) {
+/** A scanned card's `draft`, to be saved as a new contact who was met at the chosen exhibition. `onChange` gets typed values. */
+export function ScanPreview({ draft, onChange, onSaved, onAddMeeting, onDiscard }) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const store = useStore();
   const exhibitions = useSelector(selectExhibitionList);
   const isFull = useIsFull('contact');
-  const [typedName, setTypedName] = useState('');
-  // Made once, so that a second tap on Save writes the same records.
-  const [ids] = useState(() => ({ contact: newId(), meeting: newId() }));
-  const contact = useMemo(() => contactFromCard(fields), [fields]);
-  const name = fields.name ?? cardLine(typedName);
+  const { id, typed } = draft.parts.contact;
+  const exhibitionId = useRecord('exhibition', typed.exhibitionId)?.id;
+  const contact = { ...contactFromCard(draft.card), name: cardLine(typed.name), exhibitionId };
 
+  // Both ids are fixed, so that a second tap on Save writes the same records.
   async function saveContact() {
-    const edits = [adding('contact', ids.contact, { ...contact, name, exhibitionId })];
-    const meeting = meetingDefaults(store.getState().records, { contactId: ids.contact, exhibitionId });
-    if (meeting.exhibitionId) edits.push(adding('meeting', ids.meeting, meeting));
-    if (await dispatch(save(edits))) onSaved({ id: ids.contact, name });
+    const edits = [adding('contact', id, contact)];
+    if (exhibitionId) edits.push(adding('meeting', derivedId(id, 'scanned'), { contactId: id, exhibitionId }));
+    if (await dispatch(save(edits, { draftKey: draftKeyOf(draft.route) }))) onSaved({ id, name: contact.name });
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useHeaderHeight()} style={styles.screen}>
+    <AboveKeyboard>
       <Page>
-        <PlanUsage entity="contact" keepsDraft={false} />
-        <SameContactNotice {...contact} id={ids.contact} onAddMeeting={onAddMeeting} />
+        <PlanUsage entity="contact" />
+        <SameContactNotice fields={{ ...contact, id }} onAddMeeting={onAddMeeting} />
         <Section title="Approved fields">
-          {!fields.name && (
+          {!draft.card.name && (
             <TextField
               label="Name"
               isRequired
               hint="This card has no name. Type one to save it."
               autoCapitalize="words"
-              value={typedName}
-              onChangeText={setTypedName}
+              value={typed.name}
+              onChangeText={(name) => onChange({ name })}
             />
           )}
-          <CardDetails fields={fields} />
+          <CardDetails fields={draft.card} />
           <SelectField
             label="Exhibition"
             value={exhibitionId ?? NO_EXHIBITION.value}
             options={[NO_EXHIBITION, ...exhibitions.map((exhibition) => ({ value: exhibition.id, label: exhibition.name }))]}
-            onChange={onChooseExhibition}
+            onChange={(chosen) => onChange({ exhibitionId: chosen })}
           />
         </Section>
       </Page>
       <Row wraps style={styles.bar}>
         <Button mode="outlined" label="Discard" style={styles.button} onPress={onDiscard} />
-        <Button label="Save contact" style={styles.button} disabled={isFull || !name} onPress={saveContact} />
+        <Button label="Save contact" style={styles.button} disabled={isFull || !contact.name} onPress={saveContact} />
       </Row>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

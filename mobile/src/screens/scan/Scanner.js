@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { decodeCard } from '#common/cards/scannedCard.js';
 import { Button } from '#components/Button.js';
@@ -20,23 +20,26 @@ const useStyles = makeStyles(() => ({
   buttons: { justifyContent: 'center' },
 }));
 
-/** Looks for a card by camera or NFC. Any other code leaves the camera running, since a booth is full of them. */
-export function Scanner({ exhibitionId, onCard, children }) {
+/**
+ * Looks for a card by camera or NFC. Any other code leaves the camera running, since a booth is full of them.
+ * `onTypeIn` gets the text of the last such code. `waiting` stands below, where any number of cards leave the camera in place.
+ */
+export function Scanner({ onCard, onTypeIn, waiting }) {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const [isForeign, setForeign] = useState(false);
+  const [foreign, setForeign] = useState(null);
+  const isForeign = foreign !== null;
   const [isReadingTag, setReadingTag] = useState(false);
 
   const isFocused = useIsFocused();
   if (!isFocused && (isForeign || isReadingTag)) {
-    setForeign(false);
+    setForeign(null);
     setReadingTag(false);
   }
 
   function consider(texts) {
     const card = texts.map(decodeCard).find(Boolean);
     if (card) onCard(card);
-    else setForeign(true);
+    else setForeign(texts.join('\n'));
   }
 
   function readTagTexts(texts) {
@@ -44,14 +47,18 @@ export function Scanner({ exhibitionId, onCard, children }) {
     consider(texts);
   }
 
+  function typeIn() {
+    setForeign(null);
+    onTypeIn(foreign);
+  }
+
   function startReadingTag() {
-    setForeign(false);
+    setForeign(null);
     setReadingTag(true);
   }
 
   return (
     <Page contentStyle={styles.page}>
-      {children}
       {isForeign && <Notice tone="error" message="Not a contact card" />}
       <CameraGate mayAsk={isFocused}>
         {/* Some phones switch NFC off while the camera is on. */}
@@ -61,13 +68,10 @@ export function Scanner({ exhibitionId, onCard, children }) {
         </Text>
       </CameraGate>
       <Row wraps style={styles.buttons}>
-        <Button
-          mode={isForeign ? 'contained' : 'outlined'}
-          label="Type it in"
-          onPress={() => navigation.navigate('ContactEdit', exhibitionId ? { exhibitionId } : {})}
-        />
+        <Button mode={isForeign ? 'contained' : 'outlined'} label="Type it in" onPress={typeIn} />
         <Button mode="outlined" label={READ} onPress={startReadingTag} />
       </Row>
+      {waiting}
       {isReadingTag && <NfcDialog title={READ} work={readTag} onDone={readTagTexts} onDismiss={() => setReadingTag(false)} />}
     </Page>
   );

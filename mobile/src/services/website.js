@@ -1,0 +1,1 @@
+export { openURL as openWebsite } from 'expo-linking';
