@@ -1,10 +1,10 @@
 // Two contacts, or two exhibitors, made one. `records` holds a Map for each entity.
 // A merge leaves a record of itself, by which every device hands the survivor whatever reaches the other one later.
-import { derivedId, keepImpliedEntry, lastContacted } from '../followUps/history.js';
+import { keepImpliedEntry, lastContacted } from '../followUps/history.js';
 import { compareText } from '../text.js';
 import { boothOfMeeting, formerlyAfter } from './booths.js';
 import { fillInAndNote, withNotes } from './combine.js';
-import { adding, changing, linkEdit, removing } from './edits.js';
+import { adding, changing, derivedId, linkEdit, removing } from './edits.js';
 import { ENTITIES } from './entities.js';
 import { placingEdit } from './move.js';
 import { choiceLabel, fieldsOf, readPayload } from './reading.js';
@@ -77,7 +77,7 @@ function repointing(records, entity, record, fields) {
   return entity === 'meeting' && fields.contactId ? placingEdit(records, record, fields) : changing(entity, record, fields);
 }
 
-/** `survivors` maps the id of each merged-away record to `{ entity, survivor }`. All that is left of those goes there. */
+/** Hands all that is left of each merged-away record to its survivor. `survivors` is as from `mergeSurvivors`. */
 function gatherEdits(records, survivors) {
   const edits = [];
   for (const [id, { entity, survivor }] of survivors) {
@@ -127,8 +127,8 @@ function survivorOf(id, intoIds, live) {
   return live.get(path.at(-1));
 }
 
-/** Hands each survivor what has since reached a merged-away record. Empty when nothing has. Every device gives the same edits. */
-export function followMergeEdits(records) {
+/** A Map from the id of each merged-away record to `{ entity, survivor }`, as long as that survivor lives. */
+export function mergeSurvivors(records) {
   const merges = [...records.merge.values()].filter(({ entity }) => MERGERS[entity]).sort((a, b) => compareText(a.id, b.id));
   const intoIds = new Map(merges.map(({ fromId, intoId }) => [fromId, intoId]));
   const survivors = new Map();
@@ -136,5 +136,11 @@ export function followMergeEdits(records) {
     const survivor = survivorOf(fromId, intoIds, records[entity]);
     if (survivor && survivor.id !== fromId) survivors.set(fromId, { entity, survivor });
   }
+  return survivors;
+}
+
+/** Hands each survivor what has since reached a merged-away record. Empty when nothing has. Every device gives the same edits. */
+export function followMergeEdits(records) {
+  const survivors = mergeSurvivors(records);
   return survivors.size ? gatherEdits(records, survivors) : [];
 }

@@ -116,8 +116,9 @@ const exhibitorMarks = (exhibitor) => [
 /** The same for two exhibitors of one show, where `shared` is company or booth. One company may have two booths. */
 function exhibitorLikeness(a, b) {
   const isSameStand = Boolean(a.booth) && standKey(a) === standKey(b);
+  const isSameBoothOnly = !(a.hall && b.hall) && bare(BOOTH_WORDS, a.booth) === bare(BOOTH_WORDS, b.booth);
   if (companyKey(a.company) !== companyKey(b.company)) return isSameStand ? { shared: 'booth', isSure: false } : null;
-  return { shared: 'company', isSure: isSameStand || !a.booth || !b.booth };
+  return { shared: 'company', isSure: !a.booth || !b.booth || isSameStand || isSameBoothOnly };
 }
 
 const KINDS = {

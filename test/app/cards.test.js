@@ -158,9 +158,9 @@ describe('Scan Card', () => {
     await user.tap('Save');
     await screen.findByLabelText('Camera with QR finder');
     expect(app.records('contact')).toMatchObject([
-      { name: DINA.name, emails: [DINA.email], notes: 'Website: brightway.example', exhibitionId: fair.id, source: 'scan' },
+      { name: DINA.name, emails: [DINA.email], website: 'brightway.example', exhibitionId: fair.id, source: 'scan' },
     ]);
-    expect(app.records('meeting')).toMatchObject([{ exhibitionId: fair.id, place: 'Canton Fair', discussion: 'Samples by May' }]);
+    expect(app.records('meeting')).toMatchObject([{ exhibitionId: fair.id, discussion: 'Samples by May' }]);
   });
 
   test('an old code gets the server’s newer values, without the field that is now off', async () => {
@@ -191,6 +191,39 @@ describe('Scan Card', () => {
     await user.see('Next Person');
   });
 
+  test('a scanned card waits as a draft past another card, a restart and a full plan', async () => {
+    const app = await openAt('Scan Card', { plan: 'free', records: [fair, ...people(fair, 25)] });
+    for (const name of [DINA.name, 'Next Person', DINA.name]) {
+      await pointCameraAt(strangersCard({ ...DINA, name }));
+      await user.see('Approved fields');
+      await user.openTab('Exhibitions');
+      await user.openTab('Scan Card');
+    }
+    await app.backend.setPlan(app.account.email, 'paid');
+    await app.restart();
+    await user.see(`Unsaved contact: ${DINA.name}`);
+    await user.openTab('Scan Card');
+    await user.tap('Open');
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Save contact' })).toBeEnabled());
+    await user.tap('Save contact');
+    await user.see('Contact saved');
+    expect(app.records('contact').at(-1)).toMatchObject({ emails: [DINA.email], exhibitionId: fair.id, source: 'scan' });
+    expect(app.store.getState().drafts.size).toBe(1);
+  });
+
+  test.each([
+    ['https://u.wechat.com/IAbC123', 'Messaging handle', 'https://u.wechat.com/IAbC123'],
+    ['MECARD:N:Wu,Amy;EMAIL:amy@lamps.example;;', 'Email', 'amy@lamps.example'],
+  ])('"Type it in" starts with what %s held', async (code, label, value) => {
+    const app = await openAt('Scan Card');
+    await pointCameraAt(code);
+    await user.see('Not a contact card');
+    expect(app.store.getState().drafts.size).toBe(0);
+    await user.tap('Type it in');
+    expect(await screen.findByLabelText(label)).toHaveDisplayValue(value);
+    expect(app.records('contact')).toEqual([]);
+  });
+
   test('a card without a name asks for one', async () => {
     const app = await openAt('Scan Card');
     await pointCameraAt(strangersCard({ company: 'Brightway' }));
@@ -201,14 +234,25 @@ describe('Scan Card', () => {
     expect(app.records('contact')).toMatchObject([{ name: 'Dina', company: 'Brightway' }]);
   });
 
-  test('the free limit blocks the save, and a known person gets the duplicate warning', async () => {
+  test('the free limit blocks the save, and a known person is updated instead', async () => {
     const known = contact(fair, { emails: [DINA.email] });
-    await openAt('Scan Card', { plan: 'free', records: [fair, known, ...people(fair, 24)] });
-    await pointCameraAt(strangersCard());
+    const app = await openAt('Scan Card', { plan: 'free', records: [fair, known, ...people(fair, 24)] });
+    await pointCameraAt(strangersCard({ ...DINA, phone: PHONE }));
     await user.see('25/25 contacts on the free plan');
     expect(screen.getByRole('button', { name: 'Save contact' })).toBeDisabled();
     await user.see('Inês Silva already has this email.');
     await user.tap('Add a meeting');
-    await user.see('Meeting with Inês Silva');
+    await user.see(`Change name from Inês Silva to ${DINA.name}`);
+    await user.tap('Save');
+    await user.see('Contact saved');
+    expect(app.store.getState().records.contact.get(known.id)).toMatchObject({
+      name: 'Inês Silva',
+      company: 'Brightway',
+      phones: [PHONE],
+    });
+    expect(app.records('meeting')).toMatchObject([
+      { contactId: known.id, exhibitionId: fair.id, discussion: `Name: ${DINA.name}` },
+    ]);
+    expect([app.records('contact').length, app.store.getState().drafts.size]).toEqual([25, 0]);
   });
 });

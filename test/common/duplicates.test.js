@@ -58,6 +58,7 @@ test('an exhibitor is known by its company or its booth, within its show', () =>
   const known = { id: 'a', exhibitionId: 's', company: 'Lumina Ltd', hall: '4.1', booth: 'B2' };
   const find = (fields) => createDuplicateIndex('exhibitor', [known]).findAll({ exhibitionId: 's', ...fields })[0];
   assert.equal(find({ company: 'lumina' }).isSure, true);
+  assert.equal(find({ company: 'lumina', booth: 'B2' }).isSure, true);
   assert.equal(find({ company: 'lumina', hall: '5', booth: 'C1' }).isSure, false);
   assert.equal(find({ company: 'Other', hall: '4.1', booth: 'b02' }).shared, 'booth');
   assert.equal(find({ company: 'lumina', exhibitionId: 't' }), undefined);

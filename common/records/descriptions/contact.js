@@ -21,7 +21,7 @@ export const contact = {
     notes: ['Notes', notes()],
     followUpState: ['Follow-up state', choice(STATES, 'New')],
     lastContactedAt: ['Last contacted', bookkeeping(instant())],
-    source: ['Source', choice({ manual: 'Typed in', scan: 'Scanned card' }, 'manual')],
+    source: ['Source', choice({ manual: 'Typed in', scan: 'Scanned card', import: 'Imported' }, 'manual')],
     createdAt: ['Added', bookkeeping(instant())],
   }),
 };

@@ -26,8 +26,8 @@ export function useBoothFlow() {
   const store = useStore();
 
   /** Closes every screen of the last booth, so that Save and Back lead to the show. A form left at an earlier booth stays a draft. */
-  function openNextBooth({ exhibitionId }) {
-    const form = { key: newId(), name: 'ExhibitorEdit', params: { exhibitionId } };
+  function openNextBooth({ exhibitionId, exhibitorId }) {
+    const form = { key: newId(), name: 'ExhibitorEdit', params: { exhibitionId, leftId: exhibitorId } };
     if (store.getState().drafts.has(draftKeyOf(form))) form.params = besideDraft(form.params);
     const stack = navigation.getState();
     const show = stack.routes.findLastIndex(({ name }, index) => name === 'ExhibitionDetail' || index === 0);

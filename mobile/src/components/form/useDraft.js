@@ -6,12 +6,12 @@ import { keepDraft } from '#store/commands/save.js';
 
 const DELAY_MS = 200;
 
-/** A form's draft belongs to its screen and parameters. */
+/** A form's draft belongs to its screen and parameters, wherever the user came from. */
 export const draftKeyOf = ({ name, params = {} }) =>
   JSON.stringify([
     name,
     ...Object.entries(params)
-      .filter(([, value]) => value)
+      .filter(([key, value]) => value && key !== 'leftId')
       .sort(),
   ]);
 

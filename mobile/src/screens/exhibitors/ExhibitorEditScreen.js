@@ -24,11 +24,11 @@ const CODE = { autoCapitalize: 'characters', autoCorrect: false };
 // One show's halls mean nothing at the next.
 const hallsAt = (exhibitionId) => `hall/${exhibitionId}`;
 
-/** Takes `{ id }`, or for a new exhibitor `{ exhibitionId }`. */
+/** Takes `{ id }`, or for a new exhibitor `{ exhibitionId, leftId? }`, where `leftId` is the booth before. */
 export function ExhibitorEditScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const store = useStore();
-  const { id, exhibitionId: showForNew } = route.params ?? {};
+  const { id, exhibitionId: showForNew, leftId } = route.params ?? {};
   const form = useRecordForm((state) => ({
     exhibitor: { id, defaults: { exhibitionId: showForNew, hall: selectRecent(state, hallsAt(showForNew))[0] } },
   }));
@@ -76,7 +76,7 @@ export function ExhibitorEditScreen({ navigation, route }) {
     afterSave: { go: () => goOn.toBooth(form.id) },
     nextSteps: [{ label: 'Next: contact', go: () => goOn.toContact(form.id) }],
     notice: !form.draftNote && (
-      <NextPlannedBooth exhibitionId={exhibitionId} onPick={(planned) => giveWayTo(planned, goOn.toContact)} />
+      <NextPlannedBooth exhibitionId={exhibitionId} leftId={leftId} onPick={(planned) => giveWayTo(planned, goOn.toContact)} />
     ),
   };
   return (

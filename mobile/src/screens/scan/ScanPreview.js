@@ -1,8 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { cardLine } from '#common/cards/publicCard.js';
 import { contactFromCard } from '#common/cards/scannedCard.js';
-import { derivedId } from '#common/followUps/history.js';
-import { adding } from '#common/records/edits.js';
+import { adding, derivedId } from '#common/records/edits.js';
 import { AboveKeyboard } from '#components/AboveKeyboard.js';
 import { Button } from '#components/Button.js';
 import { CardDetails } from '#components/publicCard/CardDetails.js';
