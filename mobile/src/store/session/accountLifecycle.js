@@ -20,12 +20,13 @@ const ACCOUNT_MISSING =
 
 /** Wipes a closed account's records, queue, drafts and settings from this device. */
 export const removeLocalAccount = (account) => async (_dispatch, _getState, runtime) => {
-  await runtime.database.removeAccount(account.id);
+  // Settings first: if the app dies in between, the account is still listed, and can be removed again.
   await AsyncStorage.multiRemove([
     cursorKey(account),
     accountPreferencesKey(account.user),
     deviceKeyName(account.server, account.user.email),
   ]);
+  await runtime.database.removeAccount(account.id);
 };
 
 /** Stops all work on the open account and leaves its session stored. */
