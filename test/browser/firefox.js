@@ -35,7 +35,8 @@ export async function openFirefox(test, url) {
   test.after(() => browser.close());
   const page = await browser.newPage();
   const faults = [];
-  page.on('pageerror', (error) => faults.push(error.message));
+  // Zod tries `eval` once to learn whether it may, and Firefox reports the refusal.
+  page.on('pageerror', ({ message }) => message.includes('blocked a JavaScript eval') || faults.push(message));
   await page.goto(url);
 
   /** The last element that shows, whose label or else text starts with `words`. Screens beneath stay in the page, hidden. */

@@ -7,19 +7,22 @@ import { openArchive } from '../support/archive.js';
 import { openWorld, PHONE } from './harness.js';
 import { firstVisit, typeContact } from './offlineCopy.js';
 
+const inWorker = ({ page }, work, value) => page.workers().at(-1).evaluate(work, value);
+
 /** Each of the worker's file handles is really closed, just before it is next used for `method`. */
-const closeHandles = ({ page }, method) =>
-  page
-    .workers()
-    .at(-1)
-    .evaluate((name) => {
+const closeHandles = (device, method) =>
+  inWorker(
+    device,
+    (name) => {
       const { prototype } = globalThis.FileSystemSyncAccessHandle;
       const use = prototype[name];
       prototype[name] = function closeAndUse(...values) {
         this.close();
         return use.apply(this, values);
       };
-    }, method);
+    },
+    method,
+  );
 
 /** The database's worker runs `code` first. */
 const withWorkerThatStarts = (code) => ({
@@ -53,6 +56,43 @@ test('a save goes through, with its form, when the file handles were closed unde
   }
   await device.seeBadge('Synced');
   assert.equal((await account.stored('contact')).length, 2);
+});
+
+test('a commit that is cut off half way is taken back whole, and the form saves at the next tap', async (t) => {
+  const { account, device } = await firstVisit(t);
+  await typeContact(device, 'Wei Chen');
+  await device.page.getByText('Unsaved contact').waitFor({ state: 'attached' });
+  await device.setOffline(true);
+  await inWorker(device, () => {
+    const { prototype } = globalThis.FileSystemSyncAccessHandle;
+    const { write } = prototype;
+    let journal;
+    let pagesLeft = 3;
+    prototype.write = function writeSomePages(...values) {
+      journal ??= this;
+      if (this !== journal && pagesLeft-- === 0) this.close();
+      return write.apply(this, values);
+    };
+  });
+  await device.tap('Save');
+  await device.see('Not saved');
+  await device.tap('Save');
+  await device.seeBadge('2 pending');
+  await device.page.reload();
+  await device.seeBadge('2 pending');
+  await device.setOffline(false);
+  await device.seeBadge('Synced');
+  assert.equal((await account.stored('contact')).length, 1);
+});
+
+test('the database is the file in which expo-sqlite’s own worker kept it, up to release 1.0.1', async (t) => {
+  const { device } = await firstVisit(t);
+  const paths = await device.page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const files = await Array.fromAsync(folder.values(), (entry) => entry.getFile());
+    return Promise.all(files.map(async (file) => (await file.slice(0, 512).text()).replaceAll('\0', '')));
+  });
+  assert.deepEqual(paths.filter(Boolean).sort(), ['/contacts.db', '/contacts.db-journal']);
 });
 
 test('with no quota left the app opens, shows, exports and uploads its queue, and says why a long note is not saved', async (t) => {
