@@ -4,15 +4,8 @@ import { quotesOwnPrice } from '../input/quotes.js';
 import { fromTyped, toTyped } from '../input/typedInput.js';
 import { changing } from '../records/edits.js';
 
-const WHOLE_DIGITS = 15;
-const FRACTION_DIGITS = 10;
-
-/** Sorts by currency, since there are no exchange rates, then cheapest first. It is equal for 4.5 and 4.50. */
-export function priceKey({ price, currency }) {
-  if (price === null) return '\uffff';
-  const [whole, fraction = ''] = price.split('.');
-  return `${currency} ${whole.padStart(WHOLE_DIGITS, '0')}${fraction.padEnd(FRACTION_DIGITS, '0')}`;
-}
+/** Equal for 4.5 and 4.50. */
+const priceKey = ({ price, currency }) => price && `${currency} ${price.replace(/\.0+$|(\.\d*[1-9])0+$/, '$1')}`;
 
 /** When the present price was noted, if that is known. */
 export const pricedAt = (product) => product.pricedAt ?? product.createdAt;

@@ -80,10 +80,13 @@ export function createMatcher(query, { withinShow = false } = {}) {
 }
 
 const GATHERED_AT_ONCE = 50;
+// A short list is searched whole, however slow the device.
+const ALWAYS_GATHERED = 200;
 
 /**
  * Searches one list many times. Its texts are gathered once, since looking them up costs more than matching them.
- * `gatherSome` does a little of that ahead of time, and tells whether more is left.
+ * `gatherSome` does a little of that ahead of time, and tells whether more is left. So does `gatherFor`, for a number of
+ * milliseconds. `findSoFar` searches only what has been gathered.
  */
 export function createFinder(items, textOf) {
   const texts = [];
@@ -91,9 +94,15 @@ export function createFinder(items, textOf) {
     for (const item of items.slice(texts.length, texts.length + GATHERED_AT_ONCE)) texts.push(textOf(item));
     return texts.length < items.length;
   }
-  function find(matches) {
-    while (gatherSome());
-    return items.filter((_item, index) => matches(texts[index]));
+  function gatherFor(ms) {
+    const deadline = performance.now() + ms;
+    while (gatherSome()) if (performance.now() > deadline && texts.length > ALWAYS_GATHERED) return true;
+    return false;
   }
-  return { gatherSome, find };
+  const findSoFar = (matches) => items.slice(0, texts.length).filter((_item, index) => matches(texts[index]));
+  function find(matches) {
+    gatherFor(Infinity);
+    return findSoFar(matches);
+  }
+  return { gatherSome, gatherFor, findSoFar, find };
 }

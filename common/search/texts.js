@@ -37,6 +37,9 @@ export function writtenIn(entity, record, leftOut) {
   return text;
 }
 
+/** The text with one more label, which must be ASCII. */
+export const withLabel = (text, label) => text.replace(MARKS.labels, MARKS.labels + label);
+
 /** A text for `createMatcher`. */
 export const searchText = (written, labels = '', shows = '') =>
   foldForSearch(`${written}${MARKS.labels}${labels}${MARKS.shows}${shows}`);

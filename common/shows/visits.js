@@ -15,16 +15,25 @@ const opensAt = oncePerRecord(({ startDate }) =>
   new Date(Math.min(Date.parse(startDate) + EARLIEST_OPENING_MS, midnight(startDate))).toISOString(),
 );
 
+export const CAPTURED = ['contact', 'meeting', 'product'];
+
+/** The id of the booth that a record shows to have been visited, if any. Someone from an imported list has not been met. */
+export function boothCapturedAt(records, entity, record) {
+  if (entity === 'product') return record.supplierExhibitorId;
+  if (entity === 'contact') return record.source === 'import' ? null : record.exhibitorId;
+  return record.exhibitorId ?? (record.place ? boothOfMeeting(records, record)?.id : null);
+}
+
+export function noteCapture(captures, exhibitorId, { createdAt }) {
+  if (exhibitorId && (createdAt ?? '') >= (captures.get(exhibitorId) ?? '')) captures.set(exhibitorId, createdAt ?? '');
+}
+
 /** A Map from exhibitor id to the time of the latest meeting, person or product captured there, which is empty if unknown. */
 export function findCaptures(records) {
-  const latest = new Map();
-  function note(exhibitorId, { createdAt }) {
-    if (exhibitorId && (createdAt ?? '') >= (latest.get(exhibitorId) ?? '')) latest.set(exhibitorId, createdAt ?? '');
-  }
-  for (const contact of records.contact.values()) if (contact.source !== 'import') note(contact.exhibitorId, contact);
-  for (const meeting of records.meeting.values()) note(meeting.exhibitorId ?? boothOfMeeting(records, meeting)?.id, meeting);
-  for (const product of records.product.values()) note(product.supplierExhibitorId, product);
-  return latest;
+  const captures = new Map();
+  for (const entity of CAPTURED)
+    for (const record of records[entity].values()) noteCapture(captures, boothCapturedAt(records, entity, record), record);
+  return captures;
 }
 
 /** When something was last captured at a booth of this show, or null. */

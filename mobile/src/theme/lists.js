@@ -4,12 +4,12 @@ export const table = {
   /** From this width a list is a table. */
   from: 700,
   /** From these widths, columns of second and third rank join it. */
-  roomy: 900,
+  roomy: 860,
   wide: 1150,
   // A little under a touch target, so that a laptop shows 15 rows.
   row: 44,
   head: 32,
   search: 340,
-  narrowColumn: 76,
-  column: 116,
+  narrowColumn: 84,
+  column: 120,
 };

@@ -11,21 +11,23 @@ const useStyles = makeStyles(({ card, colors, size, space }) => ({
   plain: { flexGrow: 1, flexShrink: 1, minHeight: size.touch, justifyContent: 'center', gap: space.xs },
   top: { alignItems: 'flex-start' },
   title: { flexShrink: 1 },
+  note: { flexGrow: 1, flexBasis: '30%', textAlign: 'right' },
   figure: { flexGrow: 1, flexShrink: 0, maxWidth: '60%', marginLeft: 'auto', textAlign: 'right', alignSelf: 'flex-start' },
 }));
 
 /** All that a card or a table's row says, for a screen reader. */
-export const spokenRecord = ({ title, figure, lines = [], badges = [], badge }, mark) =>
-  [title, figure, ...lines, ...[...badges, badge, mark].map((one) => one?.spoken ?? one?.label)].filter(Boolean).join(', ');
+export const spokenRecord = ({ title, figure, lines = [], note, badges = [], badge }, mark) =>
+  [title, figure, ...lines, note, ...[...badges, badge, mark].map((one) => one?.spoken ?? one?.label)].filter(Boolean).join(', ');
 
 /**
  * A record in a list: its title, a prominent `figure`, `lines` of detail, a `badge` at the side, `badges` underneath (both as
- * props of a `Badge`) and its sync mark. `isPlain` drops the frame, for use within a section.
+ * props of a `Badge`) with a small `note` beside them, and its sync mark.
+ * `isPlain` drops the frame, for use within a section.
  */
 export function RecordCard({ entity, id, isPlain = false, isOpen = false, style, onPress, ...description }) {
   const styles = useStyles();
   const mark = useSyncMark(entity, id);
-  const { title, figure, lines = [], badge, badges = [] } = description;
+  const { title, figure, lines = [], badge, badges = [], note } = description;
   const underneath = mark && !isEveryday(mark) ? [...badges, mark] : badges;
   return (
     <Touchable
@@ -60,6 +62,11 @@ export function RecordCard({ entity, id, isPlain = false, isOpen = false, style,
           {underneath.map((one, index) => (
             <Badge key={index} {...one} />
           ))}
+          {note ? (
+            <Text variant="caption" tone="subtle" numberOfLines={2} style={styles.note}>
+              {note}
+            </Text>
+          ) : null}
         </Row>
       )}
     </Touchable>

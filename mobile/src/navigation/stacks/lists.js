@@ -10,7 +10,7 @@ import { formTitle } from './formTitle.js';
 export const LIST_SCREENS = [
   { name: 'ExhibitionDetail', title: 'Exhibition', path: 'exhibition/:id', component: ExhibitionDetailScreen },
   { name: 'ExhibitionEdit', title: formTitle('exhibition'), path: 'edit-exhibition', component: ExhibitionEditScreen },
-  { name: 'EarlierSuppliers', title: 'From earlier shows', path: 'earlier-suppliers/:id', component: EarlierSuppliersScreen },
+  { name: 'EarlierSuppliers', title: 'Earlier shows', path: 'earlier-suppliers/:id', component: EarlierSuppliersScreen },
   { name: 'Prices', title: 'Prices', path: 'prices', component: PricesScreen },
   { name: 'UnplacedContacts', title: 'Contacts without a show', path: 'no-show', component: UnplacedContactsScreen },
   { name: 'ProductDetail', title: 'Product', path: 'product/:id', component: ProductDetailScreen },

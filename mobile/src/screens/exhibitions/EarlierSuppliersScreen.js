@@ -12,13 +12,13 @@ import { Text } from '#components/Text.js';
 import { Touchable } from '#components/Touchable.js';
 import { newId } from '#services/ids.js';
 import { save } from '#store/commands/save.js';
-import { useMatching } from '#store/indexes/search.js';
+import { useSearch } from '#store/indexes/search.js';
 import { selectExhibitorsByExhibition, selectProductsByExhibitor, useGroup, useRecord } from '#store/records/selectors.js';
 import { makeStyles, useTheme } from '#theme/index.js';
 import { countOf, formatPrice } from '#words/format.js';
 import { countryName } from '#words/isoLists.js';
 import { selectEarlierShows } from '../lists/earlierShows.js';
-import { NoMatch } from '../lists/emptyLists.js';
+import { NoMatch, Searching } from '../lists/emptyLists.js';
 import { FloatingButton } from '../lists/FloatingButton.js';
 import { byName } from '../lists/ordering.js';
 
@@ -54,7 +54,7 @@ function Supplier({ exhibitor, isChosen, onChange }) {
 }
 
 function Suppliers({ suppliers, query, chosen, onChange, view }) {
-  const found = useMatching('exhibitor', suppliers, query, { withinShow: true });
+  const { found, isComplete } = useSearch('exhibitor', suppliers, query, { withinShow: true });
   const areAllChosen = found.every(({ id }) => chosen.has(id));
   const renderItem = useCallback(
     (exhibitor) => <Supplier exhibitor={exhibitor} isChosen={chosen.has(exhibitor.id)} onChange={onChange} />,
@@ -65,7 +65,12 @@ function Suppliers({ suppliers, query, chosen, onChange, view }) {
       <Fill>
         <Text tone="subtle">Halls and booths are left empty, since they change.</Text>
       </Fill>
-      <Button mode="text" label={areAllChosen ? 'Select none' : 'Select all'} onPress={() => onChange(found, !areAllChosen)} />
+      <Button
+        mode="text"
+        label={areAllChosen ? 'Select none' : 'Select all'}
+        disabled={!isComplete}
+        onPress={() => onChange(found, !areAllChosen)}
+      />
     </Row>
   );
   const empty = suppliers.length ? (
@@ -73,7 +78,15 @@ function Suppliers({ suppliers, query, chosen, onChange, view }) {
   ) : (
     <EmptyState icon="check-all" title="Nobody left to add" hint="That show’s exhibitors are all on this plan." />
   );
-  return <CardList items={found} renderItem={renderItem} header={header} empty={empty} startsOverOn={`${view} ${query}`} />;
+  return (
+    <CardList
+      items={found}
+      renderItem={renderItem}
+      header={header}
+      empty={isComplete ? empty : <Searching />}
+      startsOverOn={`${view} ${query}`}
+    />
+  );
 }
 
 /** Puts suppliers from earlier shows on the plan of the show `id`. */

@@ -8,18 +8,23 @@ import { Button } from '#components/Button.js';
 import { CardList } from '#components/CardList.js';
 import { EmptyState } from '#components/EmptyState.js';
 import { selectDescription, StoredRecordCard } from '#components/records/StoredRecordCard.js';
-import { useMatching } from '#store/indexes/search.js';
-import { selectAll } from '#store/records/selectors.js';
-import { countOf } from '#words/format.js';
+import { useSearch } from '#store/indexes/search.js';
+import { NONE, selectAll } from '#store/records/selectors.js';
+import { countOf, joinParts } from '#words/format.js';
 import { showNameOf } from '../lists/columns.js';
-import { ListHeading, OnceDownloaded } from '../lists/RecordList.js';
+import { OnceDownloaded, Searching } from '../lists/emptyLists.js';
+import { ListHeading } from '../lists/RecordList.js';
 
 const AT_FIRST = 3;
+const WAITING = { found: NONE, isComplete: false };
 
-function useFound(entity, query) {
+/** Each kind waits for the one `above` it, so that the list only grows at its end. */
+function useFound(entity, query, above) {
+  const isWaiting = above?.isComplete === false;
   const all = useSelector(selectAll(entity));
-  const newestFirst = useMemo(() => [...all.values()].reverse(), [all]);
-  return useMatching(entity, newestFirst, query);
+  const newestFirst = useMemo(() => (isWaiting ? NONE : [...all.values()].reverse()), [all, isWaiting]);
+  const search = useSearch(entity, newestFirst, isWaiting ? '' : query);
+  return isWaiting ? WAITING : search;
 }
 
 /** The first `count` records, beginning with those that the query finds by their name. */
@@ -33,14 +38,16 @@ function bestOf(entity, records, query, count) {
   return [...named, ...others].slice(0, count);
 }
 
-function sectionOf(entity, records, query, isWhole) {
+function sectionOf(entity, { found: records, isComplete }, query, isWhole) {
   if (!records.length) return [];
   const shown = bestOf(entity, records, query, isWhole ? Infinity : AT_FIRST);
   const all = countOf(records.length, entity);
   return [
-    { key: entity, type: 'heading', text: all },
+    { key: entity, type: 'heading', text: joinParts(`${ENTITIES[entity].label}s`, isComplete && String(records.length)) },
     ...shown.map((record) => ({ key: record.id, type: 'record', entity, record })),
-    ...(shown.length < records.length ? [{ key: `all ${entity}`, type: 'more', entity, text: `Show all ${all}` }] : []),
+    ...(isComplete && shown.length < records.length
+      ? [{ key: `all ${entity}`, type: 'more', entity, text: `Show all ${all}` }]
+      : []),
   ];
 }
 
@@ -52,8 +59,10 @@ function describeWithShow(state, entity, record) {
 const typeOf = ({ type }) => type;
 
 export function EverythingFound({ query }) {
-  const [shows, contacts] = [useFound('exhibition', query), useFound('contact', query)];
-  const [exhibitors, products] = [useFound('exhibitor', query), useFound('product', query)];
+  const shows = useFound('exhibition', query);
+  const contacts = useFound('contact', query, shows);
+  const exhibitors = useFound('exhibitor', query, contacts);
+  const products = useFound('product', query, exhibitors);
   const [opened, setOpened] = useState({ query });
   if (opened.query !== query) setOpened({ query });
 
@@ -70,10 +79,19 @@ export function EverythingFound({ query }) {
     return <Button mode="text" label={text} onPress={() => setOpened((before) => ({ ...before, [entity]: true }))} />;
   }, []);
 
-  const empty = (
+  const empty = products.isComplete && (
     <OnceDownloaded>
       <EmptyState icon="magnify" title="Nothing matches" hint="Try fewer or shorter words." />
     </OnceDownloaded>
   );
-  return <CardList items={items} renderItem={renderItem} getItemType={typeOf} empty={empty} startsOverOn={query} />;
+  return (
+    <CardList
+      items={items}
+      renderItem={renderItem}
+      getItemType={typeOf}
+      footer={!products.isComplete && <Searching />}
+      empty={empty || null}
+      startsOverOn={query}
+    />
+  );
 }

@@ -46,7 +46,7 @@ function FullName({ exhibition }) {
   const styles = useStyles();
   return (
     <View style={styles.name}>
-      <Text variant="title" numberOfLines={3} style={styles.text}>
+      <Text variant="strong" numberOfLines={3} style={styles.text}>
         {exhibition.name}
       </Text>
       <Text variant="caption" tone="subtle" numberOfLines={2} style={styles.text}>

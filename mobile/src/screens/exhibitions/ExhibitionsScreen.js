@@ -10,6 +10,8 @@ import { useIsFull } from '#components/records/PlanUsage.js';
 import { RecordCard } from '#components/records/RecordCard.js';
 import { StoredRecordCard } from '#components/records/StoredRecordCard.js';
 import { SearchPane } from '#components/SearchPane.js';
+import { ErasureNotice } from '#components/session/ErasureNotice.js';
+import { PlanHelp } from '#components/session/operator.js';
 import { Skeleton } from '#components/Skeleton.js';
 import { DownloadNotice } from '#components/sync/DownloadNotice.js';
 import { Text } from '#components/Text.js';
@@ -70,6 +72,7 @@ function Shows({ navigation }) {
         header={
           <>
             <DownloadNotice />
+            <ErasureNotice only="safariTab" />
             <UnfinishedForms />
             <DueNotice />
           </>
@@ -89,6 +92,7 @@ function Shows({ navigation }) {
       {isRefused && (
         <Dialog title="Your plan is full" dismissLabel="OK" onDismiss={() => setRefused(false)}>
           <Text>{upgradeNote('exhibition')}</Text>
+          <PlanHelp />
         </Dialog>
       )}
     </>

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles } from '#theme/index.js';
+import { table } from '#theme/lists.js';
+import { useTableWidth } from '#components/SearchPane.js';
 import { Text } from '#components/Text.js';
 import { Touchable } from '#components/Touchable.js';
 
@@ -18,12 +20,14 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     borderBottomWidth: size.focusLine,
     borderBottomColor: 'transparent',
   },
+  roomy: { paddingHorizontal: space.lg },
   selected: { borderBottomColor: colors.primary },
 }));
 
 /** `tabs` are `{ key, label, count }`. */
 export function TopTabs({ tabs, selected, onSelect }) {
   const styles = useStyles();
+  const isRoomy = useTableWidth() >= table.wide;
   return (
     <View role="tablist" style={styles.tabs}>
       {tabs.map(({ key, label, count }) => (
@@ -31,7 +35,7 @@ export function TopTabs({ tabs, selected, onSelect }) {
           key={key}
           role="tab"
           aria-selected={key === selected}
-          style={[styles.tab, key === selected && styles.selected]}
+          style={[styles.tab, isRoomy && styles.roomy, key === selected && styles.selected]}
           onPress={() => onSelect(key)}
         >
           <Text variant="strong" tone={key === selected ? 'primary' : 'subtle'}>

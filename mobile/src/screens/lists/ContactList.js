@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { useMatching } from '#store/indexes/search.js';
+import { useSearch } from '#store/indexes/search.js';
 import { selectAll, selectContactIdsByExhibition } from '#store/records/selectors.js';
 import { contactColumns } from './columns.js';
 import { NothingYet } from './emptyLists.js';
@@ -18,11 +18,12 @@ export function ContactList({ id, query, noMatch }) {
   const contacts = useShowContacts(id);
   const sorted = useMemo(() => byName(contacts), [contacts]);
   const columns = useMemo(() => contactColumns(id), [id]);
-  const items = useMatching('contact', sorted, query, { withinShow: true });
+  const { found, isComplete } = useSearch('contact', sorted, query, { withinShow: true });
   return (
     <RecordList
       entity="contact"
-      items={items}
+      items={found}
+      isComplete={isComplete}
       columns={columns}
       view={query}
       empty={

@@ -6,7 +6,7 @@ import { Button } from '#components/Button.js';
 import { Chip } from '#components/Chip.js';
 import { EmptyState } from '#components/EmptyState.js';
 import { VisitTick } from '#components/records/VisitTick.js';
-import { useMatching } from '#store/indexes/search.js';
+import { useSearch } from '#store/indexes/search.js';
 import { selectCaptures } from '#store/indexes/visits.js';
 import { selectExhibitorsByExhibition, useGroup, useRecord } from '#store/records/selectors.js';
 import { selectToday } from '#store/session/calendar.js';
@@ -39,7 +39,7 @@ export function ExhibitorList({ id, query, noMatch }) {
   const exhibitors = useGroup(selectExhibitorsByExhibition, id);
   const hasEarlierShows = useSelector((state) => selectEarlierShows(state, id).length > 0);
   const sorted = useMemo(() => byStand(exhibitors), [exhibitors]);
-  const found = useMatching('exhibitor', sorted, query, { withinShow: true });
+  const { found, isComplete } = useSearch('exhibitor', sorted, query, { withinShow: true });
   const plan = usePlan(id, found);
 
   // A booth that is ticked keeps its row until another chip is chosen, so that no other slides under the finger.
@@ -54,8 +54,9 @@ export function ExhibitorList({ id, query, noMatch }) {
     return <VisitTick key={exhibitor.id} exhibitor={exhibitor} beforeTick={keepRow} style={style} />;
   }, []);
 
+  const isFruitless = Boolean(query.trim()) && !found.length;
   function describeEmpty() {
-    if (query.trim() && !found.length) return noMatch;
+    if (isFruitless) return noMatch;
     if (!exhibitors.length)
       return <NothingYet entity="exhibitor" hint="Add the booth that you are at, or those you plan to visit." />;
     if (!query.trim()) return <EmptyState icon="map-marker-path" {...PARTS[part]} />;
@@ -70,6 +71,8 @@ export function ExhibitorList({ id, query, noMatch }) {
     <RecordList
       entity="exhibitor"
       items={items}
+      isComplete={isComplete}
+      isFruitless={isFruitless}
       columns={EXHIBITOR_COLUMNS}
       renderControl={renderTick}
       view={`${part} ${query}`}
@@ -79,7 +82,7 @@ export function ExhibitorList({ id, query, noMatch }) {
         Object.entries(PARTS).map(([name, { label }]) => (
           <Chip
             key={name}
-            label={`${label} ${plan[name].length}`}
+            label={isComplete ? `${label} ${plan[name].length}` : label}
             selected={name === part}
             onPress={() => setView({ part: name === part ? null : name, ticked: [] })}
           />

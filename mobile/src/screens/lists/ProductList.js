@@ -4,11 +4,10 @@ import { useSelector } from 'react-redux';
 import { Button } from '#components/Button.js';
 import { Chip } from '#components/Chip.js';
 import { selectDescription } from '#components/records/StoredRecordCard.js';
-import { selectStateOfProduct } from '#store/indexes/productStates.js';
-import { useMatching } from '#store/indexes/search.js';
+import { useSearch } from '#store/indexes/search.js';
 import { derive, NONE, selectAll, selectProductsByExhibition } from '#store/records/selectors.js';
-import { countOf, joinParts } from '#words/format.js';
-import { pricedOn, productColumns, showNameOf, stateBadgeOf } from './columns.js';
+import { countOf, formatMoq, joinParts } from '#words/format.js';
+import { pricedOn, productColumns, showNameOf, stateBadgeOf, supplierOf } from './columns.js';
 import { NoMatch, NothingYet } from './emptyLists.js';
 import { PRODUCT_ORDERS } from './ordering.js';
 import { countFilters, filterProducts, NO_FILTERS, ProductFilterDialog } from './productFilters.js';
@@ -17,24 +16,25 @@ import { RecordList } from './RecordList.js';
 const selectEveryProduct = derive([selectAll('product')], (products) => [...products.values()]);
 
 /** Products in order of price, with a heading before each currency, since no rate compares one with another. */
-function underCurrencies(products) {
-  const items = [];
-  let group = null;
+function underCurrencies(products, areCounted) {
+  const groups = new Map();
   for (const product of products) {
-    const key = product.price === null ? 'No price' : `In ${product.currency}`;
-    if (group?.key !== key) items.push((group = { key, count: 0 }));
-    group.count++;
-    items.push(product);
+    const currency = product.price && product.currency;
+    (groups.get(currency) ?? groups.set(currency, []).get(currency)).push(product);
   }
-  return items.map((item) => (item.key ? { key: item.key, heading: joinParts(item.key, countOf(item.count, 'product')) } : item));
+  return [...groups].flatMap(([currency, group]) => {
+    const key = currency ? `In ${currency}` : 'No price';
+    return [{ key, heading: joinParts(key, areCounted && countOf(group.length, 'product')) }, ...group];
+  });
 }
 
 const describePrice = (isAcrossShows) => (state, entity, product) => {
-  const { lines, badges, ...rest } = selectDescription(state, entity, product);
+  const { badges, ...rest } = selectDescription(state, entity, product);
   return {
     ...rest,
-    lines: [...lines, joinParts(pricedOn(product), isAcrossShows && showNameOf(state, product))],
+    lines: [supplierOf(state, product), joinParts(formatMoq(product), product.terms)],
     badges: [...badges, stateBadgeOf(state, product)].filter(Boolean),
+    note: joinParts(pricedOn(product), isAcrossShows && showNameOf(state, product)),
   };
 };
 
@@ -49,15 +49,16 @@ export function ProductList({ id, query, noMatch }) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFiltering, setFiltering] = useState(false);
   const suppliers = useSelector((state) => order === 'supplier' && state.records.exhibitor);
-  const stateOf = useSelector(selectStateOfProduct);
+  const records = useSelector((state) => filters.state.length > 0 && state.records);
 
   const sorted = useMemo(() => PRODUCT_ORDERS[order].sort(products, suppliers), [order, products, suppliers]);
-  const found = useMatching('product', sorted, query, { withinShow: Boolean(id) });
-  const shown = useMemo(() => filterProducts(found, filters, stateOf), [filters, found, stateOf]);
-  const items = useMemo(() => (order === 'price' ? underCurrencies(shown) : shown), [order, shown]);
+  const { found, isComplete } = useSearch('product', sorted, query, { withinShow: Boolean(id) });
+  const shown = useMemo(() => filterProducts(found, filters, records), [filters, found, records]);
+  const items = useMemo(() => (order === 'price' ? underCurrencies(shown, isComplete) : shown), [isComplete, order, shown]);
 
+  const isFruitless = Boolean(query.trim()) && !found.length;
   function describeEmpty() {
-    if (query.trim() && !found.length) return noMatch;
+    if (isFruitless) return noMatch;
     if (!products.length)
       return <NothingYet entity="product" hint="At a booth, note what caught your eye, with its price and MOQ." />;
     return (
@@ -85,6 +86,8 @@ export function ProductList({ id, query, noMatch }) {
       <RecordList
         entity="product"
         items={items}
+        isComplete={isComplete}
+        isFruitless={isFruitless}
         {...(id ? WITHIN_SHOW : ACROSS_SHOWS)}
         view={JSON.stringify([query, order, filters])}
         empty={items.length ? null : describeEmpty()}

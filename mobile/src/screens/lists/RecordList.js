@@ -1,19 +1,17 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
 import { CardList } from '#components/CardList.js';
 import { ChipStrip } from '#components/Chip.js';
 import { Box } from '#components/primitives/elements';
 import { selectDescription, StoredRecordCard } from '#components/records/StoredRecordCard.js';
 import { Row } from '#components/Row.js';
 import { useTableWidth } from '#components/SearchPane.js';
-import { DownloadNotice } from '#components/sync/DownloadNotice.js';
 import { Text } from '#components/Text.js';
-import { selectIsDownloaded } from '#store/session/sync.js';
 import { makeStyles } from '#theme/index.js';
 import { table } from '#theme/lists.js';
+import { OnceDownloaded, Searching } from './emptyLists.js';
 import { columnsWithin, TableHead, TableRow } from './Table.js';
 
-const useStyles = makeStyles(({ column, size, space }) => ({
+const useStyles = makeStyles(({ size, space }) => ({
   toolbar: { gap: space.xs },
   wideToolbar: {
     flexDirection: 'row',
@@ -30,7 +28,6 @@ const useStyles = makeStyles(({ column, size, space }) => ({
   control: { position: 'absolute', left: space.xs, top: 0, bottom: 0, justifyContent: 'center' },
   tableControl: { position: 'absolute', left: 0, top: 0, bottom: 0, justifyContent: 'center' },
   inTable: { height: table.row },
-  notice: { ...column, padding: space.lg },
 }));
 
 const typeOfItem = (item) => (item.heading ? 'heading' : 'record');
@@ -44,22 +41,25 @@ export function ListHeading({ text, isTable }) {
   );
 }
 
-/** Its children, which say that there is nothing, once this device knows that. */
-export function OnceDownloaded({ children }) {
-  const styles = useStyles();
-  if (useSelector(selectIsDownloaded)) return children;
-  return (
-    <Box style={styles.notice}>
-      <DownloadNotice />
-    </Box>
-  );
-}
-
 /**
  * The `items`, which are records and `{ key, heading }`, as cards or, in a wide `SearchPane`, as a table of `columns`.
  * `chips` and `actions` stand above them. `renderControl(record, style)` gives an icon button for the start of each.
+ * The list returns to its top when `view` changes. Until its search `isComplete`, it does not say that it is `empty`.
+ * One that `isFruitless`, as nothing matches, gives a phone's room to `empty`.
  */
-export function RecordList({ entity, items, columns, describe = selectDescription, renderControl, chips, actions, empty, view }) {
+export function RecordList({
+  entity,
+  items,
+  columns,
+  describe = selectDescription,
+  renderControl,
+  chips,
+  actions,
+  empty,
+  view,
+  isComplete,
+  isFruitless,
+}) {
   const styles = useStyles();
   const width = useTableWidth();
   const isTable = width > 0;
@@ -88,7 +88,7 @@ export function RecordList({ entity, items, columns, describe = selectDescriptio
     [describe, entity, hasControl, isTable, renderControl, shown, styles],
   );
 
-  const toolbar = (chips || actions) && (
+  const toolbar = (chips || actions || isTable) && (
     <Box style={isTable ? styles.wideToolbar : styles.toolbar}>
       {(chips || isTable) && (
         <Box style={isTable && styles.wideChips}>
@@ -115,8 +115,9 @@ export function RecordList({ entity, items, columns, describe = selectDescriptio
         renderItem={renderItem}
         getItemType={typeOfItem}
         isTable={isTable}
-        header={!isTable && toolbar}
-        empty={<OnceDownloaded>{empty}</OnceDownloaded>}
+        header={!isTable && !isFruitless && toolbar}
+        footer={!isComplete && <Searching />}
+        empty={isComplete ? <OnceDownloaded>{empty}</OnceDownloaded> : null}
         startsOverOn={view}
         onContentSizeChange={isTable ? (content) => content > 0 && setRowWidth(content) : undefined}
       />

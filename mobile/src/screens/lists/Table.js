@@ -6,6 +6,7 @@ import { Badge } from '#components/Badge.js';
 import { Box } from '#components/primitives/elements';
 import { spokenRecord } from '#components/records/RecordCard.js';
 import { useOpenRecord } from '#components/records/StoredRecordCard.js';
+import { Row } from '#components/Row.js';
 import { isEveryday, MarkIcon, useSyncMark } from '#components/sync/SyncMark.js';
 import { Text } from '#components/Text.js';
 import { Touchable } from '#components/Touchable.js';
@@ -19,7 +20,6 @@ const useStyles = makeStyles(({ colors, size, space }) => {
     row: { ...cells, minHeight: table.row, borderBottomWidth: size.line, borderBottomColor: colors.border },
     open: { backgroundColor: colors.primaryContainer },
     besideControl: { paddingLeft: size.touch },
-    title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     shrinks: { flexShrink: 1 },
     figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
     narrow: { width: table.narrowColumn },
@@ -31,7 +31,7 @@ const useStyles = makeStyles(({ colors, size, space }) => {
 
 /**
  * A column is `{ label, size, read(state, record), variant?, isFigure?, from? }`. `size` names a style above, and `read` gives
- * text or the props of a `Badge`. The first holds the title, and one with `from` needs that much width.
+ * text or the props of a `Badge`. The first gives the title, or that and a line to go under it. One with `from` needs that much width.
  */
 export const columnsWithin = (columns, width) => columns.filter(({ from = 0 }) => from <= width);
 
@@ -69,10 +69,11 @@ export const TableRow = memo(function TableRow({ entity, record, columns, descri
   const styles = useStyles();
   const mark = useSyncMark(entity, record.id);
   const { isOpen, onPress } = useOpenRecord(entity, record.id);
-  const [label, title, ...values] = useSelector(
+  const [label, first, ...values] = useSelector(
     (state) => [spokenRecord(describe(state, entity, record), mark), ...columns.map(({ read }) => read(state, record))],
     sameContent,
   );
+  const [title, under] = [first].flat();
   return (
     <Touchable
       aria-label={label}
@@ -80,16 +81,23 @@ export const TableRow = memo(function TableRow({ entity, record, columns, descri
       style={[styles.row, hasControl && styles.besideControl, isOpen && styles.open]}
       onPress={onPress}
     >
-      <Box style={[styles.title, styles[columns[0].size]]}>
-        <Text variant="strong" numberOfLines={1} style={styles.shrinks}>
-          {title}
-        </Text>
-        {mark && <MarkIcon mark={mark} />}
-        {mark && !isEveryday(mark) && (
-          <Text variant="caption" tone={mark.tone} numberOfLines={1} style={styles.shrinks}>
-            {mark.label}
+      <Box style={styles[columns[0].size]}>
+        <Row>
+          <Text variant="strong" numberOfLines={1} style={styles.shrinks}>
+            {title}
           </Text>
-        )}
+          {mark && <MarkIcon mark={mark} />}
+          {mark && !isEveryday(mark) && (
+            <Text variant="caption" tone={mark.tone} numberOfLines={1} style={styles.shrinks}>
+              {mark.label}
+            </Text>
+          )}
+        </Row>
+        {under ? (
+          <Text variant="caption" tone="subtle" numberOfLines={1}>
+            {under}
+          </Text>
+        ) : null}
       </Box>
       {values.map((value, index) => (
         <Cell key={index} column={columns[index + 1]} value={value} />

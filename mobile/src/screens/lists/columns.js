@@ -1,7 +1,7 @@
 // What each table shows. Table.js describes a column.
 import { pricedAt } from '#common/products/prices.js';
 import { selectBoothsOf, selectCompanyOf } from '#store/indexes/booths.js';
-import { selectStateOfProduct } from '#store/indexes/productStates.js';
+import { selectProductState } from '#store/indexes/productStates.js';
 import { selectLastVisit } from '#store/indexes/visits.js';
 import { selectProductsByExhibitor } from '#store/records/selectors.js';
 import { table } from '#theme/lists.js';
@@ -91,33 +91,28 @@ export const contactColumns = (exhibitionId) => [
 export const pricedOn = (product) => pricedAt(product) && formatDayOf(pricedAt(product));
 
 export function stateBadgeOf(state, product) {
-  const followUpState = selectStateOfProduct(state)(product);
+  const followUpState = selectProductState(state, product);
   return followUpState && describeState(followUpState);
 }
 
+export const supplierOf = ({ records }, product) => records.exhibitor.get(product.supplierExhibitorId)?.company;
 export const showNameOf = ({ records }, { exhibitionId }) => records.exhibition.get(exhibitionId)?.name;
 
 export const productColumns = (isAcrossShows) => [
   column(
     'Product',
     'large',
-    own(({ name }) => name),
+    own(({ name, terms }) => [name, terms]),
   ),
-  column('Supplier', 'large', ({ records }, product) => records.exhibitor.get(product.supplierExhibitorId)?.company),
+  column('Supplier', 'small', supplierOf),
   column('Price', 'fixed', own(formatPrice), { variant: 'title', isFigure: true }),
   column('MOQ', 'narrow', own(formatQuantity), { isFigure: true }),
-  column(
-    'Terms',
-    'large',
-    own(({ terms }) => terms),
-    ROOMY,
-  ),
   column(
     'Interest',
     'narrow',
     own(({ interest }) => describeInterest(interest)),
   ),
   ...(isAcrossShows ? [column('Show', 'small', showNameOf, WIDE)] : []),
-  column('Date', 'narrow', own(pricedOn), { variant: 'caption' }),
+  column('Date', 'narrow', own(pricedOn), { variant: 'caption', ...ROOMY }),
   column('Follow-up', 'narrow', stateBadgeOf),
 ];

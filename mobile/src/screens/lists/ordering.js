@@ -1,4 +1,4 @@
-import { pricedAt, priceKey } from '#common/products/prices.js';
+import { pricedAt } from '#common/products/prices.js';
 import { oncePerRecord } from '#common/records/perRecord.js';
 import { standKey } from '#common/search/duplicates.js';
 import { compareText, fold } from '#common/text.js';
@@ -25,9 +25,22 @@ function supplierKey({ supplierExhibitorId }, exhibitors) {
 export const byStand = by(standKey);
 export const byName = by(titleKey);
 
+const byAmount = by(({ price }) => Number(price));
+
+/** Cheapest first within each currency, since there are no exchange rates offline. */
+function byPrice(products) {
+  const groups = {};
+  for (const product of products) (groups[product.price === null ? LAST : product.currency] ??= []).push(product);
+  return [].concat(
+    ...Object.keys(groups)
+      .sort()
+      .map((currency) => byAmount(groups[currency])),
+  );
+}
+
 /** Each takes the products and the Map of exhibitors. */
 export const PRODUCT_ORDERS = {
-  price: { label: 'By price', sort: by(oncePerRecord(priceKey)) },
+  price: { label: 'By price', sort: byPrice },
   interest: { label: 'By interest', sort: by((product) => `${HIGHEST_INTEREST - product.interest}${titleKey(product)}`) },
   moq: { label: 'By MOQ', sort: by(({ moq }) => moq ?? Infinity) },
   supplier: { label: 'By supplier', sort: by(supplierKey) },

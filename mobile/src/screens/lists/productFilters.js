@@ -5,6 +5,7 @@ import { Chip } from '#components/Chip.js';
 import { Dialog } from '#components/Dialog.js';
 import { Row } from '#components/Row.js';
 import { Text } from '#components/Text.js';
+import { selectProductState } from '#store/indexes/productStates.js';
 import { selectExhibitionList } from '#store/records/selectors.js';
 import { countOf } from '#words/format.js';
 import { STATES } from '#words/labels.js';
@@ -13,11 +14,13 @@ export const NO_FILTERS = { exhibitionId: [], interest: [], state: [], currency:
 
 export const countFilters = (filters) => Object.values(filters).flat().length;
 
-/** `stateOf` gives a product's follow-up state. */
-export function filterProducts(products, filters, stateOf) {
+/** `records` are needed only to filter by state. */
+export function filterProducts(products, filters, records) {
   const active = Object.entries(filters).filter(([, values]) => values.length);
   const passes = (product) =>
-    active.every(([name, values]) => values.includes(name === 'state' ? stateOf(product) : product[name]));
+    active.every(([name, values]) =>
+      values.includes(name === 'state' ? selectProductState({ records }, product) : product[name]),
+    );
   return active.length ? products.filter(passes) : products;
 }
 
@@ -43,7 +46,7 @@ export function ProductFilterDialog({ products, filters, count, onChange, onDism
   const showIds = held('exhibitionId');
   const choices = {
     exhibitionId: ['Show', shows.filter(({ id }) => showIds.has(id)).map(({ id, name }) => [id, name])],
-    interest: ['Interest level', [5, 4, 3, 2, 1].map((level) => [level, `${level}/5`])],
+    interest: ['Interest level (5 high, 1 low)', [5, 4, 3, 2, 1].map((level) => [level, String(level)])],
     state: ['Follow-up state', Object.entries(STATES).map(([state, { label }]) => [state, label])],
     currency: ['Currency', [...held('currency')].sort().map((code) => [code, code])],
   };

@@ -1,5 +1,5 @@
 // Searching lists of records, whose texts are prepared while the app is idle.
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { createFinder, createMatcher } from '#common/search/matching.js';
 import { repeatWhenIdle } from '#services/idle.js';
@@ -12,17 +12,52 @@ export function useFinder(items, textOf) {
   return finder;
 }
 
-/**
- * The `items` that hold every word of `query`, or `items` itself while it is empty. Each item is a record of `entity`, or a
- * contact's card. `withinShow` is for `createMatcher`.
- */
-export function useMatching(entity, items, query, { withinShow } = {}) {
-  const finder = useFinder(items, useSelector(selectTextOf[entity]));
-  return useMemo(() => {
-    const matches = createMatcher(query, { withinShow });
-    return matches ? finder.find(matches) : items;
-  }, [finder, items, query, withinShow]);
+const SLICE_MS = 12;
+
+/** A query that has had its whole answer keeps getting one, so that a save never shortens a list under the user's eyes. */
+function createAnswerer() {
+  let answered = null;
+  return (finder, matches) => {
+    const isComplete = !finder.gatherFor(matches === answered ? Infinity : SLICE_MS);
+    if (isComplete) answered = matches;
+    return { found: finder.findSoFar(matches), isComplete };
+  };
 }
+
+/**
+ * Gives `found`: the `items` that hold every word of `query`, or `items` itself while it is empty. Each item is a record of
+ * `entity`, or a contact's card. `withinShow` is for `createMatcher`.
+ * A key does not wait for thousands of texts that are not ready: until `isComplete`, `found` is only the start of the answer.
+ */
+export function useSearch(entity, items, query, { withinShow } = {}) {
+  const finder = useFinder(items, useSelector(selectTextOf[entity]));
+  const matches = useMemo(() => createMatcher(query, { withinShow }), [query, withinShow]);
+  const [answer] = useState(createAnswerer);
+  const [late, setLate] = useState(null);
+  const atOnce = useMemo(
+    () => (matches ? answer(finder, matches) : { found: items, isComplete: true }),
+    [answer, finder, items, matches],
+  );
+
+  useEffect(() => {
+    if (atOnce.isComplete) return;
+    let timer;
+    function goOn() {
+      if (finder.gatherFor(SLICE_MS)) timer = setTimeout(goOn);
+      else setLate({ ...answer(finder, matches), follows: atOnce });
+    }
+    // After the paint, which a timer that is already due could hold up.
+    const frame = requestAnimationFrame(() => (timer = setTimeout(goOn)));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [answer, atOnce, finder, matches]);
+  return late?.follows === atOnce ? late : atOnce;
+}
+
+/** What `useSearch` has found, for a list that says nothing about how many there are. */
+export const useMatching = (...search) => useSearch(...search).found;
 
 // A few new texts can wait for the search itself; a page of a pull cannot.
 const FEW_RECORDS = 50;

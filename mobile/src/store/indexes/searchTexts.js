@@ -1,7 +1,7 @@
 // The text that finds each record: its own, what its card prints, and that of the records that people remember it by.
 import { boothsOf, companyOf, typedPlace } from '#common/records/booths.js';
 import { oncePerRecord } from '#common/records/perRecord.js';
-import { searchText, writtenIn } from '#common/search/texts.js';
+import { searchText, withLabel, writtenIn } from '#common/search/texts.js';
 import { formatDayRange, formatMoq, formatPrice } from '#words/format.js';
 import { countryName } from '#words/isoLists.js';
 import { describeState, STATES } from '#words/labels.js';
@@ -9,7 +9,7 @@ import { derive, NONE, selectAll, selectLinksByContact, selectMeetingsByContact 
 import { addChangedValues, changedContactIds, changedIds } from '../records/versions.js';
 import { contactIdsFollowing } from './booths.js';
 import { following } from './following.js';
-import { selectStateOfProduct } from './productStates.js';
+import { selectProductState } from './productStates.js';
 
 const line = (text) => (text ? `${text}\n` : '');
 const stateLine = (state) => line(state && (STATES[state] ?? describeState(state)).label);
@@ -24,26 +24,31 @@ const selectExhibitorText = derive([selectAll('exhibition')], (exhibitions) =>
   oncePerRecord((booth) => searchText(writtenIn('exhibitor', booth), countryLine(booth), showLine(exhibitions, booth))),
 );
 
+const selectLastingProductText = derive([selectAll('exhibition'), selectAll('exhibitor')], (exhibitions, exhibitors) =>
+  oncePerRecord((product) => {
+    const supplier = exhibitors.get(product.supplierExhibitorId);
+    return searchText(
+      writtenIn('product', product) + (supplier ? writtenIn('exhibitor', supplier) : ''),
+      line(formatPrice(product)) + line(formatMoq(product)) + countryLine(supplier),
+      showLine(exhibitions, product),
+    );
+  }),
+);
+
+// A product's state changes with every move on the board, so it is added last.
 const selectProductText = derive(
-  [selectAll('exhibition'), selectAll('exhibitor'), selectStateOfProduct],
-  (exhibitions, exhibitors, stateOf) =>
-    oncePerRecord((product) => {
-      const supplier = exhibitors.get(product.supplierExhibitorId);
-      return searchText(
-        writtenIn('product', product) + (supplier ? writtenIn('exhibitor', supplier) : ''),
-        line(formatPrice(product)) + line(formatMoq(product)) + stateLine(stateOf(product)) + countryLine(supplier),
-        showLine(exhibitions, product),
-      );
-    }),
+  [selectLastingProductText, (state) => state.records],
+  (textOf, records) => (product) => withLabel(textOf(product), stateLine(selectProductState({ records }, product))),
 );
 
 /** A company or a place that was copied from a booth counts as that booth is called now. */
 function contactText(records, contact, meetings, links) {
-  const company = companyOf(records, contact, meetings);
-  let written = writtenIn('contact', company === contact.company ? contact : { ...contact, company });
+  const booths = boothsOf(records, contact, meetings);
+  const isRenamed = booths.some(({ formerly }) => formerly);
+  let written = writtenIn('contact', isRenamed ? { ...contact, company: companyOf(records, contact, meetings) } : contact);
   let labels = stateLine(contact.followUpState);
   let shows = showLine(records.exhibition, contact);
-  for (const booth of boothsOf(records, contact, meetings)) {
+  for (const booth of booths) {
     written += writtenIn('exhibitor', booth);
     labels += countryLine(booth);
   }
