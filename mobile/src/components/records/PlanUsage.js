@@ -9,18 +9,14 @@ export const useUsage = (entity) => useSelector((state) => selectUsage(state, en
 export const useIsFull = (entity) => useSelector((state) => selectUsage(state, entity).isFull);
 
 /** The free plan's counter, with the upgrade note once it is full. A paid plan shows nothing. */
-export function PlanUsage({ entity, keepsDraft = true }) {
+export function PlanUsage({ entity }) {
   const { used, allowed, isFull } = useUsage(entity);
   if (allowed === Infinity) return null;
   return (
     <>
       <Badge tone={isFull ? 'warning' : 'primary'} label={`${used}/${allowed} ${entity}s on the free plan`} />
       {isFull && (
-        <Notice
-          tone="warning"
-          icon="lock-outline"
-          message={upgradeNote(entity) + (keepsDraft ? ' What you type here is kept as a draft.' : '')}
-        />
+        <Notice tone="warning" icon="lock-outline" message={`${upgradeNote(entity)} What you type here is kept as a draft.`} />
       )}
       {isFull && <PlanHelp />}
     </>

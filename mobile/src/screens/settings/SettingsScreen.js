@@ -9,6 +9,7 @@ import { UnfinishedSignOut } from '#components/session/UnfinishedSignOut.js';
 import { Text } from '#components/Text.js';
 import { setDevicePreferences } from '#store/session/preferences.js';
 import { makeStyles } from '#theme/index.js';
+import { DuplicatesSection } from '../duplicates/DuplicatesSection.js';
 import { SyncStatus } from '../sync/SyncStatus.js';
 import { AccountSection } from './AccountSection.js';
 import { DeleteAccount, UnconfirmedDeletion } from './DeleteAccount.js';
@@ -46,6 +47,7 @@ export function SettingsScreen({ navigation }) {
         <View style={styles.column}>
           <AccountSection />
           <PlanSection />
+          <DuplicatesSection />
           <ExportSection />
         </View>
         <View style={styles.column}>

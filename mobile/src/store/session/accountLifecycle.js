@@ -6,6 +6,7 @@ import { discardExport } from '#services/export/file';
 import { cursorKey } from '#sync/cursor.js';
 import { createSyncEngine } from '#sync/engine.js';
 import { accountClosed, accountOpened, committed, entitiesLoaded } from '../actions.js';
+import { followMerges } from '../commands/merges.js';
 import { deviceKeyName, forgetSession } from './credentials.js';
 import { accountPreferencesKey, loadAccountPreferences } from './preferences.js';
 import { alignReminders, followReminders } from '../indexes/reminders.js';
@@ -68,7 +69,7 @@ const loadAndSync = (account, engine) => async (dispatch, _getState, runtime) =>
   if (runtime.account !== account) return;
   dispatch(entitiesLoaded('all'));
   runtime.stoppers.push(onConnectivity(engine.setOnline), onFrontOrBack(engine.setInFront));
-  runtime.stoppers.push(dispatch(followReminders()), dispatch(warmSearch()));
+  runtime.stoppers.push(dispatch(followReminders()), dispatch(warmSearch()), dispatch(followMerges()));
   engine.start();
 };
 
