@@ -15,9 +15,10 @@ export const SYNC_LOOKS = {
   offline: { tone: 'neutral', icon: 'cloud-off-outline' },
   error: { tone: 'error', icon: 'cloud-alert-outline' },
 };
+const REVIEW_LOOK = { tone: 'warning', icon: 'history' };
 
 const useStyles = makeStyles(({ size, space }) => ({
-  target: { minHeight: size.touch, justifyContent: 'center', gap: space.xxs, paddingHorizontal: space.sm },
+  target: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.sm },
 }));
 
 export function SyncBadge() {
@@ -26,15 +27,10 @@ export function SyncBadge() {
   const kind = useSelector((state) => selectSyncSummary(state).kind);
   const label = useSelector((state) => selectSyncSummary(state).label);
   const toReview = useSelector(selectReviewCount);
-  const review = toReview > 0 && `${toReview} to review`;
+  const lines = toReview ? [label, `${toReview} to review`] : [label];
   return (
-    <Touchable
-      aria-label={`Sync status: ${label}${review ? `, ${review}` : ''}`}
-      style={styles.target}
-      onPress={() => navigation.navigate('Sync')}
-    >
-      {!(review && kind === 'synced') && <Badge {...SYNC_LOOKS[kind]} label={label} />}
-      {review && <Badge tone="warning" icon="history" label={review} />}
+    <Touchable aria-label={`Sync status: ${lines.join(', ')}`} style={styles.target} onPress={() => navigation.navigate('Sync')}>
+      <Badge {...(toReview && kind === 'synced' ? REVIEW_LOOK : SYNC_LOOKS[kind])} label={lines.join('\n')} />
     </Touchable>
   );
 }
