@@ -3,18 +3,20 @@ import { checkColumns, checkRows, ImportRefusal } from './refusals.js';
 import { findHeader, isBlankRow, LINES_ABOVE_HEADER } from './table.js';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
+const COMMA_IN_A_NAME = /,(?= ?(?:ltd|limited|inc|llc)\b)/gi;
 
 /** The one that gives the best header. Papa's own guess is misled by a title, so it decides only where there is no header. */
-function delimiterOf(text) {
+function delimiterOf(start) {
   const scores = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse(text.slice(0, 100_000), { delimiter, preview: LINES_ABOVE_HEADER });
-    return findHeader(data).score;
+    const { data } = Papa.parse(start, { delimiter, preview: LINES_ABOVE_HEADER });
+    const { index, score } = findHeader(data);
+    return score && 2 * score + (data[index].length > 1);
   });
   const best = Math.max(...scores);
-  if (best) return scores.every((score) => score === best) ? null : DELIMITERS[scores.indexOf(best)];
-  // Commas in a plain list of names, as in "Minghui Co., Ltd.", part nothing.
-  const { meta, errors } = Papa.parse(text, { delimitersToGuess: DELIMITERS, preview: 10, skipEmptyLines: 'greedy' });
-  return errors.some(({ type }) => type === 'Delimiter') ? null : meta.delimiter;
+  if (best) return DELIMITERS[scores.indexOf(best)];
+  const options = { delimitersToGuess: DELIMITERS, preview: 10, skipEmptyLines: 'greedy' };
+  const { meta, errors } = Papa.parse(start.replace(COMMA_IN_A_NAME, ''), options);
+  return errors.some(({ type }) => type === 'Delimiter') ? DELIMITERS[0] : meta.delimiter;
 }
 
 /** The rows of CSV or TSV text, as `{ line, cells }`. Empty rows are left out, but counted in `line`. */
@@ -23,7 +25,7 @@ export function readDelimited(written) {
   const rows = [];
   let line = 0;
   Papa.parse(text, {
-    delimiter: delimiterOf(text) ?? '\t',
+    delimiter: delimiterOf(text.slice(0, 100_000)),
     newline: '\n',
     step({ data: cells, errors }) {
       line++;

@@ -1,4 +1,5 @@
 // What a column can mean, and the first guess at what each does.
+import { unguarded } from '../../formulaGuard.js';
 import { ENTITIES } from '../../records/entities.js';
 import { headingKey, looksLikeEmail, looksLikePhone, looksLikeWebsite, usualMeaning } from './headings.js';
 
@@ -53,7 +54,7 @@ export function guessMeanings({ headers, rows, isHeaderKnown }, entity) {
     const [key, values] = [headingKey(header), valuesIn(rows, index)];
     if (headers.length > OUTLOOK_COLUMNS && OUTLOOK_DEFAULTS.test(key)) return 'skip';
     const meaning = byLabel.get(key) ?? usualMeaning(header);
-    if (meaning === 'id' && !values.every((value) => known.id.schema.safeParse(value).success)) return 'extra';
+    if (meaning === 'id' && !values.every((value) => known.id.schema.safeParse(unguarded(value)).success)) return 'extra';
     if (meaning === 'role' && values.length && values.every((value) => HONORIFIC.test(value))) return 'extra';
     // Under an unknown heading, a number may as well be a fax or a tax id.
     const look = !meaning && lookOf(values);

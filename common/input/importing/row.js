@@ -15,10 +15,7 @@ const DAY = /^\d{4}-\d\d-\d\d$/;
 const SHORTEST_PHONE = 5;
 
 // Programs write ="007" to keep Excel from dropping the zeros.
-const cellText = (cell = '') =>
-  unguarded(cell.trim())
-    .replace(/^="([^"]*)"$/, '$1')
-    .trim();
+const cellText = (cell) => unguarded(cell.trim().replace(/^="([^"]*)"$/, '$1')).trim();
 
 const oneLine = (text) => text.replace(/\s+/g, ' ');
 
@@ -37,6 +34,7 @@ const UNFIT = {
   reference: 'is not one of this app',
 };
 
+const ITEM_NAMES = { email: 'email address', phone: 'phone number', tag: 'tag' };
 const IS_ITEM = {
   email: (item) => emailSchema.safeParse(item).success,
   // A spreadsheet has rounded 8.61386E+12, and its digits are gone.
@@ -98,7 +96,7 @@ export function rowReader({ headers, headerWidth }, entity, meanings) {
         );
         const all = [...new Set([...(values[meaning] ?? []), ...fitting])];
         values[meaning] = all.slice(0, LIMITS.listItems);
-        if (fitting.length < items.length) unfit(`is not a whole ${field.of === 'email' ? 'email address' : field.of}`);
+        if (fitting.length < items.length) unfit(`is not a whole ${ITEM_NAMES[field.of]}`);
         else if (all.length > LIMITS.listItems) unfit(`has more than ${LIMITS.listItems} items`);
         return;
       }
