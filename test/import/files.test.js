@@ -24,6 +24,7 @@ const SAME_LIST = {
   'with a title that is a heading': `Exhibitors\n${LIST}`,
   'with Excel’s separator line': `sep=;\n${parted(';')}`,
   'with its header repeated': `${LIST}Company,Hall,Booth,Country\n`,
+  'with a total, copied from a chat': `\`\`\`csv\n${LIST}Total,2\n\`\`\``,
   'in Windows-1252': Buffer.from(LIST, 'latin1'),
   'in UTF-16 with tabs': Buffer.from(`\ufeff${parted('\t')}`, 'utf16le'),
   'with zeros kept from Excel': LIST.replace('007', '="007"'),

@@ -97,7 +97,7 @@ test('a damaged card can be saved or is reported, and never takes the next card 
       assert.equal(edits.at(-1).fields.name, 'Next Person');
       await account.phone.account.save(await account.phone.account.save(edits));
     } catch (error) {
-      if (!(error instanceof ImportRefusal && body.includes('\0'))) throw error;
+      if (!(error instanceof ImportRefusal && /not text/.test(error.message))) throw error;
     }
   });
   await fc.assert(property, { seed: 16, numRuns: RUNS });

@@ -3,6 +3,8 @@ import { checkColumns, checkRows, ImportRefusal } from './refusals.js';
 import { findHeader, isBlankRow, LINES_ABOVE_HEADER } from './table.js';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
+// Rows that were copied from a chat come between these.
+const CODE_FENCE = /^```\w*$/gm;
 const COMMA_IN_A_NAME = /,(?= ?(?:ltd|limited|inc|llc)\b)/gi;
 
 /** The one that gives the best header. Papa's own guess is misled by a title, so it decides only where there is no header. */
@@ -21,7 +23,7 @@ function delimiterOf(start) {
 
 /** The rows of CSV or TSV text, as `{ line, cells }`. Empty rows are left out, but counted in `line`. */
 export function readDelimited(written) {
-  const text = written.replace(/\r*\n|\r/g, '\n');
+  const text = written.replace(/\r*\n|\r/g, '\n').replace(CODE_FENCE, '');
   const rows = [];
   let line = 0;
   Papa.parse(text, {

@@ -12,9 +12,11 @@ import { createTally, Fault } from './tally.js';
 
 const SHARED_MAILBOX =
   /^(info|sales?|office|contact|kontakt|export|import|service|support|mail|admin|vertrieb|marketing|hello|trade)/i;
+const TOTAL = /^((grand )?total|summe|gesamt|合计|总计)[\s:：\d]*$/i;
 const STAND = ['exhibitor', 'hall', 'booth'];
 
 const pick = (values, names) => Object.fromEntries(names.flatMap((name) => (values[name] == null ? [] : [[name, values[name]]])));
+const firstCell = ({ cells }) => cells.find((cell) => cell.trim());
 const sureOne = (matches) => matches.find(({ isSure }) => isSure)?.record;
 const standInName = ({ company, emails, phones, handle }) => company ?? emails?.[0] ?? phones?.[0] ?? handle ?? undefined;
 
@@ -157,7 +159,8 @@ export async function planRows(table, choices, { records, room = Infinity, newId
   const job = { ...choices, records, room, newId, each, tally, entries, exhibitors, contacts, meetings };
   const plan = contacts ? await contactPlanner(job) : exhibitorPlanner(job);
   await each(entries, (entry) =>
-    tally.count({ line: entry.line, example: entry.cells.find((cell) => cell.trim()) }, () => {
+    tally.count({ line: entry.line, example: firstCell(entry) }, () => {
+      if (entry === entries.at(-1) && TOTAL.test(firstCell(entry))) throw new Fault('This is the list’s total');
       const result = plan(entry);
       if (result.record) entry.doubts.forEach((doubt) => tally.remark(entry.line, doubt));
       return result;

@@ -17,6 +17,7 @@ const OTHER_FORMATS = [
   [/^(\xef\xbb\xbf)?\s*<(!doctype|html|table|\?xml)/i, 'a web page or XML'],
   [/^(\xef\xbb\xbf)?\s*(\{\s*"|\[\s*\{)/, 'JSON. Of this app’s export, choose the whole ZIP', ''],
 ];
+const CONTROL_CHARACTERS = /[\0-\x08\x0e-\x1f]/g;
 const CARD_FIELDS = ['name', 'company', 'role', 'emails', 'phones', 'handle', 'tags', 'notes', 'website'];
 const NOT_RECORDS = ['user', 'publicCard'];
 
@@ -36,11 +37,14 @@ async function readCards(text, encoding, pace) {
 }
 
 /** Pasted rows or cards. Gives `{ sheets: [{ name, rows }], areCards }`. */
-export async function readText(text, { encoding = 'utf-8', ...pace } = {}) {
-  checkBytes(text.length);
-  if (text.includes('\0'))
-    throw new ImportRefusal(`This is not text in this encoding. Choose another, such as UTF-16. Or: ${INSTEAD}`);
+export async function readText(written, { encoding = 'utf-8', ...pace } = {}) {
+  checkBytes(written.length);
+  const start = written.slice(0, 2000);
+  if (start.match(CONTROL_CHARACTERS)?.length > start.length / 20) {
+    throw new ImportRefusal(`This is not text in this encoding. Choose another, such as UTF-16. ${INSTEAD}`);
+  }
   await nextTask();
+  const text = written.replaceAll('\0', '');
   const areCards = isVCard(text);
   return { areCards, sheets: [{ name: '', rows: areCards ? await readCards(text, encoding, pace) : readDelimited(text) }] };
 }
