@@ -126,6 +126,11 @@ test('a plain list of companies keeps its commas', async () => {
   }
 });
 
+test('one accent in English text is read as UTF-8', async () => {
+  const company = 'Lumière and the rest of the things that the company has in the hall';
+  assert.deepEqual(await read(`Company\n${company}`), [{ company }]);
+});
+
 test('the encoding can be chosen', async () => {
   const file = Buffer.from('Company\nLumo', 'utf16le');
   await refuses(file, /Choose another, such as UTF-16/);

@@ -18,6 +18,8 @@ export const ENCODINGS = {
   macintosh: 'Western European (Mac)',
 };
 const GUESSED = Object.keys(ENCODINGS).slice(0, 6);
+// chardet's mark for well-formed UTF-8, which it would otherwise rank below fluent English in Windows-1252.
+const WELL_FORMED = 80;
 const SAMPLE_BYTES = 16_000;
 
 /** chardet is slow on a whole file, and learns nothing from its ASCII start. */
@@ -27,8 +29,8 @@ export function guessEncoding(bytes) {
   const matches = chardet
     .analyse(bytes.subarray(start, start + SAMPLE_BYTES))
     .map(({ name, confidence }) => ({ rank: GUESSED.indexOf(normalizeEncoding(name)), confidence }))
-    .filter(({ rank }) => rank >= 0)
-    .sort((a, b) => b.confidence - a.confidence || a.rank - b.rank);
+    .filter(({ rank, confidence }) => rank > 0 || (rank === 0 && confidence >= WELL_FORMED))
+    .sort((a, b) => (b.rank === 0) - (a.rank === 0) || b.confidence - a.confidence || a.rank - b.rank);
   return getBOMEncoding(bytes) ?? GUESSED[matches[0]?.rank ?? 1];
 }
 
