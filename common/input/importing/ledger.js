@@ -49,5 +49,15 @@ export async function openLedger(entity, records, each) {
       ? changing(entity, stored.get(id), fillingIn(id))
       : adding(entity, id, createdAt ? { ...fields, createdAt } : fields);
 
-  return { get, add, fill, findAll: index.findAll, edits: () => [...planned.values()].map(editOf) };
+  // Of several, the one that holds all of it already, so that a second import finds where the first one put it.
+  const fittest = (candidates, fields) =>
+    (candidates.length > 1 && candidates.find((known) => !Object.keys(fillInAndNote(entity, known, fields)).length)) ||
+    candidates[0];
+  const findSure = (fields) =>
+    fittest(
+      index.findAll(fields).flatMap(({ record, isSure }) => (isSure ? record : [])),
+      fields,
+    );
+
+  return { get, add, fill, findAll: index.findAll, findSure, fittest, edits: () => [...planned.values()].map(editOf) };
 }

@@ -37,8 +37,7 @@ export async function planArchive(archive, { records, newId, ...pace }) {
     const ledger = ['contact', 'exhibitor'].includes(entity) && (await openLedger(entity, records, each));
     const identityOf = (record) => IDENTITY[entity] && fold(JSON.stringify(IDENTITY[entity].map((name) => record[name])));
     const byIdentity = new Map(IDENTITY[entity] ? [...stored.values()].map((record) => [identityOf(record), record]) : []);
-    const findAlike = (fields) =>
-      ledger ? ledger.findAll(fields).find(({ isSure }) => isSure)?.record : byIdentity.get(identityOf(fields));
+    const findAlike = (fields) => (ledger ? ledger.findSure(fields) : byIdentity.get(identityOf(fields)));
     const added = new Map();
 
     function plan(exported) {

@@ -2,23 +2,18 @@
 import { pacedLoop } from '../../pace.js';
 import { adding } from '../../records/edits.js';
 import { ENTITIES } from '../../records/entities.js';
-import { nameKey } from '../../search/duplicates.js';
-import { fold } from '../../text.js';
 import { looksLikeEmail, looksLikePhone } from './headings.js';
 import { checked, openLedger } from './ledger.js';
 import { MEANINGS, MEETING_FIELDS } from './meanings.js';
+import { personFinder, standInName } from './samePerson.js';
 import { rowReader } from './row.js';
 import { createTally, Fault } from './tally.js';
 
-const SHARED_MAILBOX =
-  /^(info|sales?|office|contact|kontakt|export|import|service|support|mail|admin|vertrieb|marketing|hello|trade)/i;
 const TOTAL = /^((grand )?total|summe|gesamt|合计|总计)[\s:：\d]*$/i;
 const STAND = ['exhibitor', 'hall', 'booth'];
 
 const pick = (values, names) => Object.fromEntries(names.flatMap((name) => (values[name] == null ? [] : [[name, values[name]]])));
 const firstCell = ({ cells }) => cells.find((cell) => cell.trim());
-const sureOne = (matches) => matches.find(({ isSure }) => isSure)?.record;
-const standInName = ({ company, emails, phones, handle }) => company ?? emails?.[0] ?? phones?.[0] ?? handle ?? undefined;
 
 /** The entity's own fields. The values named by `unplaced` join the notes. */
 function fieldsOf(entity, { values, notes }, unplaced) {
@@ -35,45 +30,20 @@ function showOf({ records, exhibitionId }, cell) {
 }
 
 function placeExhibitor({ exhibitors, newId }, fields) {
-  const known = sureOne(exhibitors.findAll(fields));
+  const known = exhibitors.findSure(fields);
   return known ? exhibitors.fill(known, fields) : exhibitors.add(newId(), fields);
 }
 
 function exhibitorPlanner(job) {
-  return function plan(entry) {
+  function plan(entry) {
     const { values, cells } = entry;
     const { showId, unplaced } = showOf(job, values.exhibition);
     const company = values.company ?? cells.find(looksLikeEmail) ?? values.website ?? cells.find(looksLikePhone);
     if (!company) throw new Fault('No company name, email, website or phone');
     if (!showId) throw new Fault('No exhibition: choose one above');
     return placeExhibitor(job, { ...fieldsOf('exhibitor', entry, unplaced), company, exhibitionId: showId });
-  };
-}
-
-/** Gives a function that finds the contact whom a row's values describe. */
-async function personFinder({ contacts, records, entries, each }) {
-  const [rowsWithEmail, idByName] = [new Map(), new Map()];
-  await each(entries, ({ values }) =>
-    values.emails?.forEach((email) => rowsWithEmail.set(fold(email), rowsWithEmail.has(fold(email)))),
-  );
-  const isOwnAddress = (email) => rowsWithEmail.get(fold(email)) === false && !SHARED_MAILBOX.test(email);
-  if (entries.some(({ values }) => !standInName(values))) {
-    await each([...records.contact.values()], ({ id, name }) => idByName.set(nameKey(name), id));
   }
-
-  return ({ id, ...values }) => {
-    const matches = contacts.findAll(values);
-    // An export tells its people apart by id, however alike they are.
-    const eligible = id ? matches.filter(({ record }) => records.contact.has(record.id)) : matches;
-    // Bob and Robert are one person if the address is one person's. So is someone who was saved without a name.
-    const isSame = ({ record, shared }) =>
-      (shared === 'email' && record.emails.some(isOwnAddress)) || (shared !== 'name' && record.name === standInName(record));
-    return (
-      (!values.name && sureOne(contacts.findAll({ ...values, name: standInName(values) }))) ||
-      (sureOne(eligible) ?? eligible.find(isSame)?.record) ||
-      (!standInName(values) && contacts.get(idByName.get(nameKey(values.name))))
-    );
-  };
+  return { plan };
 }
 
 /** Adds what a row says was discussed or planned, unless the contact's meetings say so already. */
@@ -99,19 +69,19 @@ async function meetingPlanner({ records, meetings, newId, each }) {
 
 async function contactPlanner(job) {
   const { contacts, exhibitors, records, tally, newId, followUpState, meanings } = job;
-  const findPerson = await personFinder(job);
+  const findPeople = await personFinder(job);
   const addMeeting = MEETING_FIELDS.some((name) => meanings.includes(name)) ? await meetingPlanner(job) : () => false;
-  const seenIds = new Set();
+  const [seenIds, boothless] = [new Set(), []];
   let { room } = job;
 
   /** A row that names a stand makes its exhibitor. Any other joins the one with its company's name, if there is one. */
   function boothOf({ exhibitor, company, hall, booth }, exhibitionId) {
     const fields = { exhibitionId, company: exhibitor ?? company, hall, booth };
     if (!exhibitionId || !fields.company) return undefined;
-    return (exhibitor || hall || booth ? placeExhibitor(job, fields).record : sureOne(exhibitors.findAll(fields)))?.id;
+    return (exhibitor || hall || booth ? placeExhibitor(job, fields).record : exhibitors.findSure(fields))?.id;
   }
 
-  return function plan(entry) {
+  function plan(entry) {
     // A row that was copied in a spreadsheet still has the id of the first.
     const values = { ...entry.values, id: seenIds.has(entry.values.id) ? undefined : entry.values.id };
     seenIds.add(values.id);
@@ -123,7 +93,7 @@ async function contactPlanner(job) {
     if (exported)
       return contacts.fill(exported, { ...fieldsOf('contact', entry, []), company: exported.company ?? values.company });
 
-    const known = findPerson(values);
+    const known = contacts.fittest(findPeople(values), fieldsOf('contact', entry, []));
     if (!known && room < 1) return { outcome: 'overLimit' };
     const { showId, unplaced } = showOf(job, values.exhibition);
     const isElsewhere = showId && known && known.exhibitionId !== showId && records.exhibition.has(known.exhibitionId);
@@ -140,8 +110,14 @@ async function contactPlanner(job) {
       ? contacts.fill(known, fields)
       : contacts.add(values.id ?? newId(), { followUpState, source: 'import', ...fields, name });
     const hasMet = addMeeting(values, result.record.id, where);
+    if (showId && !isElsewhere && !where.exhibitorId) boothless.push([result.record.id, values, showId]);
     return hasMet && result.outcome === 'same' ? { ...result, outcome: 'filled' } : result;
-  };
+  }
+
+  // A later row may have added the exhibitor.
+  const finish = () =>
+    job.each(boothless, ([id, values, showId]) => contacts.fill(contacts.get(id), { exhibitorId: boothOf(values, showId) }));
+  return { plan, finish };
 }
 
 /**
@@ -157,7 +133,7 @@ export async function planRows(table, choices, { records, room = Infinity, newId
   const exhibitors = await openLedger('exhibitor', records, each);
   const contacts = entity === 'contact' ? await openLedger('contact', records, each) : null;
   const job = { ...choices, records, room, newId, each, tally, entries, exhibitors, contacts, meetings };
-  const plan = contacts ? await contactPlanner(job) : exhibitorPlanner(job);
+  const { plan, finish } = contacts ? await contactPlanner(job) : exhibitorPlanner(job);
   await each(entries, (entry) =>
     tally.count({ line: entry.line, example: firstCell(entry) }, () => {
       if (entry === entries.at(-1) && TOTAL.test(firstCell(entry))) throw new Fault('This is the list’s total');
@@ -166,5 +142,6 @@ export async function planRows(table, choices, { records, room = Infinity, newId
       return result;
     }),
   );
+  await finish?.();
   return { edits: [...exhibitors.edits(), ...(contacts?.edits() ?? []), ...meetings], ...tally.summary() };
 }
