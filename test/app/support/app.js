@@ -17,7 +17,7 @@ const reportError = console.error;
 console.error = (message, ...rest) =>
   /not wrapped in act|not configured to support act/.test(message) || reportError(message, ...rest);
 
-const startingWith = (title) => new RegExp(`^${title.replace(/[^\p{L}\d ]/gu, '.')}`);
+const startingWith = (title) => new RegExp(`^${title.replace(/[^\p{L}\d :]/gu, '.')}`);
 const press = async (name, role = 'button') => fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 
 /** What a person does, by the words on screen. */
