@@ -1,6 +1,7 @@
 // A delete that met an edit or an addition. `records` holds a Map from id to live record for each entity.
-import { adding, derivedId, removing, removingWithDependents } from '../records/edits.js';
+import { adding, changing, derivedId, linkEdit, removing, removingWithDependents } from '../records/edits.js';
 import { ENTITY_NAMES, PARENTS } from '../records/entities.js';
+import { moveExhibitorEdits } from '../records/move.js';
 import { compareText } from '../text.js';
 
 // A delete's dependents share its stamp, which the server may have raised a little.
@@ -15,11 +16,11 @@ const mergedAway = (records) => new Set([...records.merge.values()].map(({ fromI
 export const parentsOf = (entity, fields) =>
   (PARENTS[entity] ?? []).flatMap((parent) => (fields[parent.field] ? { ...parent, id: fields[parent.field] } : []));
 
-/** `{ entity, record, parent: { entity, id, field } }` for each parent that is missing from a record of this entity. */
-export function orphansOf(records, entity) {
+/** `{ entity, record, parent: { entity, id, field } }` for each parent that is missing from one of these records. */
+export function orphansOf(records, entity, candidates = records[entity].values()) {
   const orphans = [];
-  for (const parent of PARENTS[entity]) {
-    for (const record of records[entity].values()) {
+  for (const record of candidates) {
+    for (const parent of PARENTS[entity]) {
       const id = record[parent.field];
       if (id && !records[parent.entity].has(id)) orphans.push({ entity, record, parent: { ...parent, id } });
     }
@@ -124,11 +125,26 @@ export const leavingDeleted = (records, { family, orphans }) => [
   ...orphans.flatMap(({ entity, record }) => removingWithDependents(records, entity, record)),
 ];
 
-/** What else goes once this orphan is dealt with: all that is held, if nothing else disputes the delete. */
-export const releasing = ({ family, orphans }, orphan) =>
-  orphans.every((other) => other === orphan) && !family.some(({ edits }) => edits.length)
-    ? closing(family.map(({ held }) => held))
-    : [];
+function movingOne(records, { entity, record, parent }, targetId) {
+  if (entity === 'exhibitor') return moveExhibitorEdits(records, record, targetId);
+  if (entity !== 'contactProduct') return changing(entity, record, { [parent.field]: targetId });
+  const { contactId, productId } = { ...record, [parent.field]: targetId };
+  return [removing(entity, record), linkEdit(contactId, productId)];
+}
+
+/** What was added to the deleted record itself. */
+export const movableOrphans = ({ id, orphans }) => orphans.filter(({ parent }) => parent.id === id);
+
+/** Gives those to another parent, or to none. What is held goes too, if nothing else disputes the delete. */
+export function movingOrphans(records, dispute, targetId) {
+  const { family, orphans } = dispute;
+  const moved = movableOrphans(dispute);
+  const isSettled = moved.length === orphans.length && !family.some(({ edits }) => edits.length);
+  return [
+    ...(isSettled ? closing(family.map(({ held }) => held)) : []),
+    ...moved.flatMap((orphan) => movingOne(records, orphan, targetId)),
+  ];
+}
 
 /** What went with a record whose delete has since been overruled or taken back. */
 function overdueReturns(records, deleted) {

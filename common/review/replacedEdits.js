@@ -60,6 +60,13 @@ export function partsOf(version, standing) {
   return [...new Set(wanted.map(groupOf))].map((names) => partOf(entity, names, [base, standing, lost]));
 }
 
+/** `{ version, standing }` for each entry that holds an edit of a live record. `records` holds a Map for each entity. */
+export const replacedEdits = (records) =>
+  [...records.replacedVersion.values()].flatMap((version) => {
+    const standing = version.payload && !version.isHeld && records[version.entity]?.get(version.entityId);
+    return standing ? { version, standing } : [];
+  });
+
 /** Bookkeeping that only the replaced edit changed, such as the time of the call that it noted. */
 function lostBookkeeping({ entity, base, payload }, standing) {
   const names = base ? changedBookkeeping(entity, base, payload) : [];

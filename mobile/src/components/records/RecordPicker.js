@@ -5,10 +5,12 @@ import { ENTITY_ICONS } from '#words/labels.js';
 import { selectAll } from '#store/records/selectors.js';
 import { useMatching } from '#store/indexes/search.js';
 import { makeStyles } from '#theme/index.js';
+import { Button } from '../Button.js';
 import { CardList } from '../CardList.js';
 import { Dialog } from '../Dialog.js';
 import { EmptyState } from '../EmptyState.js';
 import { SearchBar } from '../SearchBar.js';
+import { NewShowDialog } from './NewShowDialog.js';
 import { StoredRecordCard } from './StoredRecordCard.js';
 
 const useStyles = makeStyles(({ space }) => ({ search: { marginHorizontal: space.lg } }));
@@ -33,9 +35,16 @@ export function RecordPicker({ entity, candidates, onPick, ...dialog }) {
   );
 }
 
-/** Chooses among all the records of an entity, the newest first. */
+/** Chooses among all the records of an entity, the newest first. A show can also be added on the spot. */
 export function ParentPicker({ entity, ...rest }) {
   const all = useSelector(selectAll(entity));
   const candidates = useMemo(() => [...all.values()].reverse(), [all]);
-  return <RecordPicker entity={entity} candidates={candidates} {...rest} />;
+  const [isAdding, setAdding] = useState(false);
+  const add = entity === 'exhibition' && <Button icon="plus" label="Add a show" onPress={() => setAdding(true)} />;
+  return (
+    <>
+      <RecordPicker entity={entity} candidates={candidates} actions={add} {...rest} />
+      {isAdding && <NewShowDialog onAdded={rest.onPick} onDismiss={() => setAdding(false)} />}
+    </>
+  );
 }

@@ -7,6 +7,9 @@ import { Notice } from '../Notice.js';
 import { CHANGE_MARKS } from './SyncMark.js';
 import { Badge } from '../Badge.js';
 
+const EDIT_REPLACED = 'This was edited on two devices. The edit that was replaced has been kept.';
+const DELETE_OVERRULED = 'This was deleted on one device, and is back because another edited it later.';
+
 /** Why a change is set aside, in plain words. */
 export const explainChange = ({ status, lastError }) =>
   ({
@@ -20,7 +23,7 @@ export const explainChange = ({ status, lastError }) =>
 export function SyncNotice({ entity, id }) {
   const navigation = useNavigation();
   const change = useSelector((state) => selectChange(state, entity, id));
-  const replaced = useGroup(selectReplacedByRecord, id);
+  const replaced = useGroup(selectReplacedByRecord, id).filter(({ isHeld }) => !isHeld);
   const mark = CHANGE_MARKS[change?.status];
   return (
     <>
@@ -29,7 +32,11 @@ export function SyncNotice({ entity, id }) {
         <Notice tone={mark.tone} icon={mark.icon} message={`${mark.label}. ${explainChange(change)}`} />
       )}
       {replaced.length > 0 && (
-        <Notice tone="warning" icon="history" message="This was edited on two devices. The edit that was replaced has been kept.">
+        <Notice
+          tone="warning"
+          icon="history"
+          message={replaced.some(({ payload }) => payload) ? EDIT_REPLACED : DELETE_OVERRULED}
+        >
           <Button mode="text" label="Review" onPress={() => navigation.navigate('Review')} />
         </Notice>
       )}

@@ -1,28 +1,37 @@
-// What Review lists: edits that lost a conflict, and records whose parent was deleted on another device.
-import { PARENTS } from '#common/records/entities.js';
-import { derive, NONE, selectAll, selectAllFor, selectIsLoaded } from '../records/selectors.js';
+// What Review lists: replaced edits, deletes that gave way to an edit, and deletes that met an edit or an addition.
+import { ENTITY_NAMES, PARENTS } from '#common/records/entities.js';
+import { disputedDeletes, orphansOf, overruledDeletes } from '#common/review/deletes.js';
+import { replacedEdits } from '#common/review/replacedEdits.js';
+import { derive, NONE, selectIsLoaded } from '../records/selectors.js';
+import { changedIds } from '../records/versions.js';
+import { selectIsDownloaded } from '../session/sync.js';
+import { following } from './following.js';
 
-/** A link has nothing of its own to save, so one with a missing end is simply not shown. */
-const ADOPTABLE = ['exhibitor', 'product', 'meeting'];
+const CHILDREN = ENTITY_NAMES.filter((entity) => PARENTS[entity].length);
 
-// Until a pull is complete, a parent may only be late.
-const selectIsComplete = (state) => selectIsLoaded(state) && !state.sync.progress?.hasMore;
+/** Only a deleted parent makes it look at every child. */
+const followOrphans = following(NONE, (orphans, before, after) =>
+  CHILDREN.flatMap((entity) => {
+    const hasLost = (parent) => [...changedIds(before[parent], after[parent])].some((id) => !after[parent].has(id));
+    if (PARENTS[entity].some((parent) => hasLost(parent.entity))) return orphansOf(after, entity);
+    const known = orphans.flatMap((orphan) => (orphan.entity === entity ? orphan.record.id : []));
+    const ids = new Set([...known, ...changedIds(before[entity], after[entity])]);
+    return orphansOf(
+      after,
+      entity,
+      [...ids].flatMap((id) => after[entity].get(id) ?? []),
+    );
+  }),
+);
 
-const selectOrphansOf = (entity) =>
-  derive(
-    [selectIsComplete, selectAll(entity), ...PARENTS[entity].map((parent) => selectAllFor(parent.entity))],
-    (isComplete, records, ...parentMaps) => {
-      if (!isComplete) return NONE;
-      const orphans = [];
-      for (const record of records.values()) {
-        const parent = PARENTS[entity].find(({ field }, index) => record[field] && !parentMaps[index].has(record[field]));
-        if (parent) orphans.push({ key: record.id, entity, record, parent });
-      }
-      return orphans;
-    },
-  );
+// Until then, a record that is missing may only be late.
+const selectIsComplete = (state) => selectIsLoaded(state) && selectIsDownloaded(state);
 
-/** `{ entity, record, parent: { field, entity } }` for each record whose show or contact is gone. */
-export const selectOrphans = derive(ADOPTABLE.map(selectOrphansOf), (...groups) => groups.flat());
+/** `{ disputed, overruled, replaced }`, each a list from `common/review`. */
+export const selectReview = derive([(state) => state.records, selectIsComplete], (records, isComplete) => ({
+  disputed: isComplete ? disputedDeletes(records, followOrphans(records)) : NONE,
+  overruled: overruledDeletes(records),
+  replaced: replacedEdits(records),
+}));
 
-export const selectReviewCount = (state) => state.records.replacedVersion.size + selectOrphans(state).length;
+export const selectReviewCount = (state) => Object.values(selectReview(state)).reduce((sum, items) => sum + items.length, 0);
