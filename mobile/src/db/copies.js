@@ -1,0 +1,27 @@
+// Data that this device holds for the same person under another server address or account id.
+import { recordKey } from '#common/records/entities.js';
+import { carryingEdits } from '#common/review/copies.js';
+import { ITS_CHANGE, parseRow, readRows, ROW_COLUMNS } from './rows.js';
+import { writeEdits } from './save.js';
+
+/**
+ * Brings the records and drafts of `copy` into the account, all or none, and leaves the copy as it is.
+ * What the plan has no room for is kept too, and waits like any change that is over the limit.
+ */
+export async function bringIn(account, copy) {
+  await account.connection.write(async (sql) => {
+    const found = await sql.all(
+      `SELECT ${ROW_COLUMNS}, r.base_payload AS base, p.seq IS NOT NULL AS isUnsent
+       FROM records r LEFT JOIN pending_changes p ON ${ITS_CHANGE} WHERE r.account = ? ORDER BY r.rowid`,
+      copy.id,
+    );
+    const rows = found.map((row) => ({ ...parseRow(row), base: JSON.parse(row.base) }));
+    const own = await readRows(sql, account, rows);
+    const isSameAccount = copy.user.id === account.user.id;
+    const edits = rows.flatMap((row) => carryingEdits(row, own.get(recordKey(row.entity, row.id)), isSameAccount));
+    await writeEdits(sql, account, edits);
+    await sql.run('INSERT OR IGNORE INTO drafts (account, key, content) SELECT ?, key, content FROM drafts WHERE account = ?', account.id, copy.id);
+    sql.afterCommit(() => account.emit({ saved: true }));
+  });
+  await account.drafts.load();
+}

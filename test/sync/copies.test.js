@@ -1,0 +1,83 @@
+// Data that is stranded on a device under another server address or account id.
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { cardEdit, withValue } from '#common/cards/ownCard.js';
+import { NEW_CARD, OWN_CARD } from '#common/cards/publicCard.js';
+import { bringIn } from '#db/copies.js';
+import { FAIR, PASSWORD, story } from './support/story.js';
+
+/** Opens the same account as if at a new address, which gives an empty copy of it. Resolves with the old copy. */
+async function moveServer(device) {
+  const copy = device.account;
+  device.exec("UPDATE accounts SET server = 'https://old.example'");
+  await device.launch();
+  await device.sync();
+  return copy;
+}
+
+it(
+  'carries unsent additions, edits, deletes and drafts to the same account at a new address',
+  story(async ({ phone, laptop, sharedContact, syncAll }) => {
+    const [edited, deleted, outdated] = [await sharedContact(), await sharedContact(), await sharedContact()];
+    const added = await phone.add('contact', { name: 'Unsent' });
+    await phone.edit('contact', edited, { notes: 'unsent' });
+    await phone.remove('contact', deleted);
+    await phone.account.drafts.write('ContactEdit/new', { title: 'Half typed' });
+    await laptop.edit('contact', outdated, { notes: 'newer' });
+    await laptop.sync();
+
+    const copy = await moveServer(phone);
+    assert.deepEqual([phone.get(added), phone.pending()], [undefined, []]);
+    await bringIn(phone.account, copy);
+    await syncAll();
+    assert.deepEqual(
+      [laptop.get(added).name, laptop.get(edited).notes, laptop.get(deleted), laptop.get(outdated).notes, laptop.review()],
+      ['Unsent', 'unsent', undefined, 'newer', []],
+    );
+    assert.equal(phone.query('SELECT 1 FROM drafts WHERE account = ?', phone.account.id).length, 1);
+  }),
+);
+
+it(
+  'lets the later edit stand and keeps the other, where the account changed the record too',
+  story(async ({ phone, laptop, time, sharedContact, syncAll }) => {
+    const [loses, wins] = [await sharedContact(), await sharedContact()];
+    await phone.edit('contact', loses, { notes: 'copy, earlier' });
+    await laptop.edit('contact', wins, { notes: 'account, earlier' });
+    await time.advance(1000);
+    await phone.edit('contact', wins, { notes: 'copy, later' });
+    await laptop.edit('contact', loses, { notes: 'account, later' });
+    await laptop.sync();
+
+    const copy = await moveServer(phone);
+    await bringIn(phone.account, copy);
+    await syncAll();
+    assert.deepEqual([laptop.get(wins).notes, laptop.get(loses).notes], ['copy, later', 'account, later']);
+    assert.deepEqual(laptop.notesInReview(), ['account, earlier', 'copy, earlier']);
+  }),
+);
+
+it(
+  'carries all that another account held, with its card, past the limits of the plan and only once',
+  story(
+    async ({ phone, auth, session, time }) => {
+      await phone.add('exhibition', FAIR);
+      await phone.sync();
+      await phone.launch(await auth.signUp({ email: 'meanwhile@lamps.example', password: PASSWORD }));
+      const exhibitionId = await phone.add('exhibition', { ...FAIR, name: 'Ambiente' });
+      await phone.add('exhibitor', { exhibitionId, company: 'Lamps' });
+      const secret = 'a'.repeat(22);
+      await phone.account.save([cardEdit(NEW_CARD, (card) => withValue(card, 'name', 'Inês'), { now: time.now(), secret })]);
+      const copy = phone.account;
+
+      await phone.launch(session);
+      await bringIn(phone.account, copy);
+      await bringIn(phone.account, copy);
+      await phone.sync();
+      assert.deepEqual([phone.statuses(), phone.review()], [['exhibition over_limit', 'exhibitor over_limit'], []]);
+      assert.equal(phone.get(OWN_CARD.id).values.name, 'Inês');
+      assert.notEqual(phone.get(OWN_CARD.id).secret, secret);
+    },
+    { plan: 'free' },
+  ),
+);
