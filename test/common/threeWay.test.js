@@ -6,7 +6,7 @@ import { joinLists, joinNotes } from '#common/review/threeWay.js';
 const NOTES = [
   ['Good prices.', 'Good prices. Wants samples.', 'Good prices. MOQ 500.', 'Good prices. Wants samples. MOQ 500.', true],
   ['Good prices', 'Good prices, wants samples', 'Good prices and MOQ 500', 'Good prices, wants samples\nand MOQ 500', true],
-  ['Good prices', 'Good prices. Wants samples', 'Good prices. MOQ 500', 'Good prices. Wants samples MOQ 500', true],
+  ['Good prices', 'Good prices. Wants samples', 'Good prices. MOQ 500', 'Good prices. Wants samples\nMOQ 500', true],
   ['One\nTwo', 'One!\nTwo', 'One\nTwo\n\nThree', 'One!\nTwo\n\nThree', true],
   ['One.\nTwo.', 'First.\nTwo.', 'One.\nSecond.', 'First.\nSecond.', true],
   ['Old. Kept.', 'Kept.', 'New first. Old. Kept.', 'New first. Kept.', true],

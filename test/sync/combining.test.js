@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { combiningAll, combiningEdits, partsOf, replacedEdits } from '#common/review/replacedEdits.js';
+import { assertHolds } from './support/assertions.js';
 import { FAIR, story } from './support/story.js';
 
 /** The phone edits first and the laptop later, neither having seen the other. */
@@ -49,7 +50,7 @@ for (const first of ['phone', 'laptop']) {
       await editApart(scene, 'contact', ids[0], logged, { notes: 'words' });
       await editApart(scene, 'contact', ids[1], { notes: 'words' }, logged);
       await scene.syncAll(scene[first], scene.phone, scene.laptop);
-      for (const id of ids) assert.partialDeepStrictEqual(scene.phone.get(id), { ...logged, notes: 'words' });
+      for (const id of ids) assertHolds(scene.phone.get(id), { ...logged, notes: 'words' });
       assert.deepEqual(scene.phone.review(), []);
     }),
   );
@@ -92,7 +93,7 @@ it(
     await syncAll();
     await phone.account.save(combiningAll(replacedEdits(phone.records())).edits);
     await combineFirst(phone);
-    assert.partialDeepStrictEqual(phone.get(id), { role: 'Owner', handle: 'ines', company: 'Lamps' });
+    assertHolds(phone.get(id), { role: 'Owner', handle: 'ines', company: 'Lamps' });
   }),
 );
 
@@ -112,7 +113,7 @@ it(
     await combineFirst(phone, { price: 'lost' });
     const actions = [...phone.records().meeting.values()].map(({ nextAction, nextActionDue }) => `${nextAction} ${nextActionDue}`);
     assert.deepEqual(actions, ['Chase null', 'Send drawings 2027-05-01']);
-    assert.partialDeepStrictEqual(phone.get(product), { price: '2.10', currency: 'USD' });
+    assertHolds(phone.get(product), { price: '2.10', currency: 'USD' });
   }),
 );
 

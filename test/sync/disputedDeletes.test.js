@@ -4,6 +4,7 @@ import { it } from 'node:test';
 import { linkEdit } from '#common/records/edits.js';
 import { ENTITY_NAMES } from '#common/records/entities.js';
 import { bringingBack, disputedDeletes, leavingDeleted, orphansOf, overruledDeletes } from '#common/review/deletes.js';
+import { assertHolds } from './support/assertions.js';
 import { EMAIL, FAIR, story } from './support/story.js';
 
 const KINDS = ['exhibition', 'exhibitor', 'product', 'contact', 'meeting', 'contactProduct'];
@@ -69,7 +70,7 @@ for (const first of ['phone', 'laptop']) {
         await phone.account.save(bringingBack(phone.records(), disputesOn(phone)[0]));
         await scene.syncAll();
         assert.deepEqual([countsOn(laptop), laptop.review()], [WHOLE, []]);
-        assert.partialDeepStrictEqual(laptop.get(id), fields);
+        assertHolds(laptop.get(id), fields);
       }),
     );
   }
@@ -80,7 +81,7 @@ for (const first of ['phone', 'laptop']) {
       const { phone, laptop } = scene;
       const { contactId, exhibitionId } = await sharedShow(scene);
       await phone.remove('contact', contactId);
-      await laptop.add('meeting', { contactId, discussion: 'late' });
+      await laptop.add('meeting', { contactId, discussion: 'came late' });
       await laptop.account.save([linkEdit(contactId, await laptop.add('product', { exhibitionId, name: 'Shade' }))]);
       await syncBoth(scene);
       const [dispute, ...others] = disputesOn(phone);
@@ -136,12 +137,12 @@ it(
     const { contactId, productId } = await sharedShow(scene);
     await phone.remove('product', productId);
     await phone.remove('contact', contactId);
-    await laptop.add('meeting', { contactId, discussion: 'late' });
+    await laptop.add('meeting', { contactId, discussion: 'came late' });
     await syncAll();
     assert.doesNotMatch(await everythingStored(scene), /Lamp\\?"/);
     await phone.account.save(leavingDeleted(phone.records(), disputesOn(phone)[0]));
     await syncAll();
-    assert.doesNotMatch(await everythingStored(scene), /Inês|at the booth|late\\?"/);
+    assert.doesNotMatch(await everythingStored(scene), /Inês|at the booth|came late/);
   }),
 );
 

@@ -1,59 +1,51 @@
-// The oracle. Every save writes a note of its own, so each version is known by its note wherever it turns up.
-// It watches what users saved and saw, and knows nothing of stamps, cursors or the server's rules.
+// The oracle for words. It watches what users typed and saw, and knows nothing of stamps, cursors or the server's rules.
+import { readableIn, wordsOf } from './words.js';
 
-export const NOTE_FIELDS = { exhibition: 'venue', exhibitor: 'notes', contact: 'notes', meeting: 'discussion' };
-
-/** The note that a row shows, as a record or in Review. */
-export function noteOf({ entity, payload, deleted }) {
-  if (deleted) return undefined;
-  return entity === 'replacedVersion' ? payload.payload?.[NOTE_FIELDS[payload.entity]] : payload[NOTE_FIELDS[entity]];
-}
-
-export const notesIn = (rows) => new Set(rows.map(noteOf).filter(Boolean));
+const wordsOfRow = (row) => (row && !row.deleted && !row.payload.isHeld ? wordsOf(row.entity, row.payload) : []);
+const without = (words, others) => words.filter((word) => !others.includes(word));
 
 export function createLedger() {
-  // For each note, the phones on which it was saved.
-  const saved = new Map();
-  const givenUp = new Set();
+  // For each word, the saves that removed it in full sight: { save, isDelete }.
+  const removals = new Map();
+  // For each phone, the words that it brought back or moved, which its restore may cut short.
+  const carried = new Map();
   const destroyed = new Set();
-  // For each record, its saves in real order: { note, phone, isInformed }. A delete has no note.
-  const histories = new Map();
 
   return {
-    /** A commit took a phone's rows from `before` to `after`. `unseen` is a note that changed under an open form. */
-    recordSave(phone, before, after, unseen) {
-      const earlier = new Map(before.map((row) => [row.id, row]));
-      for (const row of after) {
-        const old = earlier.get(row.id);
-        const [oldNote, note] = [old && noteOf(old), noteOf(row)];
-        if (old && old.deleted === row.deleted && oldNote === note) continue;
-        if (oldNote && (oldNote !== unseen || saved.get(oldNote).includes(phone))) givenUp.add(oldNote);
-        if (note) saved.set(note, [...(saved.get(note) ?? []), phone]);
-        const history = histories.get(row.id) ?? histories.set(row.id, []).get(row.id);
-        const last = history.at(-1);
-        // After an Undo the same note stands for two versions, and another phone may hold either.
-        const isCertain = last?.phone === phone || history.filter((save) => save.note === oldNote).length <= 1;
-        history.push({ note, phone, isInformed: oldNote === last?.note && isCertain && !(oldNote && oldNote === unseen) });
+    /**
+     * A `save` changed these rows, each `{ before, after }`. Its author `saw` some words of each record, and it may be
+     * the Undo of the save that it `undoes`.
+     */
+    recordSave(save, changes) {
+      const { phone, saw, undoes } = save;
+      const named = changes.filter(({ after }) => save.edits.some(({ id }) => id === after.id));
+      const brought = named.flatMap(({ before, after }) => without(wordsOfRow(after), wordsOfRow(before)));
+      for (const word of brought) {
+        if (removals.has(word)) carried.set(phone, [...(carried.get(phone) ?? []), word]);
+        // A word that is back must be given up anew. Only what another device did to it meanwhile still counts.
+        const stillCounts = (removal) => removal.save !== undoes && !removal.isDelete;
+        removals.set(word, removals.get(word)?.filter(stillCounts) ?? []);
+      }
+      for (const { before, after } of named) {
+        const removed = without(wordsOfRow(before), [...wordsOfRow(after), ...brought]);
+        const isDelete = after.deleted && after.entity !== 'replacedVersion';
+        for (const word of removed) if (saw(after.id).includes(word)) removals.get(word).push({ save, isDelete });
       }
     },
 
-    /** A restore destroys a note only if it was on the disk that was replaced, and is on no other. */
-    recordRestore(erased, surviving) {
-      for (const note of erased) if (!surviving.has(note)) destroyed.add(note);
+    /** A restore destroys a word only if it was on the disk that was replaced, and is on no other. Takes each disk's rows. */
+    recordRestore(before, after, phone) {
+      const surviving = after.flatMap(readableIn);
+      for (const word of [...without(before.flatMap(readableIn), surviving), ...(carried.get(phone) ?? [])]) destroyed.add(word);
     },
 
-    /** Notes that neither stand, nor were knowingly overwritten, deleted or dismissed, nor are in Review. */
-    lostNotes(finalRows) {
-      const kept = notesIn(finalRows);
-      return [...saved.keys()].filter((note) => !kept.has(note) && !givenUp.has(note) && !destroyed.has(note));
-    },
+    /** Words that can no longer be read, though nobody who saw them removed them. */
+    lostWords: (finalRows) =>
+      without([...removals.keys()], readableIn(finalRows)).filter((word) => !removals.get(word).length && !destroyed.has(word)),
 
-    /** If each save of a record was made on top of the one before, gives the last, which must stand with no conflict. */
-    undisputed(id) {
-      const history = histories.get(id);
-      return history?.every(({ isInformed }) => isInformed) ? history.at(-1) : null;
-    },
-
-    counts: () => ({ saves: saved.size, destroyed: [...destroyed].filter((note) => !givenUp.has(note)).length }),
+    counts: (finalRows) => ({
+      words: removals.size,
+      destroyed: without([...destroyed], readableIn(finalRows)).filter((word) => !removals.get(word).length).length,
+    }),
   };
 }

@@ -35,9 +35,9 @@ function readOptions() {
   );
 }
 
-const describe = ({ schedules = 0, saves = 0, conflicts = 0, restored = 0, destroyed = 0 }) =>
-  `${schedules} schedules passed: ${saves} notes saved, ${conflicts} conflicts, ` +
-  `${restored} schedules with a restore, which erased the only copy of ${destroyed} notes`;
+const describe = ({ schedules = 0, words = 0, conflicts = 0, restored = 0, destroyed = 0 }) =>
+  `${schedules} schedules passed: ${words} words typed, ${conflicts} Review entries, ` +
+  `${restored} schedules with a restore, which erased the only copy of ${destroyed} words`;
 
 async function lead({ schedules, from, workers }) {
   const totals = { schedules: 0 };

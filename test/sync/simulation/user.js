@@ -1,72 +1,69 @@
-// What a person does with a phone. Each action gives the edits to save, or nothing if it has nothing to work on.
+// A person with a phone, who saves at once, or opens a form or a dialog and saves it later, or presses Undo.
 import { SaveError } from '#common/records/applyEdits.js';
-import { removingWithDependents } from '#common/records/edits.js';
+import { followMergeEdits } from '#common/records/merge.js';
 import { settle } from '../support/virtualTime.js';
-import { NOTE_FIELDS, noteOf } from './ledger.js';
+import { wordsIn, wordsOf } from './words.js';
+import { createWriters } from './writers.js';
 
-const ACTIONS = { create: 3, edit: 10, remove: 2, undoneRemove: 1, dismiss: 1, openForm: 1, saveForm: 2 };
-// Few records, so that phones meet on the same ones.
-const MOST_RECORDS = 6;
+const WRITERS = { create: 4, edit: 9, followUp: 2, move: 0.7, remove: 3, review: 4 };
+const MANNERS = { atOnce: 12, open: 2, saveOpened: 3, undo: 2.5 };
+// These stay on screen while a sync goes on beneath them.
+const DIALOGS = { edit: 3, remove: 1 };
 
-export function createUser({ random, ledger, log }) {
-  const forms = new Map();
-  let notes = 0;
-  const withNote = (entity, fields) => ({ ...fields, [NOTE_FIELDS[entity]]: `note ${++notes}` });
+/** `witnesses` hear of each save. */
+export function createUser({ random, witnesses, log, merges }) {
+  const writers = createWriters(random);
+  const weights = { ...WRITERS, merge: merges ? 3 : 0 };
+  // By account, since neither outlives the app.
+  const [opened, undoSteps] = [new WeakMap(), new WeakMap()];
 
-  function create(records) {
-    const parent = random.pick(records.filter(({ entity }) => entity === 'exhibition' || entity === 'contact'));
-    const [entity, fields] = random.pick([
-      ['exhibition', { name: 'Fair', startDate: '2027-04-15', endDate: '2027-04-19' }],
-      ['contact', { name: 'Person' }],
-      ...(parent?.entity === 'exhibition' ? [['exhibitor', { company: 'Lamps', exhibitionId: parent.id }]] : []),
-      ...(parent?.entity === 'contact' ? [['meeting', { contactId: parent.id }]] : []),
-    ]);
-    return { entity, id: random.id(), original: null, fields: withNote(entity, fields) };
-  }
-
-  function choose(phone, action, rows) {
-    const live = rows.filter(({ deleted }) => !deleted);
-    const records = live.filter(({ entity }) => entity in NOTE_FIELDS);
-    const target = random.pick(action === 'dismiss' ? live.filter(({ entity }) => entity === 'replacedVersion') : records);
-    if (!records.length || (action === 'create' && records.length < MOST_RECORDS)) return create(records);
-    if (!target) return null;
-    const { entity, id, payload } = target;
-    if (action === 'remove' || action === 'undoneRemove' || action === 'dismiss')
-      return { entity, id, original: payload, remove: true };
-    if (action === 'openForm') return void forms.set(phone, { entity, id, original: payload, revives: true });
-    const form = action === 'saveForm' && forms.get(phone);
-    if (form) forms.delete(phone);
-    const edit = form || { entity, id, original: payload };
-    return { ...edit, fields: withNote(edit.entity) };
-  }
-
-  /** Resolves with the undo, or with nothing if the save was refused or the app was killed first. */
-  async function save(phone, edits) {
-    const before = phone.rows();
-    const [{ entity, id, original }] = edits;
-    const row = original && before.find((one) => one.id === id);
-    const unseen = row && noteOf(row) !== noteOf({ entity, payload: original }) ? noteOf(row) : undefined;
-    const outcome = await Promise.race([phone.account.save(edits).catch((error) => error), settle()]);
+  async function commit(phone, { edits, says, saw: shown, undoes, isAutomatic }) {
+    const { account } = phone;
+    const before = new Map();
+    let rows;
+    // The rows are read within the save's own turn, since a sync may go on at either side of it.
+    account.connection.read(() => phone.rows().forEach((row) => before.set(row.id, row)));
+    const saving = account.save(edits).catch((error) => error);
+    account.connection.read(() => (rows = phone.rows()));
+    const [outcome] = await Promise.all([Promise.race([saving, settle()]), settle()]);
+    log(`${phone.name} ${says} ${wordsIn(edits.map(({ fields }) => fields))}`);
     if (outcome instanceof Error && !(outcome instanceof SaveError)) throw outcome;
-    if (!Array.isArray(outcome)) return void log(`  not saved: ${outcome?.code ?? 'killed'}`);
-    ledger.recordSave(phone, before, phone.rows(), unseen);
-    return outcome;
+    if (!Array.isArray(outcome)) return log(`  not saved: ${outcome?.code ?? 'killed'}`);
+
+    const saw = (id) => shown ?? edits.flatMap((edit) => (edit.id === id ? wordsOf(edit.entity, edit.original) : []));
+    const save = { phone, edits, saw, undoes };
+    const changes = rows.flatMap((after) => (after.updatedAt === before.get(after.id)?.updatedAt ? [] : { before: before.get(after.id), after }));
+    for (const witness of witnesses) witness.recordSave(save, changes, rows);
+    if (undoes || isAutomatic || !outcome.length) return;
+    undoSteps.set(account, [...(undoSteps.get(account) ?? []), { edits: outcome, says: `undoes "${says}"`, undoes: save }]);
   }
 
-  return async function act(phone) {
-    const action = random.weighted(ACTIONS);
-    const edit = choose(phone, action, phone.rows());
-    if (!edit) return;
-    const what = edit.remove ? 'deletes' : `writes ${edit.fields[NOTE_FIELDS[edit.entity]]} ${edit.revives ? 'by form ' : ''}on`;
-    log(`${phone.name} ${what} ${edit.entity} ${edit.id.slice(0, 4)}`);
-    const undo = await save(
-      phone,
-      edit.remove ? removingWithDependents(phone.records(), edit.entity, { ...edit.original, id: edit.id }) : [edit],
-    );
-    if (action !== 'undoneRemove' || !edit.remove || !undo) return;
-    if (random.chance(0.5)) phone.engine.syncNow();
-    await settle();
-    log(`${phone.name} undoes that`);
-    if (phone.isRunning) await save(phone, undo);
+  function choose(phone, manner) {
+    const { account } = phone;
+    if (manner === 'undo' && undoSteps.get(account)?.length) return undoSteps.get(account).pop();
+    if (manner === 'open') return void opened.set(account, writers[random.weighted(DIALOGS)](phone.records()));
+    const dialog = manner === 'saveOpened' && opened.get(account);
+    if (!dialog) return writers[random.weighted(weights)](phone.records());
+    opened.delete(account);
+    return { ...dialog, says: `${dialog.says} from an open dialog` };
+  }
+
+  return {
+    async act(phone) {
+      const work = choose(phone, random.weighted(MANNERS));
+      if (work) await commit(phone, work);
+    },
+
+    /** Gives every phone the same few records to begin with. */
+    async capture(phone, count) {
+      for (let made = 0; made < count; made++) await commit(phone, { ...writers.create(phone.records()), isAutomatic: true });
+    },
+
+    /** What the app does by itself after a change. Resolves with whether there was anything to do. */
+    async followMerges(phone) {
+      const edits = merges && phone.isRunning && phone.account.isDownloaded ? followMergeEdits(phone.records()) : [];
+      if (edits.length) await commit(phone, { edits, says: 'follows a merge', saw: [], isAutomatic: true });
+      return edits.length > 0;
+    },
   };
 }

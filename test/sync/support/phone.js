@@ -8,6 +8,13 @@ import { copyTables, openDisk, replaceTables } from './disk.js';
 
 export const SERVER = 'https://sync.example';
 
+/** The live records among these rows, as the store's mirror would hold them. */
+export function recordsOf(rows) {
+  const records = Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, new Map()]));
+  for (const row of rows) if (!row.deleted) (records[row.entity] ??= new Map()).set(row.id, readRecord(row.entity, row));
+  return records;
+}
+
 const frozen = () => new Promise(() => {});
 
 /** `adapter` is its network, and `disk` its database. */
@@ -77,13 +84,7 @@ export async function createPhone({ time, adapter, session, newId, disk = openDi
           phone.account.id,
         )
         .map((row) => ({ ...row, payload: JSON.parse(row.payload), deleted: Boolean(row.deleted) })),
-    /** The live records, as the store's mirror would hold them. */
-    records() {
-      const records = Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, new Map()]));
-      for (const row of phone.rows())
-        if (!row.deleted) (records[row.entity] ??= new Map()).set(row.id, readRecord(row.entity, row));
-      return records;
-    },
+    records: () => recordsOf(phone.rows()),
     pending: () =>
       phone.query(
         'SELECT entity, entity_id AS id, status, attempts, last_error AS lastError FROM pending_changes WHERE account = ? ORDER BY position',
