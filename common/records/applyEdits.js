@@ -24,13 +24,23 @@ function keeps(after, value, kind) {
 }
 
 /**
- * Whether going from `before` to `after`, which is null for a delete, erases a value that was not in the `original`.
+ * The fields in which going from `before` to `after`, which is null for a delete, erases a value that was not in the `original`.
  * Only what the save `found` counts, since its own earlier edits are no surprise to their author.
  */
-function erasesUnseen(entity, { original, found, before, after }) {
+function erasedUnseen(entity, { original, found, before, after }) {
   const { fields } = descriptionOf(entity);
   const isErased = (name) => (after ? !keeps(after[name], found[name], fields[name]?.kind) : found[name] != null);
-  return changedFields(entity, found, original ?? {}).some((name) => sameContent(found[name], before?.[name]) && isErased(name));
+  return changedFields(entity, found, original ?? {}).filter((name) => sameContent(found[name], before?.[name]) && isErased(name));
+}
+
+/**
+ * The base to keep with an erased version. The `original` may have lost a conflict since, so it is no sure ancestor of what
+ * was `found`: only the erased fields count as changed, and no line or item as removed.
+ */
+function baseFor(entity, original, found, erased) {
+  const { fields } = descriptionOf(entity);
+  const isAncestor = (name) => !['list', 'notes'].includes(fields[name]?.kind) || keeps(found[name], original[name], fields[name].kind);
+  return { ...found, ...Object.fromEntries(erased.map((name) => [name, isAncestor(name) ? original[name] : null])) };
 }
 
 function checked({ entity, restores }, start, patch, stamp) {
@@ -69,8 +79,8 @@ export const inApplyingOrder = (edits) => [
  * record key, or throws a SaveError. `undo()` gives the edits that take the whole save back.
  */
 export function startSave({ now, newId }) {
-  // For each record that was touched, its fields as the save found them, until they are in Review.
-  const unreviewed = new Map();
+  // For each record that was touched, its fields and stamp as the save found them.
+  const asFound = new Map();
   // When each record was deleted. Its dependents get the same stamp, which tells later what went with it.
   const removedAt = new Map();
   const undo = [];
@@ -90,16 +100,12 @@ export function startSave({ now, newId }) {
     const outcome = outcomeOf(edit, before, original, updatedAt);
     if (!outcome) return;
     const { after } = outcome;
-    if (!unreviewed.has(key))
-      unreviewed.set(key, before && !NEVER_REVIEWED.includes(entity) && { found: before, editedAt: row.updatedAt });
-    const { found, editedAt } = unreviewed.get(key) || {};
-    if (found && erasesUnseen(entity, { original, found, before, after })) {
-      unreviewed.set(key, null);
-      applyOne(
-        adding('replacedVersion', newId(), { entity, entityId: id, payload: found, base: original, editedAt }),
-        stored,
-        rows,
-      );
+    if (!asFound.has(key)) asFound.set(key, { found: !NEVER_REVIEWED.includes(entity) && before, editedAt: row?.updatedAt });
+    const { found, editedAt } = asFound.get(key);
+    const erased = found ? erasedUnseen(entity, { original, found, before, after }) : [];
+    if (erased.length) {
+      const base = original && baseFor(entity, original, found, erased);
+      applyOne(adding('replacedVersion', newId(), { entity, entityId: id, payload: found, base, editedAt }), stored, rows);
     }
     const { baseUpdatedAt = null, lostSince = null } = row ?? {};
     rows.set(key, { entity, id, payload: after ?? row.payload, deleted: !after, updatedAt, baseUpdatedAt, lostSince });

@@ -1,6 +1,7 @@
 // A delete that met an edit or an addition. `records` holds a Map from id to live record for each entity.
 import { adding, changing, derivedId, linkEdit, removing, removingWithDependents } from '../records/edits.js';
 import { ENTITY_NAMES, PARENTS } from '../records/entities.js';
+import { mergeSurvivors } from '../records/merge.js';
 import { moveExhibitorEdits } from '../records/move.js';
 import { compareText } from '../text.js';
 
@@ -10,7 +11,6 @@ const ONE_SAVE_MS = 1000;
 const isOneSave = (a, b) => Math.abs(Date.parse(a) - Date.parse(b)) <= ONE_SAVE_MS;
 const isLive = (records, entity, id) => Boolean(records[entity]?.has(id));
 const parentsFirst = (records) => [...records].sort((a, b) => ENTITY_NAMES.indexOf(a.entity) - ENTITY_NAMES.indexOf(b.entity));
-const mergedAway = (records) => new Set([...records.merge.values()].map(({ fromId }) => fromId));
 
 /** `{ entity, id, field }` for each parent that these fields point at. */
 export const parentsOf = (entity, fields) =>
@@ -42,7 +42,7 @@ function deletedRecords(records, purged) {
     if (!version.isHeld) record.edits.unshift(version);
     else Object.assign(record, { held: version, fields: record.fields ?? payload, deletedAt: record.deletedAt ?? editedAt });
   }
-  for (const id of mergedAway(records)) found.delete(id);
+  for (const id of mergeSurvivors(records).keys()) found.delete(id);
   for (const record of found.values()) {
     record.fields = record.edits[0]?.payload ?? record.fields;
     for (const { id } of parentsOf(record.entity, record.fields)) found.get(id)?.children.push(record);
@@ -60,7 +60,7 @@ function familyOf(root) {
 
 function findDisputes(records, orphans, deleted) {
   const disputes = new Map();
-  const merged = mergedAway(records);
+  const merged = mergeSurvivors(records);
   function rootsOf({ entity, id }) {
     const above = deleted.has(id) ? parentsOf(entity, deleted.get(id).fields).filter((parent) => deleted.has(parent.id)) : [];
     return above.length ? above.flatMap(rootsOf) : [{ entity, id }];
@@ -88,7 +88,7 @@ export const disputedDeletes = (records, orphans) => findDisputes(records, orpha
 
 /** The entries that say that a delete gave way to an edit, each with the record that stands. */
 export function overruledDeletes(records) {
-  const merged = mergedAway(records);
+  const merged = mergeSurvivors(records);
   return [...records.replacedVersion.values()]
     .filter(({ payload, entity, entityId }) => !payload && isLive(records, entity, entityId) && !merged.has(entityId))
     .map((version) => ({ version, standing: records[version.entity].get(version.entityId) }));
@@ -148,7 +148,7 @@ export function movingOrphans(records, dispute, targetId) {
 
 /** What went with a record whose delete has since been overruled or taken back. */
 function overdueReturns(records, deleted) {
-  const merged = mergedAway(records);
+  const merged = mergeSurvivors(records);
   const deletesOf = new Map();
   for (const { payload, isHeld, entity, entityId: id, editedAt } of records.replacedVersion.values())
     if ((!payload || isHeld) && isLive(records, entity, id) && !merged.has(id))

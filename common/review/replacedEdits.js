@@ -20,7 +20,7 @@ const TOGETHER = {
   ],
 };
 
-const isEmpty = (fields) => Object.values(fields).every((value) => value === null || value.length === 0);
+export const isEmpty = (fields) => Object.values(fields).every((value) => value === null || value.length === 0);
 
 /** `{ fields, isClean }` that hold both values, or null if they cannot be joined. */
 function joined(entity, [name], { base, standing, lost }) {

@@ -1,7 +1,7 @@
 // Every write says what its author saw. What it overwrites beyond that goes to Review.
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { moveEdit, planEdit, tagEdit } from '#common/followUps/rules.js';
+import { moveEdit, tagEdit } from '#common/followUps/rules.js';
 import { changing, removingWithDependents } from '#common/records/edits.js';
 import { story } from './support/story.js';
 
@@ -23,10 +23,10 @@ it(
     const contactId = await sharedContact();
     const id = await phone.add('meeting', { contactId, place: 'Hall 4' });
     await syncAll();
-    const opened = [shown(phone, 'meeting', id)];
+    const opened = shown(phone, 'meeting', id);
     await laptop.edit('meeting', id, { nextAction: 'Send our drawings' });
     await syncAll(laptop, phone);
-    await phone.account.save([planEdit(contactId, opened, { nextAction: 'Chase' })]);
+    await phone.account.save([changing('meeting', opened, { nextAction: 'Chase' })]);
     await syncAll();
     assert.deepEqual([laptop.get(id).nextAction, inReview(laptop, 'nextAction')], ['Chase', ['Send our drawings']]);
   }),

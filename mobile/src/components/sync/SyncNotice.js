@@ -5,7 +5,6 @@ import { selectChange } from '#store/session/sync.js';
 import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
 import { CHANGE_MARKS } from './SyncMark.js';
-import { Badge } from '../Badge.js';
 
 const EDIT_REPLACED = 'This was edited on two devices. The edit that was replaced has been kept.';
 const DELETE_OVERRULED = 'This was deleted on one device, and is back because another edited it later.';
@@ -27,7 +26,6 @@ export function SyncNotice({ entity, id }) {
   const mark = CHANGE_MARKS[change?.status];
   return (
     <>
-      {change?.status === 'queued' && <Badge {...mark} />}
       {change && change.status !== 'queued' && (
         <Notice tone={mark.tone} icon={mark.icon} message={`${mark.label}. ${explainChange(change)}`} />
       )}

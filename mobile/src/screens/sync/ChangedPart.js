@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { isEmpty } from '#common/review/replacedEdits.js';
 import { Icon } from '#components/Icon.js';
 import { Fill } from '#components/Row.js';
 import { Text } from '#components/Text.js';
@@ -46,7 +47,8 @@ function Option({ title, value, partLabel, isChosen, onPress }) {
 
 function explain({ base, isShared }, words) {
   if (!base) return 'The two versions differ.';
-  return isShared ? `Both edits changed this. Before: ${words(base)}` : 'Only the replaced edit changed this.';
+  if (!isShared) return 'Only the replaced edit changed this.';
+  return isEmpty(base) ? 'Both edits changed this.' : `Both edits changed this. Before: ${words(base)}`;
 }
 
 /** One part of a replaced edit (see `partsOf`), with a choice among its values. */
