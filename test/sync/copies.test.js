@@ -1,5 +1,6 @@
 // Data that is stranded on a device under another server address or account id.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 import { cardEdit, withValue } from '#common/cards/ownCard.js';
 import { NEW_CARD, OWN_CARD } from '#common/cards/publicCard.js';
@@ -66,8 +67,8 @@ it(
       await phone.launch(await auth.signUp({ email: 'meanwhile@lamps.example', password: PASSWORD }));
       const exhibitionId = await phone.add('exhibition', { ...FAIR, name: 'Ambiente' });
       await phone.add('exhibitor', { exhibitionId, company: 'Lamps' });
-      const secret = 'a'.repeat(22);
-      await phone.account.save([cardEdit(NEW_CARD, (card) => withValue(card, 'name', 'Inês'), { now: time.now(), secret })]);
+      const [secret, now] = [randomUUID(), new Date(time.now()).toISOString()];
+      await phone.account.save([cardEdit(NEW_CARD, (card) => withValue(card, 'name', 'Inês'), { now, secret })]);
       const copy = phone.account;
 
       await phone.launch(session);
