@@ -1,4 +1,5 @@
 // A delete that met an edit or an addition. `records` holds a Map from id to live record for each entity.
+import { keptActionId } from '../followUps/history.js';
 import { adding, changing, derivedId, linkEdit, removing, removingWithDependents } from '../records/edits.js';
 import { ENTITY_NAMES, PARENTS } from '../records/entities.js';
 import { mergeSurvivors } from '../records/merge.js';
@@ -96,9 +97,15 @@ export function overruledDeletes(records) {
 
 const closing = (versions) => versions.filter(Boolean).map((version) => removing('replacedVersion', version));
 
+/** A show's delete keeps each open action as a record of its own, so its meeting comes back without it. */
+function returningFields(records, { entity, id, fields, edits }) {
+  const isActionKept = entity === 'meeting' && !edits.length && records.meeting.has(keptActionId(id));
+  return isActionKept ? { ...fields, nextAction: null, nextActionDue: null } : fields;
+}
+
 /** Of several edits that lost, the latest comes back and the others stay in Review. */
-const reviving = (members) => [
-  ...members.map(({ entity, id, fields }) => ({ ...adding(entity, id, fields), restores: true })),
+const reviving = (records, members) => [
+  ...members.map((member) => ({ ...adding(member.entity, member.id, returningFields(records, member)), restores: true })),
   ...closing(members.flatMap(({ held, edits }) => [held, edits[0]])),
 ];
 
@@ -117,7 +124,7 @@ function ableToReturn(records, candidates, belongs) {
 export const returningWith = (records, { id, family }) =>
   ableToReturn(records, family, (member, hasParents) => hasParents || member.id === id || member.edits.length > 0);
 
-export const bringingBack = (records, dispute) => reviving(returningWith(records, dispute));
+export const bringingBack = (records, dispute) => reviving(records, returningWith(records, dispute));
 
 /** Lets the delete stand: what was added goes too, and all that was kept is erased. */
 export const leavingDeleted = (records, { family, orphans }) => [
@@ -179,7 +186,7 @@ export function settlingEdits(records, purged) {
   const stillHeld = new Set([...disputed].map(({ held }) => held));
   const newlyHeld = [...disputed].filter(({ held, deletedAt }) => deletedAt && !held);
   return [
-    ...reviving(returning),
+    ...reviving(records, returning),
     ...newlyHeld.map(({ entity, id: entityId, fields: payload, deletedAt: editedAt }) =>
       adding('replacedVersion', derivedId(entityId, editedAt), { entity, entityId, payload, editedAt, isHeld: true }),
     ),

@@ -1,6 +1,6 @@
 // A server and another device of a later release have written what this one does not know.
 import { randomUUID } from 'node:crypto';
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openArchive } from '../support/archive.js';
 import { contact, show } from '../support/samples.js';
 import { interceptCalls, launchSignedIn, user } from './support/app.js';
@@ -52,8 +52,8 @@ test('an unknown entity, a conflict on it and an unknown choice can be edited, r
   await user.tap(/^Sync status/);
   await user.tap('Review');
   await user.see('Sample order: Ten lamps');
-  await user.tap('Take back: Courier');
-  await user.tap('Save choices');
+  fireEvent.press(screen.getByRole('radio', { name: 'Courier, Replaced edit: By air' }));
+  await user.tap('Combine');
   await user.see('Nothing to review');
 
   await user.openTab('Settings');

@@ -1,7 +1,8 @@
 // A delete that meets an edit or an addition from a device that had not seen it.
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { linkEdit } from '#common/records/edits.js';
+import { keepOpenActions } from '#common/followUps/history.js';
+import { linkEdit, removingWithDependents } from '#common/records/edits.js';
 import { ENTITY_NAMES } from '#common/records/entities.js';
 import { bringingBack, disputedDeletes, leavingDeleted, orphansOf, overruledDeletes } from '#common/review/deletes.js';
 import { assertHolds } from './support/assertions.js';
@@ -92,6 +93,23 @@ for (const first of ['phone', 'laptop']) {
     }),
   );
 }
+
+it(
+  'does not double an open action that outlived its show, when the show comes back',
+  story(async (scene) => {
+    const { phone, laptop, time, syncAll } = scene;
+    const { exhibitionId, contactId } = await sharedShow(scene);
+    await phone.add('meeting', { exhibitionId, contactId, nextAction: 'Chase' });
+    await syncAll();
+    const removals = removingWithDependents(phone.records(), 'exhibition', phone.records().exhibition.get(exhibitionId));
+    await phone.account.save([...removals, ...keepOpenActions(removals)]);
+    await time.advance(5000);
+    await laptop.edit('exhibition', exhibitionId, { venue: 'Hall 9' });
+    await syncAll();
+    const actions = [...phone.records().meeting.values()].map(({ nextAction }) => nextAction);
+    assert.deepEqual(actions, [null, null, 'Chase']);
+  }),
+);
 
 it(
   'leaves deleted what was deleted on its own, before or after',

@@ -1,4 +1,5 @@
 // The end of a purge. What a sync deleted is erased here, unless the delete is disputed: see `common/review/deletes.js`.
+import { keptActionId } from '#common/followUps/history.js';
 import { ENTITY_NAMES, PARENTS } from '#common/records/entities.js';
 import { readPayload, readRecord } from '#common/records/reading.js';
 import { descendantIds, parentsOf, settlingEdits } from '#common/review/deletes.js';
@@ -45,7 +46,8 @@ async function readRelatives(sql, account, purged) {
   }
   const parents = [...named, ...children].flatMap(({ entity, fields }) => parentsOf(entity, fields));
   const survivors = [...records.merge.values()].map(({ entity, intoId: id }) => ({ entity, id }));
-  for (const row of (await readRows(sql, account, [...named, ...parents, ...survivors])).values()) if (!row.deleted) put(row);
+  const actions = named.flatMap(({ entity, id }) => (entity === 'meeting' ? { entity, id: keptActionId(id) } : []));
+  for (const row of (await readRows(sql, account, [...named, ...parents, ...survivors, ...actions])).values()) if (!row.deleted) put(row);
   return records;
 }
 

@@ -1,5 +1,6 @@
 // What a person saves. Each writer takes the phone's `records` and gives `{ edits, says }`, or nothing if it finds nothing
 // to work on. Its author saw the originals of those edits, unless `saw` lists the words that they were shown.
+import { keepOpenActions } from '#common/followUps/history.js';
 import { adding, changing, linkEdit, removing, removingWithDependents } from '#common/records/edits.js';
 import { ENTITY_NAMES, FOLLOW_UP_STATES, PARENTS } from '#common/records/entities.js';
 import { mergeEdits } from '#common/records/merge.js';
@@ -106,7 +107,9 @@ export function createWriters(random) {
 
     remove(records) {
       const { entity, record } = random.pick(everything(records)) ?? {};
-      return record && { edits: removingWithDependents(records, entity, record), says: `deletes ${named(entity, record)}` };
+      const removals = record && removingWithDependents(records, entity, record);
+      const kept = entity === 'exhibition' ? keepOpenActions(removals) : [];
+      return record && { edits: [...removals, ...kept], says: `deletes ${named(entity, record)}` };
     },
 
     merge(records) {

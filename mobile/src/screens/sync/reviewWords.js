@@ -1,4 +1,5 @@
 // Records and their fields, as Review words them. `records` is `state.records`.
+import { formatStand } from '#common/records/booths.js';
 import { choiceLabel, descriptionOf, fieldsOf } from '#common/records/reading.js';
 import { describeRecord } from '#words/describe.js';
 import { countOf, formatDay, formatInstant, formatPrice, formatQuantity, joinParts } from '#words/format.js';
@@ -37,7 +38,7 @@ const labelledValue = (entity, fields, name, records) =>
 // Groups of fields, by the first of each.
 const GROUPS = {
   startDate: { label: 'Dates' },
-  hall: { label: 'Hall and booth' },
+  hall: { label: 'Hall and booth', format: formatStand },
   exhibitionId: { label: 'Show and exhibitor' },
   price: { label: 'Indicative price', format: formatPrice },
   moq: { label: 'MOQ', format: formatQuantity },
