@@ -17,10 +17,10 @@ async function editStand(device, values) {
   await device.tap('Edit exhibitor');
   await device.fill(values);
   await device.tap('Save');
-  await device.seeBadge('1 pending');
+  await device.see('Exhibitor saved');
 }
 
-test('when two devices edit one record, the later edit stands and the other is taken back from Review', async (t) => {
+test('when two devices edit one record, the later edit stands and one tap in Review combines the two', async (t) => {
   const { world, account, phone } = await setUp(t);
   const laptop = await world.signedIn(account, LAPTOP);
   await phone.setOffline(true);
@@ -31,18 +31,38 @@ test('when two devices edit one record, the later edit stands and the other is t
   await phone.seeBadge('Synced, 1 to review');
   await phone.see('From the laptop');
 
-  await laptop.foreground();
   await laptop.tap('Review');
   await laptop.see('From the phone');
   await laptop.assertAccessible();
-  await laptop.tap('Keep both: Notes');
-  await laptop.tap('Save choices');
+  await laptop.tap('Combine');
   await laptop.see('Nothing to review');
   await laptop.seeBadge('Synced');
-  await phone.foreground();
   await phone.seeBadge('Synced');
   const [{ notes, booth }] = await account.stored('exhibitor');
-  assert.deepEqual([notes, booth], ['From the laptop\n\nFrom the phone', 'B12']);
+  assert.deepEqual([notes, booth], ['From the laptop\nFrom the phone', 'C7']);
+});
+
+test('a show that was deleted on one device and edited later on another comes back with its exhibitors', async (t) => {
+  const { world, account, phone } = await setUp(t);
+  const laptop = await world.signedIn(account, LAPTOP);
+  await phone.setOffline(true);
+  for (const device of [phone, laptop]) {
+    await device.openCard('Canton Fair');
+    await device.tap('Edit exhibition');
+  }
+  await laptop.tap('Delete exhibition');
+  await laptop.tap('Delete');
+  await laptop.see('Add your first show');
+  await phone.fill({ Venue: 'Pazhou' });
+  await phone.tap('Save');
+  await phone.setOffline(false);
+
+  await laptop.tap('Sync status: Synced, 1 to review');
+  await laptop.tap('Review');
+  await laptop.tap('Keep show');
+  await phone.seeBadge('Synced');
+  await phone.see('Minghui Lighting');
+  assert.equal((await account.stored('exhibitor')).length, 1);
 });
 
 test('a Wi-Fi login page acknowledges nothing and signs nobody out', async (t) => {

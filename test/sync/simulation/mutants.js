@@ -6,13 +6,16 @@ import { fileURLToPath } from 'node:url';
 
 const MOST_SCHEDULES = 5000;
 const RULES = 'common/sync/pushRules.js';
+const CONFLICT = 'common/sync/conflict.js';
+const DELETES = 'common/review/deletes.js';
+const COMBINING = 'common/review/replacedEdits.js';
 
 const MUTANTS = [
-  ['a repeat writes nothing', RULES, 'numbered && seq <= stored?.settled[deviceId]', 'false'],
+  ['a repeat writes nothing', RULES, 'seq <= stored?.settled[deviceId]', 'false'],
   ['an edit of the stored version is no conflict', RULES, 'change.base === stored.stamp && !isBaseInDoubt(change)', 'false'],
   ['a device does not conflict with itself', RULES, 'deviceId && stored.writer === deviceId &&', 'false &&'],
-  ['the loser is kept', RULES, "relation === 'conflict'", 'false'],
-  ['a stamp always rises', RULES, 'Math.max(stamp, stored.stamp + 1)', 'stamp'],
+  ['the loser is kept', RULES, 'outcome.loser &&', 'undefined &&'],
+  ['a stamp always rises', RULES, 'Math.max(mine.stamp, stored.stamp + 1)', 'mine.stamp'],
   ['a result carries the standing record', RULES, 'holdsWhatWasSent ?', 'true ?'],
   [
     'a restored phone has not seen its later writes',
@@ -32,10 +35,29 @@ const MUTANTS = [
   [
     'a save is one transaction',
     'mobile/src/db/save.js',
-    'await checkPlan(sql, account, added);',
-    "await checkPlan(sql, account, added); await sql.exec('COMMIT; BEGIN');",
+    'await writeRows(sql, account, rows);',
+    "await writeRows(sql, account, rows); await sql.exec('COMMIT; BEGIN');",
   ],
-  ['what a save overwrites unseen is kept', 'common/records/applyEdits.js', 'found && erasesUnseen', 'false && erasesUnseen'],
+  ['what a save overwrites unseen is kept', 'common/records/applyEdits.js', 'if (erased.length)', 'if (false)'],
+  ['a stale original is no sure ancestor', 'common/records/applyEdits.js', 'baseFor(entity, original, found, erased);', 'original;'],
+  ['a base that a winner passed by is not shared', CONFLICT, 'change.base >= (stored.forkedAt ?? 0)', 'true'],
+  ['a base from before an arrived save is not shared', CONFLICT, 'stored.lineage.includes(earlierSave)', 'false'],
+  ['only bookkeeping gives way', CONFLICT, 'earlierChanges.length && laterChanges.length', 'false'],
+  ['words outlast later bookkeeping', CONFLICT, 'laterChanges.length ? later : earlier', 'later'],
+  ['a base is erased once it is acknowledged', 'mobile/src/db/migrations.js', 'SET base_payload = NULL', 'SET deleted = deleted'],
+  ['Review shows all that the loser changed', COMBINING, '!changed || changed.includes(name)', 'changed?.includes(name)'],
+  ['combining keeps both notes', 'common/review/threeWay.js', 'joinLists(o, a, b).map', 'a.map'],
+  ['only what does not clash is combined unseen', COMBINING, 'parts.some(({ isClash }) => isClash)', 'false'],
+  ['a delete that gave way takes nothing with it', DELETES, 'overdueReturns(records, deleted);', '[];'],
+  ['what is held for nothing is erased', DELETES, 'version.isHeld && !stillHeld.has(version)', 'false'],
+  ['what is purged is erased', 'mobile/src/db/heldRecords.js', 'await erasePurged(sql, account, purged);', ''],
+  ['a merge takes in the edits that lost to it', 'common/records/merge.js', 'other ? absorbing(', 'false ? absorbing('],
+  ['a request that failed is made smaller', 'mobile/src/sync/linkGauge.js', 'bytes / STEP', 'bytes'],
+  ['stored progress ends the backoff', 'mobile/src/sync/engine.js', 'progress.sent + progress.received > 0', 'false'],
+  ['a save goes up at once', 'mobile/src/sync/engine.js', 'schedule(0)', 'schedule(1000)'],
+  ['a wait brings its news', 'mobile/src/sync/listener.js', 'else onEnd(answer);', ''],
+  ['an overtaken wait is dropped', 'mobile/src/sync/listener.js', 'if (wait !== current) return;', ''],
+  ['half a download is known as that', 'mobile/src/db/account.js', ' && !row.hasMore', ''],
 ].map(([rule, file, from, to]) => ({ rule, file, from, to }));
 
 async function hunt(mutant) {
