@@ -30,7 +30,9 @@ function keeps(after, value, kind) {
 function erasedUnseen(entity, { original, found, before, after }) {
   const { fields } = descriptionOf(entity);
   const isErased = (name) => (after ? !keeps(after[name], found[name], fields[name]?.kind) : found[name] != null);
-  return changedFields(entity, found, original ?? {}).filter((name) => sameContent(found[name], before?.[name]) && isErased(name));
+  return changedFields(entity, found, original ?? {}).filter(
+    (name) => sameContent(found[name], before?.[name]) && isErased(name),
+  );
 }
 
 /**
@@ -39,7 +41,8 @@ function erasedUnseen(entity, { original, found, before, after }) {
  */
 function baseFor(entity, original, found, erased) {
   const { fields } = descriptionOf(entity);
-  const isAncestor = (name) => !['list', 'notes'].includes(fields[name]?.kind) || keeps(found[name], original[name], fields[name].kind);
+  const isAncestor = (name) =>
+    !['list', 'notes'].includes(fields[name]?.kind) || keeps(found[name], original[name], fields[name].kind);
   return { ...found, ...Object.fromEntries(erased.map((name) => [name, isAncestor(name) ? original[name] : null])) };
 }
 

@@ -25,7 +25,9 @@ export function carryingEdits(theirs, mine, isSameAccount) {
   const [payload, standing] = [contentOf(theirs), contentOf(mine)];
   if (sameContent(payload, standing)) return [];
 
-  const replacing = (original) => [{ entity, id, original, restores: true, revives: true, ...(payload ? { fields: payload } : { remove: true }) }];
+  const replacing = (original) => [
+    { entity, id, original, restores: true, revives: true, ...(payload ? { fields: payload } : { remove: true }) },
+  ];
   if (!mine || (isUnsent && mine.updatedAt === theirs.baseUpdatedAt)) return replacing(standing);
   const base = isSameAccount && theirs.base ? readPayload(entity, theirs.base) : null;
   if (theirs.updatedAt > mine.updatedAt) return replacing(base);

@@ -33,7 +33,8 @@ function joinPassage({ o, a, b }) {
   const rewritten = o.filter((sentence) => !a.includes(sentence) && !b.includes(sentence));
   const isContinuedIn = (side, start) => side.some((sentence) => continuation(sentence, start) !== null);
   const continued = rewritten.filter((start) => isContinuedIn(a, start) && isContinuedIn(b, start));
-  const withoutStart = (sentence) => continued.map((start) => continuation(sentence, start)).find((rest) => rest !== null) ?? sentence;
+  const withoutStart = (sentence) =>
+    continued.map((start) => continuation(sentence, start)).find((rest) => rest !== null) ?? sentence;
   return {
     sentences: joinLists(o, a, b).map((sentence) => (a.includes(sentence) ? sentence : withoutStart(sentence))),
     isClean: continued.length === rewritten.length,

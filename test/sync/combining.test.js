@@ -13,7 +13,8 @@ async function editApart({ phone, laptop, time }, entity, id, earlier, later) {
 }
 
 const partsOn = (device) => replacedEdits(device.records()).map(({ version, standing }) => partsOf(version, standing));
-const summaryOn = (device) => partsOn(device).map((parts) => parts.map(({ name, isClash }) => `${name}${isClash ? '!' : ''}`).join());
+const summaryOn = (device) =>
+  partsOn(device).map((parts) => parts.map(({ name, isClash }) => `${name}${isClash ? '!' : ''}`).join());
 
 function combineFirst(device, choices) {
   const [{ version, standing }] = replacedEdits(device.records());
@@ -27,7 +28,11 @@ for (const first of ['phone', 'laptop']) {
       const { phone, laptop, syncAll } = scene;
       const id = await scene.sharedContact({ notes: 'Met at B12.', tags: ['LED', 'old'] });
       const earlier = { role: 'Owner', notes: 'Met at B12. Wants samples.', tags: ['LED'] };
-      await editApart(scene, 'contact', id, earlier, { handle: 'ines', notes: 'Met at B12. MOQ 500.', tags: ['LED', 'old', 'OEM'] });
+      await editApart(scene, 'contact', id, earlier, {
+        handle: 'ines',
+        notes: 'Met at B12. MOQ 500.',
+        tags: ['LED', 'old', 'OEM'],
+      });
       await syncAll(scene[first], phone, laptop);
       const later = laptop.get(id);
       assert.deepEqual([later.role, summaryOn(laptop)], [null, ['role,tags,notes']]);
@@ -105,13 +110,21 @@ it(
     const exhibitionId = await phone.add('exhibition', FAIR);
     const product = await phone.add('product', { exhibitionId, name: 'Lamp', price: '2.35', currency: 'USD' });
     await syncAll();
-    await editApart(scene, 'meeting', meeting, { nextAction: 'Send drawings', nextActionDue: '2027-05-01' }, { nextAction: 'Chase' });
+    await editApart(
+      scene,
+      'meeting',
+      meeting,
+      { nextAction: 'Send drawings', nextActionDue: '2027-05-01' },
+      { nextAction: 'Chase' },
+    );
     await editApart(scene, 'product', product, { price: '2.10' }, { currency: 'CNY' });
     await syncAll();
     assert.deepEqual([summaryOn(phone), combiningAll(replacedEdits(phone.records())).count], [['nextAction!', 'price!'], 0]);
     await combineFirst(phone);
     await combineFirst(phone, { price: 'lost' });
-    const actions = [...phone.records().meeting.values()].map(({ nextAction, nextActionDue }) => `${nextAction} ${nextActionDue}`);
+    const actions = [...phone.records().meeting.values()].map(
+      ({ nextAction, nextActionDue }) => `${nextAction} ${nextActionDue}`,
+    );
     assert.deepEqual(actions, ['Chase null', 'Send drawings 2027-05-01']);
     assertHolds(phone.get(product), { price: '2.10', currency: 'USD' });
   }),
@@ -123,7 +136,14 @@ it(
     const ids = await phone.addContacts(501);
     await syncAll();
     const editAll = (device, fieldsAt) =>
-      device.account.save([...device.records().contact.values()].map((original, at) => ({ entity: 'contact', id: original.id, original, fields: fieldsAt(at) })));
+      device.account.save(
+        [...device.records().contact.values()].map((original, at) => ({
+          entity: 'contact',
+          id: original.id,
+          original,
+          fields: fieldsAt(at),
+        })),
+      );
     await editAll(phone, () => ({ role: 'Owner' }));
     await time.advance(1000);
     await editAll(laptop, (at) => (at ? { company: 'Lamps' } : { role: 'Buyer' }));
@@ -131,6 +151,9 @@ it(
     await phone.account.save(combiningAll(replacedEdits(phone.records())).edits);
     await syncAll();
     assert.deepEqual(summaryOn(laptop), ['role!']);
-    assert.equal([...laptop.records().contact.values()].filter(({ role, company }) => role === 'Owner' && company).length, ids.length - 1);
+    assert.equal(
+      [...laptop.records().contact.values()].filter(({ role, company }) => role === 'Owner' && company).length,
+      ids.length - 1,
+    );
   }),
 );

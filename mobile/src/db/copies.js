@@ -20,7 +20,11 @@ export async function bringIn(account, copy) {
     const isSameAccount = copy.user.id === account.user.id;
     const edits = rows.flatMap((row) => carryingEdits(row, own.get(recordKey(row.entity, row.id)), isSameAccount));
     await writeEdits(sql, account, edits);
-    await sql.run('INSERT OR IGNORE INTO drafts (account, key, content) SELECT ?, key, content FROM drafts WHERE account = ?', account.id, copy.id);
+    await sql.run(
+      'INSERT OR IGNORE INTO drafts (account, key, content) SELECT ?, key, content FROM drafts WHERE account = ?',
+      account.id,
+      copy.id,
+    );
     sql.afterCommit(() => account.emit({ saved: true }));
   });
   await account.drafts.load();

@@ -47,7 +47,8 @@ async function readRelatives(sql, account, purged) {
   const parents = [...named, ...children].flatMap(({ entity, fields }) => parentsOf(entity, fields));
   const survivors = [...records.merge.values()].map(({ entity, intoId: id }) => ({ entity, id }));
   const actions = named.flatMap(({ entity, id }) => (entity === 'meeting' ? { entity, id: keptActionId(id) } : []));
-  for (const row of (await readRows(sql, account, [...named, ...parents, ...survivors, ...actions])).values()) if (!row.deleted) put(row);
+  for (const row of (await readRows(sql, account, [...named, ...parents, ...survivors, ...actions])).values())
+    if (!row.deleted) put(row);
   return records;
 }
 

@@ -25,7 +25,10 @@ function checkReview(records) {
   const disputes = disputesIn(records);
   const listed = new Set([
     ...replacedEdits(records).map(({ version }) => version),
-    ...disputes.flatMap(({ family, orphans }) => [...family.flatMap(({ held, edits }) => [held, ...edits]), ...orphans.map(({ record }) => record)]),
+    ...disputes.flatMap(({ family, orphans }) => [
+      ...family.flatMap(({ held, edits }) => [held, ...edits]),
+      ...orphans.map(({ record }) => record),
+    ]),
   ]);
   for (const version of records.replacedVersion.values())
     assert.ok(!version.payload || listed.has(version), `Review keeps ${version.entityId} out of sight`);
@@ -35,14 +38,25 @@ function checkReview(records) {
 
 function checkMerges(records) {
   assert.ok(!followMergeEdits(records).length, 'A merge is not finished');
-  const text = JSON.stringify(Object.entries(records).map(([entity, live]) => entity !== 'merge' && [...live.values()].filter(({ isHeld }) => !isHeld).map(({ payload, base, ...rest }) => rest)));
+  const text = JSON.stringify(
+    Object.entries(records).map(
+      ([entity, live]) =>
+        entity !== 'merge' && [...live.values()].filter(({ isHeld }) => !isHeld).map(({ payload, base, ...rest }) => rest),
+    ),
+  );
   for (const id of mergeSurvivors(records).keys()) assert.ok(!text.includes(id), `Something still points at the merged ${id}`);
 }
 
 /** Combining takes out what an edit's base has and the edit lacks, so somebody must really have removed that. */
 function checkBases(records, histories) {
   for (const { entityId, payload, base } of records.replacedVersion.values()) {
-    const unknown = base && payload && histories.neverRemoved(entityId, wordsIn(base).filter((word) => !wordsIn(payload).includes(word)));
+    const unknown =
+      base &&
+      payload &&
+      histories.neverRemoved(
+        entityId,
+        wordsIn(base).filter((word) => !wordsIn(payload).includes(word)),
+      );
     assert.ok(!unknown?.length, `Review says that an edit of ${entityId} removed ${unknown}, which nobody did`);
   }
 }
@@ -54,7 +68,10 @@ function checkWinners({ wasRestored, hadWrongClock }, rows, histories) {
     const last = histories.undisputed(id);
     assert.ok(!last || sameContent(last.content, payload), `The last save of ${id} does not stand`);
     if (entity !== 'replacedVersion' || deleted || payload.isHeld || !histories.undisputed(payload.entityId)) continue;
-    assert.ok(wasRestored && histories.isInDoubt(payload.entityId, payload.payload), `Invented a conflict on ${payload.entityId}`);
+    assert.ok(
+      wasRestored && histories.isInDoubt(payload.entityId, payload.payload),
+      `Invented a conflict on ${payload.entityId}`,
+    );
   }
 }
 

@@ -20,11 +20,16 @@ export function createHistories() {
 
   function recordVersion(save, { before, after }, rows) {
     const { id, entity } = after;
-    const history = histories.get(id) ?? histories.set(id, { entity, versions: [], parentIds: new Set(), removed: new Set() }).get(id);
+    const history =
+      histories.get(id) ?? histories.set(id, { entity, versions: [], parentIds: new Set(), removed: new Set() }).get(id);
     const [last, found] = [history.versions.at(-1), contentOf(before)];
     const { original } = save.edits.find((edit) => edit.id === id);
     // After an Undo the same content stands for two versions, and another phone may hold either.
-    const isLast = last ? before && sameContent(found, last.content) && (last.save.phone === save.phone || versionsLike(history, found).length === 1) : true;
+    const isLast = last
+      ? before &&
+        sameContent(found, last.content) &&
+        (last.save.phone === save.phone || versionsLike(history, found).length === 1)
+      : true;
     const wasSeen = !found || sameContent(found, original && payloadOf(original));
     history.isDisputed ||= !isLast || !wasSeen;
     if (before) doubtSkipped(save.phone, history, found);
@@ -35,7 +40,8 @@ export function createHistories() {
   }
 
   /** A sync may bring back by itself a record that was deleted with its parent. */
-  const mayHaveReturned = (history) => hasBeenDeleted(history) && [...history.parentIds].some((id) => hasBeenDeleted(histories.get(id)));
+  const mayHaveReturned = (history) =>
+    hasBeenDeleted(history) && [...history.parentIds].some((id) => hasBeenDeleted(histories.get(id)));
 
   return {
     /** A `save` changed these rows, each `{ before, after }`, on a phone that then held `rows`. */
@@ -45,7 +51,8 @@ export function createHistories() {
 
     /** Notes which versions a phone holds just now. */
     recordHolding(phone, rows) {
-      for (const row of rows) if (histories.has(row.id)) versionsLike(histories.get(row.id), contentOf(row)).at(-1)?.holders.add(phone);
+      for (const row of rows)
+        if (histories.has(row.id)) versionsLike(histories.get(row.id), contentOf(row)).at(-1)?.holders.add(phone);
     },
 
     /** Takes the server's rows and the phones once the server, or the `restored` phone, is back at its backup. */
@@ -55,13 +62,15 @@ export function createHistories() {
         const copies = [serverRows, ...disks.map(({ rows }) => rows)].map((rows) => rows.find((row) => row.id === id));
         const last = history.versions.at(-1);
         const survives = copies.some((row) => row && sameContent(contentOf(row), last.content));
-        history.isDisputed ||= !survives || (restored && last.save.phone === restored && versionsLike(history, last.content).length > 1);
+        history.isDisputed ||=
+          !survives || (restored && last.save.phone === restored && versionsLike(history, last.content).length > 1);
         for (const version of history.versions) version.holders.delete(restored);
         for (const [at, { phone, pendingIds }] of disks.entries()) {
           if (!copies[at + 1]) continue;
           doubtSkipped(phone, history, contentOf(copies[at + 1]));
           // A restored server cannot know that it once took this change.
-          if (pendingIds.includes(id)) for (const version of versionsLike(history, contentOf(copies[at + 1]))) version.isInDoubt = true;
+          if (pendingIds.includes(id))
+            for (const version of versionsLike(history, contentOf(copies[at + 1]))) version.isInDoubt = true;
         }
       }
     },

@@ -39,7 +39,12 @@ const MUTANTS = [
     "await writeRows(sql, account, rows); await sql.exec('COMMIT; BEGIN');",
   ],
   ['what a save overwrites unseen is kept', 'common/records/applyEdits.js', 'if (erased.length)', 'if (false)'],
-  ['a stale original is no sure ancestor', 'common/records/applyEdits.js', 'baseFor(entity, original, found, erased);', 'original;'],
+  [
+    'a stale original is no sure ancestor',
+    'common/records/applyEdits.js',
+    'baseFor(entity, original, found, erased);',
+    'original;',
+  ],
   ['a base that a winner passed by is not shared', CONFLICT, 'change.base >= (stored.forkedAt ?? 0)', 'true'],
   ['a base from before an arrived save is not shared', CONFLICT, 'stored.lineage.includes(earlierSave)', 'false'],
   ['only bookkeeping gives way', CONFLICT, 'earlierChanges.length && laterChanges.length', 'false'],

@@ -32,7 +32,9 @@ export function createUser({ random, witnesses, log, merges }) {
 
     const saw = (id) => shown ?? edits.flatMap((edit) => (edit.id === id ? wordsOf(edit.entity, edit.original) : []));
     const save = { phone, edits, saw, undoes };
-    const changes = rows.flatMap((after) => (after.updatedAt === before.get(after.id)?.updatedAt ? [] : { before: before.get(after.id), after }));
+    const changes = rows.flatMap((after) =>
+      after.updatedAt === before.get(after.id)?.updatedAt ? [] : { before: before.get(after.id), after },
+    );
     for (const witness of witnesses) witness.recordSave(save, changes, rows);
     if (undoes || isAutomatic || !outcome.length) return;
     undoSteps.set(account, [...(undoSteps.get(account) ?? []), { edits: outcome, says: `undoes "${says}"`, undoes: save }]);

@@ -4,7 +4,14 @@ import { keepOpenActions } from '#common/followUps/history.js';
 import { adding, changing, linkEdit, removing, removingWithDependents } from '#common/records/edits.js';
 import { ENTITY_NAMES, FOLLOW_UP_STATES, PARENTS } from '#common/records/entities.js';
 import { mergeEdits } from '#common/records/merge.js';
-import { bringingBack, disputedDeletes, leavingDeleted, movingOrphans, orphansOf, overruledDeletes } from '#common/review/deletes.js';
+import {
+  bringingBack,
+  disputedDeletes,
+  leavingDeleted,
+  movingOrphans,
+  orphansOf,
+  overruledDeletes,
+} from '#common/review/deletes.js';
 import { combiningAll, combiningEdits, partsOf, replacedEdits } from '#common/review/replacedEdits.js';
 import { wordsIn } from './words.js';
 
@@ -37,7 +44,8 @@ export const disputesIn = (records) =>
 export function createWriters(random) {
   let typed = 0;
   const word = () => `w${++typed}`;
-  const everything = (records) => Object.keys(TYPED).flatMap((entity) => all(records, entity).map((record) => ({ entity, record })));
+  const everything = (records) =>
+    Object.keys(TYPED).flatMap((entity) => all(records, entity).map((record) => ({ entity, record })));
 
   function typeInto(name, value) {
     const kept = random.chance(0.6) ? value : null;
@@ -67,7 +75,10 @@ export function createWriters(random) {
     const { entity, record } = random.pick(everything(records)) ?? {};
     if (!record) return create(records);
     const revives = random.chance(0.3);
-    return { edits: [{ ...changing(entity, record, typeSome(entity, record)), revives }], says: `edits ${named(entity, record)}` };
+    return {
+      edits: [{ ...changing(entity, record, typeSome(entity, record)), revives }],
+      says: `edits ${named(entity, record)}`,
+    };
   }
 
   function settleReplaced({ version, standing }) {
@@ -82,8 +93,10 @@ export function createWriters(random) {
   function settleDispute(records, dispute) {
     const target = random.pick(all(records, dispute.entity));
     const name = named(dispute.entity, dispute);
-    if (dispute.fields && random.chance(0.6)) return { edits: bringingBack(records, dispute), saw: [], says: `brings back ${name}` };
-    if (target && random.chance(0.5)) return { edits: movingOrphans(records, dispute, target.id), saw: [], says: `moves the orphans of ${name}` };
+    if (dispute.fields && random.chance(0.6))
+      return { edits: bringingBack(records, dispute), saw: [], says: `brings back ${name}` };
+    if (target && random.chance(0.5))
+      return { edits: movingOrphans(records, dispute, target.id), saw: [], says: `moves the orphans of ${name}` };
     return { edits: leavingDeleted(records, dispute), says: `leaves ${name} deleted` };
   }
 
@@ -102,7 +115,9 @@ export function createWriters(random) {
       const { entity, record } = random.pick(everything(records).filter((one) => PARENTS[one.entity].length)) ?? {};
       const parent = record && random.pick(PARENTS[entity]);
       const target = parent && random.pick(all(records, parent.entity));
-      return target && { edits: [changing(entity, record, { [parent.field]: target.id })], says: `moves ${named(entity, record)}` };
+      return (
+        target && { edits: [changing(entity, record, { [parent.field]: target.id })], says: `moves ${named(entity, record)}` }
+      );
     },
 
     remove(records) {
@@ -115,7 +130,9 @@ export function createWriters(random) {
     merge(records) {
       const entity = random.pick(['contact', 'exhibitor']);
       const survivor = random.pick(all(records, entity));
-      const other = random.pick(all(records, entity).filter((one) => one !== survivor && one.exhibitionId === survivor.exhibitionId));
+      const other = random.pick(
+        all(records, entity).filter((one) => one !== survivor && one.exhibitionId === survivor.exhibitionId),
+      );
       const says = other && `merges ${named(entity, other)} into ${named(entity, survivor)}`;
       return other && { edits: mergeEdits(records, entity, survivor, other), saw: [], says };
     },
@@ -127,7 +144,10 @@ export function createWriters(random) {
         ...replaced.map((item) => () => settleReplaced(item)),
         ...(replaced.length > 1 ? [() => ({ edits: combiningAll(replaced).edits, saw: bases, says: 'combines all' })] : []),
         ...disputesIn(records).map((dispute) => () => settleDispute(records, dispute)),
-        ...overruledDeletes(records).map(({ version }) => () => ({ edits: [removing('replacedVersion', version)], says: 'keeps' })),
+        ...overruledDeletes(records).map(({ version }) => () => ({
+          edits: [removing('replacedVersion', version)],
+          says: 'keeps',
+        })),
       ];
       return choices.length ? random.pick(choices)() : edit(records);
     },

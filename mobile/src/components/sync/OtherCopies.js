@@ -64,7 +64,13 @@ export function OtherCopies({ canDecline = false }) {
       {offered.map((copy) => (
         <Notice key={copy.id} tone="warning" message={`${describeCopy(copy, server)}${when}`}>
           {canDecline && <Button mode="text" label="Keep apart" onPress={() => decline(copy)} />}
-          <Button mode="text" label="Bring into this account" loading={isBusy} disabled={isBusy || !isDownloaded} onPress={() => setAsked(copy)} />
+          <Button
+            mode="text"
+            label="Bring into this account"
+            loading={isBusy}
+            disabled={isBusy || !isDownloaded}
+            onPress={() => setAsked(copy)}
+          />
         </Notice>
       ))}
       {asked && (
