@@ -94,7 +94,8 @@ it(
     await syncAll(laptop, phone);
     await phone.account.save(asked);
     await syncAll();
-    assert.deepEqual([laptop.get(id), laptop.notesInReview(), laptop.get(late).discussion], [undefined, ['never seen'], 'late']);
+    const edits = laptop.review().flatMap(({ isHeld, payload }) => (isHeld ? [] : payload.notes));
+    assert.deepEqual([laptop.get(id), edits, laptop.get(late).discussion], [undefined, ['never seen'], 'late']);
   }),
 );
 
