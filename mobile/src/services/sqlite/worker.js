@@ -68,3 +68,5 @@ async function answer({ file, text, values }) {
 }
 
 self.onmessage = ({ data }) => turns.runExclusive(async () => self.postMessage(await answer(data)));
+// The library does not wait for its own clean-up after a fault, which meets again the fault that was just reported.
+self.onunhandledrejection = (event) => event.preventDefault();
