@@ -51,7 +51,7 @@ test('a save goes through, with its form, when the file handles were closed unde
     await device.page.getByText('Unsaved contact').waitFor({ state: 'attached' });
     await closeHandles(device, method);
     await device.tap('Save');
-    await device.see('Contact saved');
+    await device.page.getByRole('button', { name: new RegExp(`^${name}`) }).waitFor();
     await device.tap('Add contact');
   }
   await device.seeBadge('Synced');

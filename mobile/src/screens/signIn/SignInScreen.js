@@ -15,6 +15,7 @@ import { Page } from '#components/Page.js';
 import { PasswordField } from '#components/fields/PasswordField.js';
 import { ErasureNotice } from '#components/session/ErasureNotice.js';
 import { UnfinishedSignOut } from '#components/session/UnfinishedSignOut.js';
+import { CopyWarning } from '#components/sync/OtherCopies.js';
 import { Text } from '#components/Text.js';
 import { ApiError } from '#services/api.js';
 import { forgetLocation } from '#services/location';
@@ -64,6 +65,7 @@ export function SignInScreen() {
   const [errors, setErrors] = useState({});
   const [isBusy, setBusy] = useState(false);
   const [unknownEmail, setUnknownEmail] = useState(null);
+  const { server } = readServerAddress(typed.server);
   const passwordBox = useRef(null);
   useEffect(forgetLocation, []);
   // The account's screens may have had a last word as they closed, such as that a draft was kept.
@@ -137,7 +139,7 @@ export function SignInScreen() {
             <Text variant="caption" tone="subtle" style={styles.centred}>
               New here? Enter your email and choose {LONG_ENOUGH}.
             </Text>
-            <ForgottenPassword server={readServerAddress(typed.server).server} />
+            <ForgottenPassword server={server} />
           </View>
           <ErasureNotice only="shortOfSpace" />
           <LocalAccounts onChoose={(account) => setTyped({ email: account.user.email, password: '', server: account.server })} />
@@ -151,7 +153,9 @@ export function SignInScreen() {
           isDanger={false}
           onConfirm={() => submit(true)}
           onDismiss={() => setUnknownEmail(null)}
-        />
+        >
+          <CopyWarning email={unknownEmail} server={server} />
+        </ConfirmDialog>
       )}
     </SafeAreaView>
   );

@@ -19,14 +19,17 @@ const SESSION_ENDED = 'Your session has ended. Sign in again: everything on this
 const ACCOUNT_MISSING =
   'This account no longer exists on the server. Its data is still on this device. If it was not deleted on purpose, give its account id, below, to whoever runs the server.';
 
-/** Wipes a closed account's records, queue, drafts and settings from this device. */
+const settingsOf = (account) => [
+  cursorKey(account),
+  accountPreferencesKey(account.user),
+  deviceKeyName(account.server, account.user.email),
+];
+
+/** Wipes a closed account's records, queue and drafts from this device, and the settings that no other copy of it shares. */
 export const removeLocalAccount = (account) => async (_dispatch, _getState, runtime) => {
+  const shared = (await runtime.database.listAccounts()).filter(({ id }) => id !== account.id).flatMap(settingsOf);
   // Settings first: if the app dies in between, the account is still listed, and can be removed again.
-  await AsyncStorage.multiRemove([
-    cursorKey(account),
-    accountPreferencesKey(account.user),
-    deviceKeyName(account.server, account.user.email),
-  ]);
+  await AsyncStorage.multiRemove(settingsOf(account).filter((key) => !shared.includes(key)));
   await runtime.database.removeAccount(account.id);
 };
 
