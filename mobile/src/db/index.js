@@ -12,6 +12,9 @@ const ONLY_HERE = `
    WHERE card.account = accounts.id AND card.entity = '${OWN_CARD.entity}' AND field.value != ''
    AND field.key NOT IN (SELECT value FROM json_each(card.payload, '$.visibleKeys'))) AS hiddenFields`;
 
+/** The write-ahead log still holds the pages of what was deleted. */
+const emptyLog = (connection) => connection.read((sql) => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
+
 /**
  * Opens the device's one database, which keeps each server's accounts apart.
  * `sqlite` is an expo-sqlite database, or anything with its async calls.
@@ -21,6 +24,8 @@ export async function openLocalDatabase(sqlite, { clock, newId }) {
   // A save flushes one page of each table and index, so smaller pages flush less. Only a new file takes this.
   await connection.read((sql) => sql.exec('PRAGMA page_size = 2048'));
   await migrate(connection);
+  // Finishes a wipe that a kill cut short. A full disk must not keep the app shut for it.
+  await emptyLog(connection).catch(() => {});
   const [{ id: deviceId }] = await connection.read(async (sql) => {
     const known = await sql.all('SELECT id FROM device');
     return known.length ? known : sql.all('INSERT INTO device (id) VALUES (?) RETURNING id', newId());
@@ -63,8 +68,7 @@ export async function openLocalDatabase(sqlite, { clock, newId }) {
         for (const table of ['records', 'pending_changes', 'drafts']) await sql.run(`DELETE FROM ${table} WHERE account = ?`, id);
         await sql.run('DELETE FROM accounts WHERE id = ?', id);
       });
-      // The write-ahead log still holds the old pages.
-      await connection.read((sql) => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
+      await emptyLog(connection);
     },
 
     close: connection.close,

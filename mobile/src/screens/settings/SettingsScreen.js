@@ -14,6 +14,7 @@ import { SyncStatus } from '../sync/SyncStatus.js';
 import { AccountSection } from './AccountSection.js';
 import { DeleteAccount, UnconfirmedDeletion } from './DeleteAccount.js';
 import { ExportSection } from './ExportSection.js';
+import { ImportSection } from './ImportSection.js';
 import { PlanSection } from './PlanSection.js';
 
 const THEME_CHOICES = { system: 'System', light: 'Light', dark: 'Dark' };
@@ -48,6 +49,7 @@ export function SettingsScreen({ navigation }) {
           <AccountSection />
           <PlanSection />
           <DuplicatesSection />
+          <ImportSection />
           <ExportSection />
         </View>
         <View style={styles.column}>
