@@ -4,10 +4,10 @@ import { test } from 'node:test';
 import { timelineOf } from '#common/followUps/history.js';
 import { startSave } from '#common/records/applyEdits.js';
 import { boothsOf, companyOf, whereMet } from '#common/records/booths.js';
-import { adding, linkEdit, removing } from '#common/records/edits.js';
+import { adding, changing, linkEdit, removing } from '#common/records/edits.js';
 import { ENTITY_NAMES } from '#common/records/entities.js';
 import { followMergeEdits, mergeEdits } from '#common/records/merge.js';
-import { moveExhibitorEdits } from '#common/records/move.js';
+import { keepBoothNames, moveExhibitorEdits } from '#common/records/move.js';
 import { payloadOf, readRecord } from '#common/records/reading.js';
 
 /** Two shows, with a booth and a person at each. */
@@ -144,4 +144,15 @@ test('an exhibitor moves to another show with its people, products and meetings'
   const shows = ['exhibitor', 'contact', 'product', 'meeting'].flatMap(fair.all).map(({ exhibitionId }) => exhibitionId);
   assert.deepEqual([...new Set(shows)], [current.show.id]);
   assert.equal(whereMet(fair.records, fair.all('meeting')[0]), 'Booth B2026 · Canton 2027');
+});
+
+test('deleting a renamed exhibitor leaves its people with the corrected company, and their meetings with its booth', () => {
+  const fair = openFair();
+  const { amy, old } = fair;
+  fair.add('meeting', { contactId: amy.id, ...old.at });
+  fair.save([changing('exhibitor', old.booth, { company: 'Lumina Lighting', formerly: 'Lumina' })]);
+  const removals = [removing('exhibitor', fair.records.exhibitor.get(old.booth.id))];
+  fair.save([...removals, ...keepBoothNames(fair.records, removals)]);
+  assert.equal(fair.records.contact.get(amy.id).company, 'Lumina Lighting');
+  assert.equal(whereMet(fair.records, fair.all('meeting')[0]), 'Booth B2026 · Canton 2026');
 });

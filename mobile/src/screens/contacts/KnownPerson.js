@@ -58,6 +58,9 @@ export function KnownPerson({ contact }) {
         <Badge {...describeState(contact.followUpState)} />
       </Row>
       <LastTimeWith contact={contact} />
+      <Text variant="caption" tone="subtle">
+        Type only what is new.
+      </Text>
     </>
   );
 }

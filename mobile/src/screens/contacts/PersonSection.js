@@ -14,6 +14,7 @@ import { TypedTwinNotice } from './SameContactNotice.js';
 export function PersonSection({ form, known, isAtBooth, takesFocus }) {
   const store = useStore();
   const { getValues, setValue } = form.fields;
+  const boothCompany = form.initialOf('contact').company;
   const [isPasting, setPasting] = useState(() => Boolean(getValues('contact.pasted')));
 
   function set(values) {
@@ -35,7 +36,7 @@ export function PersonSection({ form, known, isAtBooth, takesFocus }) {
   );
   return (
     <Section title={known ? 'Met again' : 'Person'} action={action}>
-      {isPasting && <PasteDetails prefilledCompany={form.initialOf('contact').company} onDone={() => setPasting(false)} />}
+      {isPasting && <PasteDetails prefilledCompany={boothCompany} onDone={() => setPasting(false)} />}
       {known ? (
         <KnownPerson contact={known} />
       ) : (
@@ -43,6 +44,7 @@ export function PersonSection({ form, known, isAtBooth, takesFocus }) {
           name="contact.name"
           next={isAtBooth ? 'contact.role' : 'contact.company'}
           autoFocus={takesFocus}
+          placeholder={isAtBooth ? `At ${boothCompany}` : undefined}
           {...PROPER_NAME}
         />
       )}

@@ -47,11 +47,10 @@ export function CompanySuggestions({ onTake }) {
     <ChipStrip>
       {suggested.map((known) => {
         const isHere = known.exhibitionId === exhibitionId;
-        const label = joinParts(known.company, isHere ? 'already at this show' : shows.get(known.exhibitionId)?.name);
-        const look = isHere
-          ? { icon: 'arrow-right' }
-          : { selected: known.company === typed, ...(known.company !== typed && { icon: 'history' }) };
-        return <Chip key={known.company} label={label} {...look} onPress={() => onTake(known)} />;
+        const isTaken = !isHere && known.company === typed;
+        const label = joinParts(known.company, isHere && 'already at this show');
+        const icon = isTaken ? 'check' : 'history';
+        return <Chip key={known.company} label={label} icon={icon} selected={isTaken} onPress={() => onTake(known)} />;
       })}
     </ChipStrip>
   );

@@ -1,1 +1,0 @@
-export { openURL as openWebsite } from 'expo-linking';
