@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Badge } from '#components/Badge.js';
 import { Button } from '#components/Button.js';
 import { Row } from '#components/Row.js';
+import { OtherCopies } from '#components/sync/OtherCopies.js';
 import { SYNC_LOOKS } from '#components/sync/SyncBadge.js';
 import { Text } from '#components/Text.js';
 import { countOf, formatInstant, formatTime } from '#words/format.js';
@@ -21,7 +22,7 @@ function explain({ running, online, error, failures, nextTryAt, isDownloaded }, 
   if (queued) return 'Your changes are about to go up.';
   return overLimit + rejected
     ? 'Some changes cannot go up yet. The rest are on the server.'
-    : 'Everything on this device is on the server.';
+    : 'Everything in this account is on the server.';
 }
 
 function describeLastSync({ lastSyncedAt, isDownloaded }) {
@@ -58,6 +59,7 @@ export function SyncStatus({ children }) {
     <>
       <Badge {...SYNC_LOOKS[kind]} label={label} />
       <Text>{explain(sync, counts)}</Text>
+      <OtherCopies />
       {sync.running && <Progress sent={0} received={0} {...sync.progress} waiting={counts.queued} />}
       <Text variant="caption" tone="subtle">
         {describeLastSync(sync)}
