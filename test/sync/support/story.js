@@ -1,6 +1,7 @@
 // The setting of a story: one account on the fake server, a phone and a laptop, in virtual time.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { json } from 'node:stream/consumers';
 import { removingWithDependents } from '#common/records/edits.js';
 import { createApi } from '#services/api.js';
 import { createFakeBackend } from '#test/support/fakeBackend.js';
@@ -115,7 +116,8 @@ export async function startStory(t, { plan = 'paid' } = {}) {
       await laptop.sync();
       return id;
     },
-    onServer: async (email = EMAIL) => backend.services.exportAccount(await backend.services.accounts.find(email)),
+    onServer: async (email = EMAIL) =>
+      json(backend.services.exportAccount(await backend.services.accounts.find(email), () => {})),
   };
 }
 
