@@ -4,16 +4,16 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createFair } from '../../server/demo/fair.js';
 import { daysFromNow } from '../support/samples.js';
 import { seededRandom } from '../support/seeding.js';
-import { openWorld } from './harness.js';
+import { LAPTOP, openWorld } from './harness.js';
 
 const ROWS = 'button[aria-label*=", Booth "]';
 
-async function openLargeShow(t) {
+async function openLargeShow(t, device) {
   const world = await openWorld(t);
   const account = await world.createAccount();
   const records = createFair({ contacts: 600, today: daysFromNow(0), random: seededRandom(5) });
   await account.seed(records);
-  const phone = await world.signedIn(account);
+  const phone = await world.signedIn(account, device);
   await phone.openCard('Guangzhou');
   return { phone, records };
 }
@@ -56,4 +56,22 @@ test('a list draws one screen of rows, and Tab or a scroll brings the rest', asy
   await phone.see(/Hall 16\.3/);
   await phone.fill({ Search: 'a' });
   await phone.see(/Hall 1\.1/);
+});
+
+test('on a laptop each of a show’s lists is a table with 15 rows in view, and stays one beside a record', async (t) => {
+  const { phone: laptop } = await openLargeShow(t, LAPTOP);
+  const rowsInView = () =>
+    [...document.querySelectorAll('button[aria-label*=", "]')]
+      .map((row) => row.getBoundingClientRect())
+      .filter(({ width, bottom }) => width > 1000 && bottom <= innerHeight).length >= 15;
+  for (const [tab, column] of Object.entries({ Exhibitors: 'Company', Contacts: 'Role', Products: 'Supplier' })) {
+    await laptop.openTab(tab);
+    await laptop.see(new RegExp(`^${column}$`));
+    await laptop.page.waitForFunction(rowsInView);
+    await laptop.assertAccessible();
+  }
+  await laptop.page.locator('button[aria-label*="5/5 interest"]').first().click();
+  await laptop.button('Edit product').waitFor();
+  await laptop.see(/^Follow-up$/);
+  assert.equal(await laptop.page.locator('button[aria-current=true][aria-label*="5/5 interest"]').count(), 1);
 });

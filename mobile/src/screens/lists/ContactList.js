@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { ImportButton } from '#components/records/ImportButton.js';
 import { useSearch } from '#store/indexes/search.js';
-import { selectAll, selectContactIdsByExhibition } from '#store/records/selectors.js';
+import { NO_EXHIBITION, selectAll, selectContactIdsByExhibition } from '#store/records/selectors.js';
 import { contactColumns } from './columns.js';
 import { NothingYet } from './emptyLists.js';
 import { byName } from './ordering.js';
@@ -26,6 +27,8 @@ export function ContactList({ id, query, noMatch }) {
       isComplete={isComplete}
       columns={columns}
       view={query}
+      isFruitless={Boolean(query.trim()) && !found.length}
+      actions={<ImportButton entity="contact" exhibitionId={id === NO_EXHIBITION ? undefined : id} />}
       empty={
         query.trim() ? noMatch : <NothingYet entity="contact" hint="Add a person here or from their booth, or scan their card." />
       }

@@ -5,6 +5,7 @@ import { lastVisit, visitFilters } from '#common/shows/visits.js';
 import { Button } from '#components/Button.js';
 import { Chip } from '#components/Chip.js';
 import { EmptyState } from '#components/EmptyState.js';
+import { ImportButton } from '#components/records/ImportButton.js';
 import { VisitTick } from '#components/records/VisitTick.js';
 import { useSearch } from '#store/indexes/search.js';
 import { selectCaptures } from '#store/indexes/visits.js';
@@ -89,9 +90,12 @@ export function ExhibitorList({ id, query, noMatch }) {
         ))
       }
       actions={
-        hasEarlierShows && (
-          <Button mode="text" label="Add from earlier shows" onPress={() => navigation.navigate('EarlierSuppliers', { id })} />
-        )
+        <>
+          <ImportButton entity="exhibitor" exhibitionId={id} />
+          {hasEarlierShows && (
+            <Button mode="text" label="Add from earlier shows" onPress={() => navigation.navigate('EarlierSuppliers', { id })} />
+          )}
+        </>
       }
     />
   );

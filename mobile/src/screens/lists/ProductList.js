@@ -69,7 +69,7 @@ export function ProductList({ id, query, noMatch }) {
   }
 
   const filterCount = countFilters(filters);
-  const chips = (products.length > 1 || filterCount > 0) && (
+  const chips = products.length > 0 && (
     <>
       <Chip
         icon="filter-variant"
@@ -79,6 +79,7 @@ export function ProductList({ id, query, noMatch }) {
       {Object.entries(PRODUCT_ORDERS).map(([name, { label }]) => (
         <Chip key={name} label={label} selected={name === order} onPress={() => setOrder(name)} />
       ))}
+      {id && <Button mode="text" label="Prices across shows" onPress={() => navigation.navigate('Prices')} />}
     </>
   );
   return (
@@ -92,7 +93,6 @@ export function ProductList({ id, query, noMatch }) {
         view={JSON.stringify([query, order, filters])}
         empty={items.length ? null : describeEmpty()}
         chips={chips}
-        actions={id && <Button mode="text" label="Prices across shows" onPress={() => navigation.navigate('Prices')} />}
       />
       {isFiltering && (
         <ProductFilterDialog

@@ -1,27 +1,17 @@
 import { useCallback, useMemo, useState } from 'react';
 import { CardList } from '#components/CardList.js';
-import { ChipStrip } from '#components/Chip.js';
 import { Box } from '#components/primitives/elements';
+import { HandOverButton } from '#components/records/HandOver.js';
 import { selectDescription, StoredRecordCard } from '#components/records/StoredRecordCard.js';
-import { Row } from '#components/Row.js';
 import { useTableWidth } from '#components/SearchPane.js';
 import { Text } from '#components/Text.js';
 import { makeStyles } from '#theme/index.js';
 import { table } from '#theme/lists.js';
 import { OnceDownloaded, Searching } from './emptyLists.js';
 import { columnsWithin, TableHead, TableRow } from './Table.js';
+import { Toolbar } from './Toolbar.js';
 
 const useStyles = makeStyles(({ size, space }) => ({
-  toolbar: { gap: space.xs },
-  wideToolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-  },
-  wideChips: { flex: 1 },
-  actions: { gap: 0, justifyContent: 'flex-end' },
   heading: { paddingTop: space.xs },
   tableHeading: { paddingHorizontal: space.sm, paddingTop: space.md, paddingBottom: space.xs },
   besideControl: { paddingLeft: size.touch + space.xs },
@@ -43,7 +33,7 @@ export function ListHeading({ text, isTable }) {
 
 /**
  * The `items`, which are records and `{ key, heading }`, as cards or, in a wide `SearchPane`, as a table of `columns`.
- * `chips` and `actions` stand above them. `renderControl(record, style)` gives an icon button for the start of each.
+ * `chips` and `actions` stand above them, with a button that shares them. `renderControl(record, style)` gives an icon button for the start of each.
  * The list returns to its top when `view` changes. Until its search `isComplete`, it does not say that it is `empty`.
  * One that `isFruitless`, as nothing matches, gives a phone's room to `empty`.
  */
@@ -88,20 +78,9 @@ export function RecordList({
     [describe, entity, hasControl, isTable, renderControl, shown, styles],
   );
 
-  const toolbar = (chips || actions || isTable) && (
-    <Box style={isTable ? styles.wideToolbar : styles.toolbar}>
-      {(chips || isTable) && (
-        <Box style={isTable && styles.wideChips}>
-          <ChipStrip>{chips}</ChipStrip>
-        </Box>
-      )}
-      {actions && (
-        <Row wraps={!isTable} style={styles.actions}>
-          {actions}
-        </Row>
-      )}
-    </Box>
-  );
+  const records = useMemo(() => items.filter(({ heading }) => !heading), [items]);
+  const share = isComplete && <HandOverButton entity={entity} records={records} />;
+  const toolbar = <Toolbar chips={chips} actions={actions} share={share} isTable={isTable} />;
   return (
     <>
       {isTable && toolbar}

@@ -1,18 +1,20 @@
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { fromTyped } from '#common/input/typedInput.js';
 import { changedQuote, keepingEarlierPrice, USUAL_CURRENCY } from '#common/products/prices.js';
 import { linkEdit } from '#common/records/edits.js';
 import { sameSupplierAmong } from '#common/shows/suppliers.js';
+import { Button } from '#components/Button.js';
+import { WaitingPerson } from '#components/form/formNotices.js';
 import { FormPage, SideBySide } from '#components/form/FormPage.js';
 import { FormExhibition, FormExhibitor } from '#components/form/FormRelations.js';
-import { FormCode, FormText, Suggestions, VERBATIM } from '#components/form/inputs.js';
+import { FormText, Suggestions, VERBATIM } from '#components/form/inputs.js';
 import { useRecordForm } from '#components/form/useRecordForm.js';
 import { Section } from '#components/Page.js';
-import { CURRENCY_OPTIONS } from '#words/isoLists.js';
 import { useBoothFlow } from '#components/form/useBoothFlow.js';
 import { rememberChoices, selectRecent } from '#store/session/preferences.js';
 import { NONE, selectExhibitorsByExhibition } from '#store/records/selectors.js';
-import { InterestLevel, PeopleToLink, PriceReading } from './ProductInputs.js';
+import { Currency, InterestLevel, PeopleToLink, PriceReading } from './ProductInputs.js';
 
 const USUAL_UNITS = ['pcs', 'sets', 'cartons', 'kg'];
 
@@ -32,7 +34,12 @@ export function ProductEditScreen({ route: { params = {} } }) {
   const dispatch = useDispatch();
   const form = useRecordForm((state) => ({ product: productPart(state, params) }));
   const recentUnits = useSelector((state) => selectRecent(state, 'unit'));
-  const { getValues, setValue } = form.fields;
+  const { getValues, setFocus, setValue } = form.fields;
+
+  // A keypad is quicker for a plain price, but has no letters or slash for a quote.
+  const [isQuoting, setQuoting] = useState(false);
+  const keypad = (inputMode) => (isQuoting ? { keyboardType: 'numbers-and-punctuation', autoCorrect: false } : { inputMode });
+  useEffect(() => void (isQuoting && setFocus('product.price')), [isQuoting, setFocus]);
 
   const stored = form.originalOf('product');
   const store = useStore();
@@ -65,15 +72,18 @@ export function ProductEditScreen({ route: { params = {} } }) {
       onSaved={remember}
       nextSteps={form.isNew && params.exhibitorId ? [nextBooth, nextProduct] : []}
     >
-      <Section title="Product">
+      <Section
+        title="Product"
+        action={!isQuoting && <Button mode="text" label="Type a quote" onPress={() => setQuoting(true)} />}
+      >
         <FormText name="product.name" next="product.price" autoFocus={form.isNew} />
         <SideBySide>
-          <FormText name="product.price" next="product.moq" checks="product.currency" inputMode="decimal" />
-          <FormCode name="product.currency" checks="product.price" list="currency" options={CURRENCY_OPTIONS} />
+          <FormText name="product.price" next="product.moq" checks="product.currency" {...keypad('decimal')} />
+          <Currency />
         </SideBySide>
         <PriceReading stored={stored} />
         <SideBySide>
-          <FormText name="product.moq" next="product.moqUnit" inputMode="numeric" />
+          <FormText name="product.moq" next="product.moqUnit" {...keypad('numeric')} />
           <FormText name="product.moqUnit" checks="product.moq" selectTextOnFocus {...VERBATIM} />
         </SideBySide>
         <Suggestions name="product.moqUnit" values={[...new Set([...recentUnits, ...USUAL_UNITS])]} />
@@ -88,6 +98,7 @@ export function ProductEditScreen({ route: { params = {} } }) {
           beforeChange={() => setValue('product.people', [])}
         />
         {form.isNew && <PeopleToLink metAgainId={params.contactId} />}
+        {form.isNew && <WaitingPerson id={params.contactId} />}
         <FormText name="product.notes" />
       </Section>
     </FormPage>

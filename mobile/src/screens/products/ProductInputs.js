@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Chip } from '#components/Chip.js';
+import { FormCode } from '#components/form/inputs.js';
 import { useField } from '#components/form/useField.js';
 import { QuoteReading } from '#components/records/QuoteReading.js';
 import { Row } from '#components/Row.js';
@@ -8,6 +10,7 @@ import { Touchable } from '#components/Touchable.js';
 import { selectPeopleByBooth } from '#store/indexes/booths.js';
 import { useGroup, useRecord } from '#store/records/selectors.js';
 import { makeStyles } from '#theme/index.js';
+import { CURRENCY_OPTIONS } from '#words/isoLists.js';
 
 const LEVELS = [1, 2, 3, 4, 5];
 
@@ -29,6 +32,16 @@ const useStyles = makeStyles(({ colors, radius, size }) => ({
 export function PriceReading({ stored }) {
   const { onChange } = useField('product.price');
   return <QuoteReading typed={useWatch({ name: 'product' })} stored={stored} onRetype={onChange} />;
+}
+
+/** The chosen currency is only its code, since the box has no room for a name. */
+export function Currency() {
+  const chosen = useWatch({ name: 'product.currency' });
+  const options = useMemo(
+    () => CURRENCY_OPTIONS.map((option) => (option.value === chosen ? { ...option, label: chosen } : option)),
+    [chosen],
+  );
+  return <FormCode name="product.currency" checks="product.price" list="currency" options={options} />;
 }
 
 export function InterestLevel() {

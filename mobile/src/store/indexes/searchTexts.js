@@ -1,5 +1,5 @@
 // The text that finds each record: its own, what its card prints, and that of the records that people remember it by.
-import { boothsOf, companyOf, typedPlace } from '#common/records/booths.js';
+import { boothsOf, companyOf, placeAt, typedPlace } from '#common/records/booths.js';
 import { oncePerRecord } from '#common/records/perRecord.js';
 import { searchText, withLabel, writtenIn } from '#common/search/texts.js';
 import { formatDayRange, formatMoq, formatPrice } from '#words/format.js';
@@ -53,7 +53,9 @@ function contactText(records, contact, meetings, links) {
     labels += countryLine(booth);
   }
   for (const meeting of meetings) {
-    written += writtenIn('meeting', meeting, 'place') + line(typedPlace(records, meeting));
+    // Most places are the app's own present words, which is quicker to see.
+    const mayBeTyped = meeting.place && meeting.place !== placeAt(records, contact);
+    written += writtenIn('meeting', meeting, 'place') + line(mayBeTyped && typedPlace(records, meeting));
     if (meeting.exhibitionId !== contact.exhibitionId) shows += showLine(records.exhibition, meeting);
   }
   for (const { productId } of links) {
