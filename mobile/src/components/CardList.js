@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { Box } from './primitives/elements';
 import { usePullToSync } from './sync/usePullToSync.js';
 import { makeStyles, useTheme } from '#theme/index.js';
@@ -16,6 +16,16 @@ const useStyles = makeStyles(({ column, size, space }) => ({
 const idOf = (item) => item.key ?? item.id;
 const FROM_THE_TOP = { disabled: true };
 const DRAWN_AHEAD = 250;
+
+/** A browser reports a row's size late, and FlashList throws if by then the list has become too short to have that row. */
+function Cell({ onLayout, index, ...rest }) {
+  const listener = useRef(null);
+  useLayoutEffect(() => {
+    listener.current = onLayout;
+    return () => void (listener.current = null);
+  }, [onLayout]);
+  return <View onLayout={useCallback((event) => listener.current?.(event), [])} {...rest} />;
+}
 
 /**
  * A list that draws only what is near the screen. Pulling it down syncs, and it returns to the top when `startsOverOn` changes.
@@ -44,6 +54,7 @@ export function CardList({ items, renderItem, header, footer, empty, startsOverO
         data={items}
         keyExtractor={idOf}
         renderItem={renderRow}
+        CellRendererComponent={Cell}
         ListHeaderComponent={header ? <Box style={styles.row}>{header}</Box> : null}
         ListFooterComponent={footer ? <Box style={styles.row}>{footer}</Box> : null}
         ListEmptyComponent={empty}

@@ -14,6 +14,7 @@ import { ErasureNotice } from '#components/session/ErasureNotice.js';
 import { PlanHelp } from '#components/session/operator.js';
 import { Skeleton } from '#components/Skeleton.js';
 import { DownloadNotice } from '#components/sync/DownloadNotice.js';
+import { OtherCopies } from '#components/sync/OtherCopies.js';
 import { Text } from '#components/Text.js';
 import { NO_EXHIBITION, selectContactIdsByExhibition, selectExhibitionList, selectIsLoaded } from '#store/records/selectors.js';
 import { selectToday } from '#store/session/calendar.js';
@@ -62,6 +63,8 @@ function NoShows() {
 function Shows({ navigation }) {
   const exhibitions = useSelector(selectExhibitionList);
   const unplaced = useContactCount(NO_EXHIBITION);
+  // Until then their show may only be on its way.
+  const isDownloaded = useSelector(selectIsDownloaded);
   const isFull = useIsFull('exhibition');
   const [isRefused, setRefused] = useState(false);
   return (
@@ -73,11 +76,13 @@ function Shows({ navigation }) {
           <>
             <DownloadNotice />
             <ErasureNotice only="safariTab" />
+            <OtherCopies canDecline />
             <UnfinishedForms />
             <DueNotice />
           </>
         }
         footer={
+          isDownloaded &&
           unplaced > 0 && (
             <RecordCard
               title="Contacts without a show"

@@ -38,14 +38,19 @@ const describePrice = (isAcrossShows) => (state, entity, product) => {
   };
 };
 
-const lookOf = (isAcrossShows) => ({ columns: productColumns(isAcrossShows), describe: describePrice(isAcrossShows) });
-const [ACROSS_SHOWS, WITHIN_SHOW] = [lookOf(true), lookOf(false)];
+const lookOf = (isAcrossShows, firstOrder) => ({
+  orders: [...new Set([firstOrder, ...Object.keys(PRODUCT_ORDERS)])],
+  columns: productColumns(isAcrossShows),
+  describe: describePrice(isAcrossShows),
+});
+const [ACROSS_SHOWS, WITHIN_SHOW] = [lookOf(true, 'price'), lookOf(false, 'interest')];
 
 /** The products of the show `id`, or without one of every show. `noMatch` stands in for a list that the `query` has emptied. */
 export function ProductList({ id, query, noMatch }) {
   const navigation = useNavigation();
   const products = useSelector((state) => (id ? (selectProductsByExhibition(state).get(id) ?? NONE) : selectEveryProduct(state)));
-  const [order, setOrder] = useState(id ? 'interest' : 'price');
+  const { orders, ...look } = id ? WITHIN_SHOW : ACROSS_SHOWS;
+  const [order, setOrder] = useState(orders[0]);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFiltering, setFiltering] = useState(false);
   const suppliers = useSelector((state) => order === 'supplier' && state.records.exhibitor);
@@ -76,8 +81,8 @@ export function ProductList({ id, query, noMatch }) {
         label={filterCount ? `Filters (${filterCount})` : 'Filters'}
         onPress={() => setFiltering(true)}
       />
-      {Object.entries(PRODUCT_ORDERS).map(([name, { label }]) => (
-        <Chip key={name} label={label} selected={name === order} onPress={() => setOrder(name)} />
+      {orders.map((name) => (
+        <Chip key={name} label={PRODUCT_ORDERS[name].label} selected={name === order} onPress={() => setOrder(name)} />
       ))}
       {id && <Button mode="text" label="Prices across shows" onPress={() => navigation.navigate('Prices')} />}
     </>
@@ -89,7 +94,7 @@ export function ProductList({ id, query, noMatch }) {
         items={items}
         isComplete={isComplete}
         isFruitless={isFruitless}
-        {...(id ? WITHIN_SHOW : ACROSS_SHOWS)}
+        {...look}
         view={JSON.stringify([query, order, filters])}
         empty={items.length ? null : describeEmpty()}
         chips={chips}
