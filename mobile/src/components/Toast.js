@@ -21,6 +21,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   anchor: { position: 'absolute', left: space.sm, right: space.sm, pointerEvents: 'box-none' },
   // Under the thumb, but clear of the tab bar and of the floating button or Save bar above it.
   low: { bottom: size.tabBar + size.floatingButton + space.xl },
+  // Screens that offer a follow-up have neither, and there it would cover the buttons of the card in the middle.
+  lowest: { bottom: size.tabBar + space.sm },
   // Over the header, where it hides no field.
   high: { top: space.xs },
   toast: {
@@ -78,9 +80,10 @@ function Message({ toast: { message, offers, canUndo, isError } }) {
     };
   }, [dispatch, isError, isPassing, message]);
 
+  const low = offers.some(({ opensDialog }) => opensDialog) ? styles.lowest : styles.low;
   const margins = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
   return (
-    <View style={[styles.anchor, isPassing ? styles.high : styles.low, margins]}>
+    <View style={[styles.anchor, isPassing ? styles.high : low, margins]}>
       <Row wraps style={[styles.toast, isPassing && styles.passing]}>
         <Row style={styles.words}>
           <Icon name={isError ? 'alert-circle' : 'check-circle'} color={colors.toastAction} />

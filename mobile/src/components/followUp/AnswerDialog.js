@@ -82,13 +82,13 @@ export function AnswerDialog(props) {
           onChange={(isClosing) => form.change({ isClosing })}
         />
       )}
-      <TextField label="Next action" error={errors?.nextAction} {...form.bindText('nextAction')} />
-      <RecentActionChips {...form.bind('nextAction')} />
       <ChoiceChips
         label="Follow-up state"
         options={choicesOf(ENTITIES.contact.fields.followUpState, typed.state)}
         {...form.bind('state')}
       />
+      <TextField label="Next action" error={errors?.nextAction} {...form.bindText('nextAction')} />
+      <RecentActionChips {...form.bind('nextAction')} />
       {hasStep && <DateField label="Due date" error={errors?.nextActionDue} {...form.bind('nextActionDue')} />}
       {hasStep && <DueDateChips {...form.bind('nextActionDue')} />}
       <PriceChanges products={seen.products} typed={typed.prices} onChange={(prices) => form.change({ prices })} />

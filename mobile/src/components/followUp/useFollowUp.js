@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { newId } from '#services/ids.js';
 import { finishActions, logContact } from '#store/commands/followUps.js';
 import { startWriting } from '#store/commands/write.js';
-import { withdrawOffer } from '#store/session/feedback.js';
+import { dismissToast, withdrawOffer } from '#store/session/feedback.js';
 
 // Longer than a double tap, since a slow phone hears of the second one late.
 const REPEAT_MS = 500;
@@ -32,6 +32,8 @@ function createFollowUp(dispatch, navigation, open) {
     /** Snoozes `action`, or without one, plans the first. */
     plan: (id, action) => open(action ? { kind: 'snooze', ids: [id], meeting: action } : { kind: 'next', ids: [id] }),
     async write(ids) {
+      // It would lie over the message.
+      dispatch(dismissToast());
       const to = await dispatch(startWriting(ids));
       if (to) navigation.navigate('Write', { to });
       return Boolean(to);

@@ -29,8 +29,18 @@ function useLayout() {
   return [useMemo(() => layOut({ width, height, fontScale }), [fontScale, height, width]), onLayout];
 }
 
-/** The five columns. `counted`, `view` and `isNarrowed` are from `useShownColumns`, and the rest from `useCardWork`. */
-export const Board = memo(function Board({ columns: latest, counted, view, isNarrowed, selected, actions, besideId, takesKeys }) {
+/** The five columns. `counted`, `view`, `isNarrowed` and `isPartial` are from `useShownColumns`, and the rest from `useCardWork`. */
+export const Board = memo(function Board({
+  columns: latest,
+  counted,
+  view,
+  isNarrowed,
+  isPartial,
+  selected,
+  actions,
+  besideId,
+  takesKeys,
+}) {
   const styles = useStyles();
   const today = useSelector(selectToday);
   const [layout, onLayout] = useLayout();
@@ -53,7 +63,7 @@ export const Board = memo(function Board({ columns: latest, counted, view, isNar
     const first = FOLLOW_UP_STATES.find(hasCards);
     if (first && !FOLLOW_UP_STATES.slice(pager.page, pager.page + layout.inView).some(hasCards)) pager.show(first);
   });
-  useEffect(() => void (isNarrowed && showMatches()), [isNarrowed, showMatches, view]);
+  useEffect(() => void (isNarrowed && showMatches()), [isNarrowed, isPartial, showMatches, view]);
 
   // The card under the finger must stay drawn, or its gesture ends.
   const isNear = (state, index) => (index >= pager.page - 1 && index <= pager.page + layout.inView) || state === drag?.state;
@@ -62,6 +72,7 @@ export const Board = memo(function Board({ columns: latest, counted, view, isNar
       {layout.isPaged && (
         <StateChips
           columns={counted}
+          isPartial={isPartial}
           today={today}
           layout={layout}
           page={pager.page}
@@ -96,6 +107,7 @@ export const Board = memo(function Board({ columns: latest, counted, view, isNar
             isNear={isNear(state, index)}
             isTarget={state === target}
             isNarrowed={isNarrowed}
+            isPartial={isPartial}
             startsOverOn={view}
             selected={selected}
             lifted={drag?.ids}

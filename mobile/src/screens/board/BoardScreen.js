@@ -28,7 +28,7 @@ export function BoardScreen({ navigation }) {
   const box = useRef(null);
   const [query, setQuery] = useState('');
   const shown = useShownColumns(query);
-  const work = useCardWork(shown.ordered, shown.view);
+  const work = useCardWork(shown.ordered, shown.view, shown.isPartial);
   const { lanes, selection, actions, besideId, takesKeys } = work;
   const clear = () => setQuery('');
   useScreenKeys(work, { box, query, clear });
@@ -39,12 +39,13 @@ export function BoardScreen({ navigation }) {
     <>
       <Toolbar searchBox={box} query={query} onSearch={setQuery} found={shown.found} selection={selection} actions={actions} />
       <DownloadNotice />
-      {Object.values(lanes).some((cards) => cards.length) ? (
+      {shown.isPartial || Object.values(lanes).some((cards) => cards.length) ? (
         <Board
           columns={lanes}
           counted={shown.counted}
           view={shown.view}
           isNarrowed={shown.isNarrowed}
+          isPartial={shown.isPartial}
           selected={selection.selected}
           actions={actions}
           besideId={besideId}

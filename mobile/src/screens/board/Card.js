@@ -38,7 +38,7 @@ const spokenActions = ({ contact, action }) => [
  */
 export const Card = memo(function Card({ card, today, measures, isSelected, isLifted, isOpen, actions, grip }) {
   const styles = useStyles();
-  const words = useCardWords(card, today);
+  const words = useCardWords(card, today, measures);
 
   function onSpokenAction({ nativeEvent: { actionName } }) {
     if (actionName === 'log') actions.log(card.id);

@@ -46,7 +46,8 @@ const factsAt = oncePerRecord((records) =>
 );
 
 /** All that a card says. `spoken` is the same for a screen reader. */
-export function useCardWords(card, today) {
+export function useCardWords(card, today, { isTight }) {
+  const mostTags = isTight ? 1 : MOST_TAGS;
   const { id, contact, action } = card;
   const { booth, show, company, product } = useSelector((state) => factsAt(state.records)(contact), shallowEqual);
   const [ownMark, actionMark] = [useSyncMark('contact', id), useSyncMark('meeting', action?.id)];
@@ -58,8 +59,8 @@ export function useCardWords(card, today) {
     product: product && { name: product.name, price: formatPrice(product), interest: product.interest },
     // The booth comes first, so that a long show name does not cut it off.
     place: joinParts(shortStand(booth), show?.name ?? NO_SHOW),
-    tags: contact.tags.slice(0, MOST_TAGS),
-    moreTags: Math.max(0, contact.tags.length - MOST_TAGS),
+    tags: contact.tags.slice(0, mostTags),
+    moreTags: Math.max(0, contact.tags.length - mostTags),
     standing: warning ?? { label: describeLastContact(card, today), tone: 'subtle' },
     urgency: describeUrgency(contact, action, today),
     action: action && actionText(action),

@@ -72,6 +72,7 @@ export const Column = memo(function Column({
   layout,
   isTarget,
   isNarrowed,
+  isPartial,
   selected,
   lifted,
   actions,
@@ -80,8 +81,8 @@ export const Column = memo(function Column({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const words = describeColumn(state, counted, today);
-  const empty = (
+  const words = describeColumn(state, counted, today, isPartial);
+  const empty = !isPartial && (
     <View style={[styles.empty, { marginHorizontal: layout.inset }]}>
       <Text variant="strong" style={styles.centred}>
         {isNarrowed ? `No match in ${words.label}` : `Nobody in ${words.label}`}
@@ -109,7 +110,7 @@ export const Column = memo(function Column({
     <View
       role="region"
       aria-label={words.label}
-      onPointerLeave={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && actions.release()}
+
       style={[styles.slot, { width: layout.pitch }]}
     >
       <View

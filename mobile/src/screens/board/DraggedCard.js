@@ -27,7 +27,7 @@ const useStyles = makeStyles(({ card, colors, radius, size, space }) => ({
 export function DraggedCard({ drag: { card, ids, corner }, target, travel, today, layout }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const words = useCardWords(card, today);
+  const words = useCardWords(card, today, layout.card);
   const { label, tone = 'neutral' } = STATES[target] ?? {};
   const what = ids.size > 1 ? ` ${countOf(ids.size, 'contact')}` : '';
   const place = { left: corner.x, top: corner.y, width: layout.pitch - board.gap - 2 * layout.inset };

@@ -45,7 +45,7 @@ function BarButton({ icon, label, spoken = `${label} selected`, isLive, ...rest 
 }
 
 /** What can be done to all the selected cards at once. */
-export function SelectionBar({ selection: { selected, lane, selectLane, clear }, actions }) {
+export function SelectionBar({ selection: { selected, lane, clear }, actions }) {
   const styles = useStyles();
   const doing = (act) => ({ disabled: !selected.size, onPress: () => act([...selected]) });
   const opening = (kind) => doing((ids) => actions.open({ kind, ids }));
@@ -58,7 +58,7 @@ export function SelectionBar({ selection: { selected, lane, selectLane, clear },
           label="All"
           spoken={lane ? `Select all in ${STATES[lane]?.label ?? lane}` : 'Select all'}
           disabled={!lane}
-          onPress={() => selectLane(lane)}
+          onPress={() => actions.selectLane(lane)}
         />
         <BarButton icon="email-edit-outline" label="Write" spoken="Write to selected" {...doing(actions.write)} />
         <BarButton icon="arrow-right-bold-box-outline" label="Move" {...opening('move')} />

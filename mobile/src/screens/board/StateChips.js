@@ -43,13 +43,13 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
 const FITTED = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: board.tightTextScale };
 
 /** All five states at once. A tap goes to that column, and while a card is dragged each takes the drop. */
-export function StateChips({ columns, today, layout, page, isDragging, target, onPress }) {
+export function StateChips({ columns, isPartial, today, layout, page, isDragging, target, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <View role="tablist" aria-label="Follow-up states" style={[styles.row, { height: layout.headHeight }]}>
       {FOLLOW_UP_STATES.map((state, index) => {
-        const { label, tone, count, overdue, spoken } = describeColumn(state, columns[state], today);
+        const { label, tone, count, overdue, spoken } = describeColumn(state, columns[state], today, isPartial);
         const isInView = index >= page && index < page + layout.inView;
         const isLit = isDragging ? state === target : isInView;
         const { text, fill } = colors.tones[tone];

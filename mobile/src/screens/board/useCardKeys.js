@@ -16,7 +16,7 @@ const startOf = (lanes, { lane, index }) =>
 export function useCardKeys({ isOn, lanes, view, reveal, selected, actions, besideId }) {
   // The card last focused, where it then stood, and whether the keys are still meant for it.
   const cursor = useRef({ isActive: false });
-  const turns = useRef(Promise.resolve());
+  const turns = useRef({ last: Promise.resolve(), waiting: 0 });
 
   const focus = useLatest((id) => {
     const place = locate(lanes, id);
@@ -57,12 +57,19 @@ export function useCardKeys({ isOn, lanes, view, reveal, selected, actions, besi
     if (cursor.current.isActive || name in STEPS) await focus(id);
   });
 
+  const takeTurn = useLatest((name) => {
+    const queue = turns.current;
+    queue.waiting++;
+    queue.last = queue.last.then(() => run(name)).finally(() => queue.waiting--);
+  });
+
   const onKey = useLatest((name, { isTyping, isSearching, isRepeat }) => {
     const isStep = name in STEPS && (!isTyping || (isSearching && name === 'ArrowDown'));
-    const isCommand = (name in COMMANDS || name in MOVES || name === UNDO) && cursor.current.isActive && !isTyping;
+    const isCommand =
+      (name in COMMANDS || name in MOVES || name === UNDO) && (cursor.current.isActive || turns.current.waiting > 0) && !isTyping;
     if (!isStep && !isCommand) return false;
     // Keys wait their turn, so that fast typing acts on one card after another. A key that is held down only steps.
-    if (!isRepeat) turns.current = turns.current.then(() => run(name));
+    if (!isRepeat) takeTurn(name);
     else if (isStep) run(name);
     return true;
   });

@@ -21,7 +21,7 @@ const contactsIn = (edits = []) => [
  * Working lists of cards, by touch, mouse or key. Gives the `lanes` to draw, the `selection`, the open `dialog`, the contact
  * that is open beside them, and the `actions`, which keep their identity.
  */
-export function useCardWork(shown, view) {
+export function useCardWork(shown, view, isPartial = false) {
   const [dispatch, store, navigation] = [useDispatch(), useStore(), useNavigation()];
   const [dialog, followUp] = useFollowUp();
   const { lanes, hold, release } = useHeldCards(shown, view);
@@ -30,7 +30,7 @@ export function useCardWork(shown, view) {
   const hasDialog = useOpenDialogs(({ ownerId }) => Boolean(ownerId));
   useEffect(() => void (isInView || release()), [isInView, release]);
 
-  const [toggle, selectLane] = [useLatest(selection.toggle), useLatest(selection.selectLane)];
+  const [toggle, selectLane] = [useLatest(selection.toggle), useLatest((lane) => isPartial || selection.selectLane(lane))];
   const press = useLatest((card, { shiftKey, ctrlKey, metaKey } = {}) => {
     if (shiftKey) selection.extendTo(card);
     else if (selection.selected || ctrlKey || metaKey) selection.toggle(card);

@@ -32,8 +32,8 @@ export function useHeldCards(shown, view) {
   const release = useLatest(() => setHeld(null));
 
   useEffect(() => {
-    const timer = held && !wasKeyLast() ? setTimeout(release, OFFER_MS) : undefined;
-    return () => clearTimeout(timer);
+    const timer = held ? setInterval(() => wasKeyLast() || release(), OFFER_MS) : undefined;
+    return () => clearInterval(timer);
   }, [held, release]);
 
   return { lanes, hold, release };

@@ -9,6 +9,8 @@ import { ReachRows } from '#components/followUp/ReachRows.js';
 import { useFollowUp } from '#components/followUp/useFollowUp.js';
 import { ShareVCardRow } from '#components/records/HandOver.js';
 import { LinkedRecords } from '#components/records/LinkedRecords.js';
+import { MergeButton } from '#components/records/MergeButton.js';
+import { WebsiteRow } from '#components/records/WebsiteRow.js';
 import { Detail, Page, Section } from '#components/Page.js';
 import { StoredRecordCard } from '#components/records/StoredRecordCard.js';
 import { SyncNotice } from '#components/sync/SyncNotice.js';
@@ -42,6 +44,7 @@ function ContactPage({ card, followUp }) {
         ) : (
           <Text tone="subtle">No phone, email or messaging handle yet. Edit the contact to add one.</Text>
         )}
+        <WebsiteRow website={contact.website} />
       </Section>
       <History card={card} followUp={followUp} />
       <LinkedRecords entity="contact" record={contact} />
@@ -61,6 +64,7 @@ function ContactPage({ card, followUp }) {
           ))}
         </Section>
       )}
+      <MergeButton entity="contact" record={contact} />
     </Page>
   );
 }

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import { LIMITS } from '#common/limits.js';
 import { Button } from '#components/Button.js';
-import { Chip, ChipStrip } from '#components/Chip.js';
 import { TextField } from '#components/fields/Field.js';
+import { ChoiceChips } from '#components/followUp/ChoiceChips.js';
 import { Section } from '#components/Page.js';
 import { Row } from '#components/Row.js';
 import { Text } from '#components/Text.js';
@@ -24,6 +24,13 @@ function chooseRoute(known, wanted) {
   const alike = routes.filter(({ channel }) => channel === wanted?.channel);
   return [routes, alike.find(({ address }) => address === wanted.address) ?? alike[0] ?? routes[0]];
 }
+
+/** A chip names its address only where a channel has several. */
+const routeOptions = (routes) =>
+  routes.map(({ channel, address }, value) => {
+    const isShared = routes.filter((other) => other.channel === channel).length > 1;
+    return { value, label: `${CHANNELS[channel].name}${isShared ? ` ${address}` : ''}` };
+  });
 
 /** The message for one person, to be changed and handed to another app. */
 export function Compose({
@@ -67,27 +74,20 @@ export function Compose({
         <Text tone="subtle">
           {[company, route.address ?? (routes.length === 1 && 'No email, phone or handle yet')].filter(Boolean).join('\n')}
         </Text>
-        <ChipStrip>
-          {routes.map((one) => {
-            const { name } = CHANNELS[one.channel];
-            const isShared = routes.some((other) => other !== one && other.channel === one.channel);
-            return (
-              <Chip
-                key={`${name} ${one.address}`}
-                label={isShared ? `${name} ${one.address}` : name}
-                selected={one === route}
-                onPress={() => change({ via: one })}
-              />
-            );
-          })}
-        </ChipStrip>
+        <ChoiceChips
+          label="Send by"
+          options={routeOptions(routes)}
+          value={routes.indexOf(route)}
+          onChange={(index) => change({ via: routes[index] })}
+        />
       </Section>
       <Section>
-        <ChipStrip>
-          {templates.map(({ key, name }) => (
-            <Chip key={key} label={name} selected={key === template.key} onPress={() => change({ templateKey: key })} />
-          ))}
-        </ChipStrip>
+        <ChoiceChips
+          label="Template"
+          options={templates.map(({ key, name }) => ({ value: key, label: name }))}
+          value={template.key}
+          onChange={(templateKey) => change({ templateKey })}
+        />
         {route.channel === 'mail' && (
           <TextField label="Subject" maxLength={LIMITS.lineLength} value={message.subject} onChangeText={type('subject')} />
         )}

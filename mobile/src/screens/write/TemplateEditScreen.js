@@ -26,7 +26,7 @@ export function TemplateEditScreen({ route: { params: { id, replaces } = {} } })
       <Section>
         <FormText name="template.name" next="template.subject" />
         <FormText name="template.subject" next="template.body" />
-        <FormText name="template.body" numberOfLines={12} />
+        <FormText name="template.body" numberOfLines={16} />
         <UnknownNotice />
       </Section>
       <Section title="Filled in for each person">
