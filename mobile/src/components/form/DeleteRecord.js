@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 import { keepOpenActions } from '#common/followUps/history.js';
 import { removingWithDependents } from '#common/records/edits.js';
 import { ENTITIES } from '#common/records/entities.js';
+import { keepBoothNames } from '#common/records/move.js';
 import { descriptionOf } from '#common/records/reading.js';
 import { countOf } from '#words/format.js';
 import { RECORD_SCREENS } from '../records/recordScreens.js';
@@ -38,7 +39,7 @@ export function DeleteRecord({ entity, record, onDelete, ...button }) {
 
   function confirm() {
     setEdits(null);
-    onDelete(edits, `${label} deleted`);
+    onDelete(edits.concat(keepBoothNames(store.getState().records, edits)), `${label} deleted`);
   }
 
   function ask() {
