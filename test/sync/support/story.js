@@ -75,7 +75,8 @@ function storyMoves(device, time) {
 export async function startStory(t, { plan = 'paid' } = {}) {
   const time = createVirtualTime();
   const backend = await createFakeBackend({ clock: time, defaultPlan: plan });
-  t.after(() => backend.close());
+  const devices = [];
+  t.after(() => (devices.forEach((device) => device.kill()), backend.close()));
   const { auth } = createApi({ server: SERVER, adapter: backend.adapter });
   const session = await auth.signUp({ email: EMAIL, password: PASSWORD });
 
@@ -92,6 +93,7 @@ export async function startStory(t, { plan = 'paid' } = {}) {
       return device.link ? device.link(config, backend.adapter) : backend.adapter(config);
     }
     const device = await createPhone({ time, adapter, session, newId: randomUUID, ...options });
+    devices.push(device);
     return Object.assign(device, { requests, waits }, storyMoves(device, time));
   }
 
@@ -105,8 +107,8 @@ export async function startStory(t, { plan = 'paid' } = {}) {
     laptop,
     addDevice,
     /** Syncs the devices in this order, twice over. */
-    async syncAll(...devices) {
-      const order = devices.length ? devices : [phone, laptop];
+    async syncAll(...chosen) {
+      const order = chosen.length ? chosen : [phone, laptop];
       for (const device of [...order, ...order]) await device.sync();
     },
     /** A contact that both devices hold. */
