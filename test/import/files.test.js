@@ -107,7 +107,7 @@ for (const [program, [file, differences]] of Object.entries(ADDRESS_BOOKS)) {
 test('rows without a header are all data, and their columns can be named', async () => {
   const file = 'Lumo\tHall 4\tBooth 12\twww.lumo.example\nLux\tHall 5\tBooth 13';
   assert.equal((await account.preview(file)).isHeaderKnown, false);
-  assert.deepEqual(await read(file, { entity: 'exhibitor', meanings: { 1: 'hall', 2: 'skip' } }), [
+  assert.deepEqual(await read(file, { entity: 'exhibitor', meanings: { 2: 'skip' } }), [
     { company: 'Lumo', hall: 'Hall 4', website: 'www.lumo.example' },
     { company: 'Lux', hall: 'Hall 5' },
   ]);

@@ -34,6 +34,7 @@ const SAMPLE_ROWS = 50;
 const OUTLOOK_DEFAULTS = /^(priority|private|sensitivity|prioritat|privat|vertraulichkeit|优先级|私有|敏感度)$/;
 const OUTLOOK_COLUMNS = 50;
 const HONORIFIC = /^(mrs?|ms|miss|dr|prof|herr|frau)\.?$/i;
+const HALL_OR_BOOTH = /^(halle? |booth |stand )?[a-z]{0,3}[ -]?\d[\da-z.-]{0,8}$/i;
 const BY_LOOK = { emails: looksLikeEmail, website: looksLikeWebsite, phones: looksLikePhone };
 
 const valuesIn = (rows, index) => rows.slice(0, SAMPLE_ROWS).flatMap(({ cells }) => cells[index]?.trim() || []);
@@ -73,6 +74,13 @@ export function guessMeanings({ headers, rows, isHeaderKnown }, entity) {
       (meaning, index) => meaning === 'extra' && /\p{L}{2}/u.test(valuesIn(rows, index).join()),
     );
     if (firstText >= 0) guesses[firstText] = ENTITIES[entity].titleField;
+  }
+  if (!isHeaderKnown && entity === 'exhibitor') {
+    const areStands = (values) => values.length && values.every((value) => HALL_OR_BOOTH.test(value));
+    const stands = guesses.flatMap((meaning, index) => (meaning === 'extra' && areStands(valuesIn(rows, index)) ? index : []));
+    // A column before the name only numbers the rows.
+    const [first, second] = stands.filter((index) => index > guesses.indexOf('company'));
+    if (first) Object.assign(guesses, second ? { [first]: 'hall', [second]: 'booth' } : { [first]: 'booth' });
   }
   return guesses.map((meaning) => (known[meaning] ? meaning : 'extra'));
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '#components/Button.js';
@@ -23,12 +23,12 @@ const useStyles = makeStyles(({ colors, column, size, space }) => ({
   button: { flexGrow: 1 },
 }));
 
-/** "60 exhibitors", or null if the import would change nothing. */
-function whatItSaves({ counts, choices, edits }) {
-  const count = counts.new + counts.filled;
-  if (count) return countOf(count, choices?.entity ?? 'record');
-  // Known people's rows may still bring their booths.
-  return edits.length ? countOf(edits.length, 'exhibitor') : null;
+/** "60 exhibitors", or null if nothing would change. Rows of known people may bring only their booths or meetings. */
+function whatItSaves({ choices, edits }) {
+  if (!edits.length) return null;
+  if (!choices) return countOf(edits.length, 'record');
+  const main = edits.some(({ entity }) => entity === choices.entity) ? choices.entity : edits[0].entity;
+  return countOf(edits.filter(({ entity }) => entity === main).length, main);
 }
 
 /** Shows what `input` would save, and saves it. `start` holds the `entity` and `exhibitionId` of the tab that asked. */
@@ -46,7 +46,7 @@ export function ImportPreview({ input, start, onChangeInput, onImported }) {
   const isDownloaded = useSelector(selectIsDownloaded);
   const { formats, encoding, preview, error, isBusy } = usePreview(input, chosenEncoding, chosen, isSaving);
   const choose = (changes) => isSaving || setChosen({ ...chosen, ...changes });
-  const saved = preview && whatItSaves(preview);
+  const saved = useMemo(() => preview && whatItSaves(preview), [preview]);
 
   async function importAll() {
     if (running.current) return;

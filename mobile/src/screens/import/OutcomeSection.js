@@ -65,7 +65,7 @@ function RecordPreview({ entity, record, outcome }) {
 
 /** How many rows are new, known and faulty, why, and the first of them as they will be saved. */
 export function OutcomeSection({ preview: { counts, remarks, firstRows, exceeds, areCards } }) {
-  const total = Object.values(counts).reduce((sum, count) => sum + count);
+  const total = counts.new + counts.filled + counts.same;
   return (
     <Section title="Preview">
       <Row wraps>

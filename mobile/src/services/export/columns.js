@@ -74,7 +74,7 @@ const FIRST_HEADERS = {
   contact:
     'Name,Company,Role,Emails,Phones,Messaging handle,Tags,Relationship type,Exhibition,Exhibitor,Booth,Where met,Discussion,Follow-up state,Next action,Due date,Last contacted,Notes,Source,Added,Id',
   exhibitor: 'Company name,Hall,Booth,Country,Website,Exhibition',
-  product: 'Name,Supplier,Indicative price,Currency,MOQ,Unit',
+  product: 'Name,Supplier,Indicative price,Currency,MOQ,Unit,Terms,Interest level,Booth,Contacts',
 };
 
 function columnsOf(entity, more) {
