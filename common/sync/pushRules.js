@@ -146,12 +146,13 @@ export function applyChanges(changes, options) {
     const numbered = Boolean(deviceId) && seq != null;
     if (!wins && !numbered && !isRecovery(change)) return null;
     const settled = numbered ? { ...stored?.settled, [deviceId]: seq } : (stored?.settled ?? {});
-    const isAsSent = wins && (payload === mine.payload || sameContent(payload, mine.payload));
-    const lineage = lineageAfter(change, stored, [...(wins && stored ? [stored] : []), ...(isAsSent ? [] : [change])]);
+    const standing = wins ? payload : stored.payload;
+    const passed = [stored, mine].filter((version) => version && version.payload !== standing && !sameContent(version.payload, standing));
+    const lineage = lineageAfter(change, stored, passed);
     if (!wins) return { ...stored, settled, lineage, unchanged: writes.get(key)?.unchanged ?? !writes.has(key) };
     const stamp = stored ? Math.max(mine.stamp, stored.stamp + 1) : mine.stamp;
     const forkedAt = forks ? stamp : stored?.forkedAt;
-    return { ...mine, payload, stamp, writer: isAsSent ? deviceId : '', settled, lineage, forkedAt };
+    return { ...mine, payload, stamp, writer: passed.includes(mine) ? '' : deviceId, settled, lineage, forkedAt };
   }
 
   function apply(change) {

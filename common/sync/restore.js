@@ -22,9 +22,14 @@ const overwritesKnowingly = (change, stored) => Boolean(change.replaces?.include
 /** A phone restored from its own backup has not seen its own later writes. */
 export const hasSeenOwnWrite = (change, stored) => !change.replaces || overwritesKnowingly(change, stored);
 
+/** Content that is in its own lineage has come back, as by Undo, so its fingerprint stands for more than one version. */
+const hasComeBack = (payload, lineage) => Boolean(payload && lineage?.includes(fingerprint(payload)));
+
 /** A restore brings old versions together again. One that was already overwritten or put in Review is no news. */
-export const isLoserAccountedFor = (change, stored, wins) =>
-  wins ? overwritesKnowingly(change, stored) : isRecovery(change) && stored.lineage.includes(fingerprint(change.payload));
+export function isLoserAccountedFor(change, stored, wins) {
+  if (wins) return overwritesKnowingly(change, stored) && !(isBaseInDoubt(change) && hasComeBack(stored.payload, stored.lineage));
+  return isRecovery(change) && stored.lineage.includes(fingerprint(change.payload)) && !hasComeBack(change.payload, change.replaces);
+}
 
 /** The fingerprints of a record's versions that have been overwritten or put in Review, once this change has `passed` these. */
 export function lineageAfter(change, stored, passed) {

@@ -42,7 +42,7 @@ test('the sync screen names what waits and why, shows an error after ten failure
 
   app.backend.setFault(null);
   await user.tap('Retry');
-  await user.see('Everything on this device is on the server.');
+  await user.see('Everything in this account is on the server.');
   expect(await app.account.stored('exhibitor')).toMatchObject([{ booth: 'C7' }]);
 });
 

@@ -49,15 +49,12 @@ function checkMerges(records) {
 
 /** Combining takes out what an edit's base has and the edit lacks, so somebody must really have removed that. */
 function checkBases(records, histories) {
-  for (const { entityId, payload, base } of records.replacedVersion.values()) {
-    const unknown =
-      base &&
-      payload &&
-      histories.neverRemoved(
-        entityId,
-        wordsIn(base).filter((word) => !wordsIn(payload).includes(word)),
-      );
-    assert.ok(!unknown?.length, `Review says that an edit of ${entityId} removed ${unknown}, which nobody did`);
+  for (const { version, standing } of replacedEdits(records)) {
+    const removed = wordsIn(version.base).filter((word) => !wordsIn(version.payload).includes(word));
+    // A save knows only what its author saw, which is harmless where the record has moved on too.
+    const blamed = histories.wasSaved(version.id) ? removed.filter((word) => wordsIn(standing).includes(word)) : removed;
+    const unknown = histories.neverRemoved(standing.id, blamed);
+    assert.ok(!unknown.length, `Review says that an edit of ${standing.id} removed ${unknown}, which nobody did`);
   }
 }
 

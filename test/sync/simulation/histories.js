@@ -10,6 +10,7 @@ const hasBeenDeleted = (history) => history?.versions.some(({ content }) => !con
 export function createHistories() {
   // By record id: { entity, versions: [{ content, save, holders, isInDoubt }], parentIds, removed (words), isDisputed }.
   const histories = new Map();
+  const savedEntries = new Set();
   const versionsLike = (history, content) => history.versions.filter((version) => sameContent(version.content, content));
 
   /** A device that heals a server can vouch only for the versions that it once held. */
@@ -46,7 +47,10 @@ export function createHistories() {
   return {
     /** A `save` changed these rows, each `{ before, after }`, on a phone that then held `rows`. */
     recordSave(save, changes, rows) {
-      for (const change of changes) if (change.after.entity !== 'replacedVersion') recordVersion(save, change, rows);
+      for (const change of changes) {
+        if (change.after.entity === 'replacedVersion') savedEntries.add(change.after.id);
+        else recordVersion(save, change, rows);
+      }
     },
 
     /** Notes which versions a phone holds just now. */
@@ -86,6 +90,9 @@ export function createHistories() {
       const versions = versionsLike(histories.get(id), content);
       return versions.length > 1 || versions.some((version) => version.isInDoubt);
     },
+
+    /** Whether a phone's save wrote this Review entry. */
+    wasSaved: (id) => savedEntries.has(id),
 
     /** Those of `words` that no save ever took out of this record. */
     neverRemoved: (id, words) => words.filter((word) => !histories.get(id).removed.has(word)),

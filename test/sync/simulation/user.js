@@ -63,7 +63,8 @@ export function createUser({ random, witnesses, log, merges }) {
 
     /** What the app does by itself after a change. Resolves with whether there was anything to do. */
     async followMerges(phone) {
-      const edits = merges && phone.isRunning && phone.account.isDownloaded ? followMergeEdits(phone.records()) : [];
+      const { seen, hasMore } = phone.account;
+      const edits = merges && phone.isRunning && seen && !hasMore ? followMergeEdits(phone.records()) : [];
       if (edits.length) await commit(phone, { edits, says: 'follows a merge', saw: [], isAutomatic: true });
       return edits.length > 0;
     },
