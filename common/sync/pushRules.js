@@ -122,7 +122,7 @@ function contest(change, mine, stored, deviceId) {
  * `lineage` holds the fingerprints of its versions that were overwritten or put in Review, and `forkedAt` is the stamp of
  * the last one that won without having seen the one before.
  * `liveCounts` holds the number of live records of each limited entity.
- * `claimSpace(stored, record, loser, change)` is asked before each write, and refuses it by giving a message.
+ * `claimSpace(stored, record, loser)` is asked before each write, and refuses it by giving a message.
  *
  * Gives the HTTP `results`, the new `liveCounts`, and `writes`: a map from key to the record to store. A record with
  * `unchanged` has only new bookkeeping and keeps its place in the pull order.
@@ -147,7 +147,9 @@ export function applyChanges(changes, options) {
     if (!wins && !numbered && !isRecovery(change)) return null;
     const settled = numbered ? { ...stored?.settled, [deviceId]: seq } : (stored?.settled ?? {});
     const standing = wins ? payload : stored.payload;
-    const passed = [stored, mine].filter((version) => version && version.payload !== standing && !sameContent(version.payload, standing));
+    const passed = [stored, mine].filter(
+      (version) => version && version.payload !== standing && !sameContent(version.payload, standing),
+    );
     const lineage = lineageAfter(change, stored, passed);
     if (!wins) return { ...stored, settled, lineage, unchanged: writes.get(key)?.unchanged ?? !writes.has(key) };
     const stamp = stored ? Math.max(mine.stamp, stored.stamp + 1) : mine.stamp;
@@ -175,7 +177,7 @@ export function applyChanges(changes, options) {
 
     const record = recordAfter(change, mine, stored, outcome);
     const loser = outcome.loser && replacedVersion(outcome.loser, outcome.base, newId(), now);
-    const message = (record || loser) && claimSpace(stored, record ?? stored, loser, change);
+    const message = (record || loser) && claimSpace(stored, record ?? stored, loser);
     if (message) return refuse(key, { status: 'over_limit', message });
 
     refusals.delete(key);

@@ -28,7 +28,9 @@ const hasComeBack = (payload, lineage) => Boolean(payload && lineage?.includes(f
 /** A restore brings old versions together again. One that was already overwritten or put in Review is no news. */
 export function isLoserAccountedFor(change, stored, wins) {
   if (wins) return overwritesKnowingly(change, stored) && !(isBaseInDoubt(change) && hasComeBack(stored.payload, stored.lineage));
-  return isRecovery(change) && stored.lineage.includes(fingerprint(change.payload)) && !hasComeBack(change.payload, change.replaces);
+  return (
+    isRecovery(change) && stored.lineage.includes(fingerprint(change.payload)) && !hasComeBack(change.payload, change.replaces)
+  );
 }
 
 /** The fingerprints of a record's versions that have been overwritten or put in Review, once this change has `passed` these. */

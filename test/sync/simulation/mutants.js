@@ -23,7 +23,12 @@ const MUTANTS = [
     '!change.replaces || overwritesKnowingly(change, stored)',
     'true',
   ],
-  ['what Undo brought back is news after a restore', 'common/sync/restore.js', 'payload && lineage?.includes(fingerprint(payload))', 'false'],
+  [
+    'what Undo brought back is news after a restore',
+    'common/sync/restore.js',
+    'payload && lineage?.includes(fingerprint(payload))',
+    'false',
+  ],
   ['a reused number is sent again', 'mobile/src/db/restore/renumber.js', 'results[index].lastSeq', 'false'],
   ['a pull leaves a queued edit alone', 'mobile/src/db/adopt.js', 'row.seq !== null', 'false'],
   [
