@@ -126,7 +126,7 @@ test('two contacts are merged offline and parted by Undo, and another device’s
   async function merge() {
     await user.see('Same name');
     await user.tap('Merge');
-    await user.tap('Amy Wu · Spring Fair');
+    await user.tap(/Spring Fair Amy Wu$/);
     await user.see(`${OLD_PHONE}, ${NEW_PHONE}`);
     await user.tap('Merge');
     await user.see('No likely duplicates');
@@ -154,7 +154,7 @@ test('an exhibitor’s screen shows the survivor of a merge, and opens its websi
   await user.tap('Merge with another exhibitor');
   await user.see('Merge with');
   await user.tap(/^Lumina Lighting/);
-  await user.tap('Lumina Lighting · Hall 4.1, Booth C3');
+  await user.tap('Keep instead · Hall 4.1, Booth C3 Lumina Lighting');
   await user.tap('Merge');
   await user.see('Merged Lumina into Lumina Lighting');
   await user.tap('Open website lumina.example/en');

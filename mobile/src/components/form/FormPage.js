@@ -83,6 +83,7 @@ export function FormPage({
 }) {
   const navigation = useNavigation();
   const [openedAt] = useState(Date.now);
+  const { attachPage } = form;
   if (form.isMissing) return <MissingRecord noun={form.entity} />;
 
   const [firstSection, ...otherSections] = Children.toArray(children);
@@ -103,7 +104,7 @@ export function FormPage({
   return (
     <FormScope fields={form.fields}>
       <AboveKeyboard>
-        <Page>
+        <Page ref={attachPage}>
           {form.draftNote && <DraftNotice form={form} />}
           {anchors.map((anchor) => (
             <LostAnchorNotice key={anchor.field} entity={form.entity} anchor={anchor} />

@@ -62,6 +62,7 @@ export function useRecordForm(describeParts) {
   );
   const draft = useDraft(draftKey);
   const isClosing = useRef(false);
+  const page = useRef(null);
 
   useEffect(
     () =>
@@ -110,6 +111,8 @@ export function useRecordForm(describeParts) {
     isMissing: subject.isMissing,
     wasDeleted: !isStored,
     draftNote: restored && (restored.note ?? DRAFT_NOTE),
+    attachPage: (scroller) => void (page.current = scroller),
+    scrollToTop: () => page.current?.scrollTo({ y: 0 }),
     hasInput,
     readEdits,
     commit,

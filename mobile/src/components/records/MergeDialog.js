@@ -8,8 +8,8 @@ import { save } from '#store/commands/save.js';
 import { selectPeopleByBooth } from '#store/indexes/booths.js';
 import { NONE, selectLinksByContact, selectMeetingsByContact, selectProductsByExhibitor } from '#store/records/selectors.js';
 import { countOf, joinParts } from '#words/format.js';
+import { ActionRow } from '../ActionRow.js';
 import { Button } from '../Button.js';
-import { Chip } from '../Chip.js';
 import { Dialog } from '../Dialog.js';
 import { Detail } from '../Page.js';
 import { Text } from '../Text.js';
@@ -40,11 +40,8 @@ export function MergeDialog({ entity, pair, onMerged, onDismiss }) {
     .map(([noun, selectGroups]) => [(selectGroups(state).get(other.id) ?? NONE).length, noun])
     .flatMap(([count, noun]) => (count ? countOf(count, noun) : []));
   // Duplicates tend to have one name.
-  const tellApart = (record) =>
-    joinParts(
-      record[titleField],
-      entity === 'contact' ? state.records.exhibition.get(record.exhibitionId)?.name : formatStand(record),
-    );
+  const originOf = (record) =>
+    entity === 'contact' ? state.records.exhibition.get(record.exhibitionId)?.name : formatStand(record);
 
   async function merge() {
     onDismiss();
@@ -55,9 +52,15 @@ export function MergeDialog({ entity, pair, onMerged, onDismiss }) {
 
   return (
     <Dialog title={`Merge these ${entity}s?`} onDismiss={onDismiss} actions={<Button label="Merge" onPress={merge} />}>
-      <Text tone="subtle">Where they differ, keep the details of this one. The other’s go into the notes.</Text>
+      <Text tone="subtle">Where they differ, the kept one’s details stand and the other’s go into the notes.</Text>
       {pair.map((record) => (
-        <Chip key={record.id} label={tellApart(record)} selected={record === survivor} onPress={() => setSurvivor(record)} />
+        <ActionRow
+          key={record.id}
+          icon={record === survivor ? 'radiobox-marked' : 'radiobox-blank'}
+          label={joinParts(record === survivor ? 'Kept' : 'Keep instead', originOf(record))}
+          detail={record[titleField]}
+          onPress={() => setSurvivor(record)}
+        />
       ))}
       {PREVIEWED[entity].map((name) => (
         <Detail key={name} label={fields[name].label} value={inWords(fields[name], merged[name])} />

@@ -22,7 +22,11 @@ export function PersonSection({ form, known, isAtBooth, takesFocus }) {
       setValue(`contact.${name}`, value, { shouldValidate: name === 'name' && Boolean(value) });
   }
 
-  const meetAgain = (person, values) => set({ knownId: person.id, answers: {}, ...values });
+  function meetAgain(person, values) {
+    set({ knownId: person.id, answers: {}, ...values });
+    form.scrollToTop();
+  }
+
   // What was typed is only the start of their name, or of their company's.
   const takeSuggested = (person) =>
     meetAgain(person, { name: person.name, ...(!isAtBooth && { company: selectCompanyOf(store.getState(), person) ?? '' }) });

@@ -8,7 +8,6 @@ import { Chip, ChipStrip } from '#components/Chip.js';
 import { LastTimeAtBooth } from '#components/records/LastTime.js';
 import { useKnown } from '#store/indexes/known.js';
 import { selectAll } from '#store/records/selectors.js';
-import { joinParts } from '#words/format.js';
 
 const MOST_SUGGESTED = 5;
 
@@ -48,7 +47,7 @@ export function CompanySuggestions({ onTake }) {
       {suggested.map((known) => {
         const isHere = known.exhibitionId === exhibitionId;
         const isTaken = !isHere && known.company === typed;
-        const label = joinParts(known.company, isHere && 'already at this show');
+        const label = isHere ? `At this show: ${known.company}` : known.company;
         const icon = isTaken ? 'check' : 'history';
         return <Chip key={known.company} label={label} icon={icon} selected={isTaken} onPress={() => onTake(known)} />;
       })}
