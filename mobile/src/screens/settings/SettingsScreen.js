@@ -6,7 +6,6 @@ import { Page, Section } from '#components/Page.js';
 import { Row } from '#components/Row.js';
 import { ErasureNotice } from '#components/session/ErasureNotice.js';
 import { UnfinishedSignOut } from '#components/session/UnfinishedSignOut.js';
-import { OtherCopies } from '#components/sync/OtherCopies.js';
 import { Text } from '#components/Text.js';
 import { setDevicePreferences } from '#store/session/preferences.js';
 import { makeStyles } from '#theme/index.js';
@@ -45,7 +44,6 @@ export function SettingsScreen({ navigation }) {
     <Page contentStyle={styles.page}>
       <UnconfirmedDeletion />
       <UnfinishedSignOut />
-      <OtherCopies />
       <View style={styles.columns}>
         <View style={styles.column}>
           <AccountSection />
