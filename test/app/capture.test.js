@@ -169,7 +169,7 @@ test('a product is linked, unlinked, edited and deleted from its own screen', as
   const app = await launchSignedIn({ records: [fair, stand, lamp, contact(fair)] });
   await user.openCard('Canton Fair');
   await user.openCard('Minghui Lighting');
-  await user.openCard('Desk lamp, Minghui Lighting, USD 1,234.50 · MOQ 500 pcs');
+  await user.openCard('Desk lamp, USD 1,234.50, Minghui Lighting · MOQ 500 pcs');
   await user.tap('Link contact');
   await user.openCard('Inês Silva');
   await user.tap('Unlink Inês Silva');

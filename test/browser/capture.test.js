@@ -57,7 +57,7 @@ function booth(number) {
       source: 'manual',
     },
     meeting: { ...meeting, nextActionDue: daysFromNow(4) },
-    product: { ...product, price, currency: 'USD', moq: number * 1000, moqUnit: 'pcs', interest: 4 },
+    product: { ...product, price, currency: 'USD', moq: number * 1000, moqUnit: 'pcs', interest: 4, earlierPrices: [] },
   };
 }
 

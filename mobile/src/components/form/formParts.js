@@ -1,6 +1,7 @@
 // A form edits one record of each of its entities. Its values are `{ [entity]: typed fields }`.
 import { formerlyAfter } from '#common/records/booths.js';
 import { ENTITIES } from '#common/records/entities.js';
+import { mergeSurvivors } from '#common/records/merge.js';
 import { fromTyped, toTyped } from '#common/input/typedInput.js';
 import { sameContent } from '#common/records/validation.js';
 import { newId } from '#services/ids.js';
@@ -40,7 +41,10 @@ export const anchorsOf = (subject) =>
     .filter(([, { entity, isParent, isRequired }]) => entity === 'exhibition' || (isParent && isRequired))
     .map(([field, { entity, isRequired }]) => ({ field, entity, isRequired }));
 
-export const isLost = ({ entity, isRequired }, id, records) => Boolean(id || isRequired) && !records[entity].has(id);
+// What points at a merged-away record is handed to its survivor.
+const leadsSomewhere = (records, entity, id) => records[entity].has(id) || mergeSurvivors(records).has(id);
+
+export const isLost = ({ entity, isRequired }, id, records) => Boolean(id || isRequired) && !leadsSomewhere(records, entity, id);
 
 /** The edit that saves a part: all of a new record, and of a stored one only what the user changed. */
 export function toEdit(entity, part, typed, records) {
@@ -48,7 +52,7 @@ export function toEdit(entity, part, typed, records) {
   // A draft can outlive a record that it points at, which the form then shows as empty.
   function isShown(name) {
     const { entity: target, isRequired } = ENTITIES[entity].fields[name];
-    return fields[name] !== null && (!target || isRequired || records[target].has(fields[name]));
+    return fields[name] !== null && (!target || isRequired || leadsSomewhere(records, target, fields[name]));
   }
   const changed = changedValues(part, typed);
   const saved = only(fields, part.original ? (name) => name in changed : isShown);

@@ -5,6 +5,8 @@ import { formatStand } from '#common/records/booths.js';
 import { fillInAndNote } from '#common/records/combine.js';
 import { changing } from '#common/records/edits.js';
 import { moveExhibitorEdits } from '#common/records/move.js';
+import { findSameStand } from '#common/search/duplicates.js';
+import { fold } from '#common/text.js';
 import { ConfirmDialog } from '#components/Dialog.js';
 import { FormPage, SideBySide } from '#components/form/FormPage.js';
 import { FormExhibition } from '#components/form/FormRelations.js';
@@ -50,8 +52,9 @@ export function ExhibitorEditScreen({ navigation, route }) {
 
   /** Drops this form for the exhibitor that the show has already. Details that would be lost are offered to it first. */
   function giveWayTo(twin, go) {
-    const { website, country, notes } = form.readEdits().exhibitor.fields;
-    const fields = fillInAndNote('exhibitor', twin, { website, country, notes });
+    const { hall, booth, website, country, notes } = form.readEdits().exhibitor.fields;
+    const isOtherStand = booth && !findSameStand({ hall, booth }, [twin]);
+    const fields = fillInAndNote('exhibitor', twin, { ...(isOtherStand && { hall, booth }), website, country, notes });
     if (Object.keys(fields).length) setHandingOver({ twin, go, edits: [changing('exhibitor', twin, fields)] });
     else leaveFor({ twin, go, edits: [] });
   }
@@ -62,6 +65,12 @@ export function ExhibitorEditScreen({ navigation, route }) {
     for (const name of ['website', 'country'])
       setValue(`exhibitor.${name}`, getValues(`exhibitor.${name}`) || (known[name] ?? ''));
     return setFocus('exhibitor.hall');
+  }
+
+  // What was typed about another company stays a draft.
+  function takePlanned(planned) {
+    const isSameCompany = fold(planned.company).includes(fold(getValues('exhibitor.company').trim()));
+    return isSameCompany ? giveWayTo(planned, goOn.toContact) : goOn.toContact(planned.id);
   }
 
   function toEdits({ exhibitor }) {
@@ -75,9 +84,7 @@ export function ExhibitorEditScreen({ navigation, route }) {
   const boothFlow = {
     afterSave: { go: () => goOn.toBooth(form.id) },
     nextSteps: [{ label: 'Next: contact', go: () => goOn.toContact(form.id) }],
-    notice: !form.draftNote && (
-      <NextPlannedBooth exhibitionId={exhibitionId} leftId={leftId} onPick={(planned) => giveWayTo(planned, goOn.toContact)} />
-    ),
+    notice: !form.draftNote && <NextPlannedBooth exhibitionId={exhibitionId} leftId={leftId} onPick={takePlanned} />,
   };
   return (
     <FormPage form={form} toEdits={toEdits} onSaved={remember} {...(form.isNew && boothFlow)}>
@@ -107,7 +114,7 @@ export function ExhibitorEditScreen({ navigation, route }) {
       {handingOver && (
         <ConfirmDialog
           title={`Open ${handingOver.twin.company}?`}
-          message="The website, country and notes that you typed are added to it."
+          message="The details that you typed here are added to it."
           confirmLabel="Add and open"
           isDanger={false}
           onConfirm={() => leaveFor(handingOver)}
