@@ -81,7 +81,7 @@ export function createMatcher(query, { withinShow = false } = {}) {
 
 const GATHERED_AT_ONCE = 50;
 // A short list is searched whole, however slow the device.
-const ALWAYS_GATHERED = 200;
+const SHORT_LIST = 200;
 
 /**
  * Searches one list many times. Its texts are gathered once, since looking them up costs more than matching them.
@@ -96,7 +96,7 @@ export function createFinder(items, textOf) {
   }
   function gatherFor(ms) {
     const deadline = performance.now() + ms;
-    while (gatherSome()) if (performance.now() > deadline && texts.length > ALWAYS_GATHERED) return true;
+    while (gatherSome()) if (performance.now() > deadline && items.length > SHORT_LIST) return true;
     return false;
   }
   const findSoFar = (matches) => items.slice(0, texts.length).filter((_item, index) => matches(texts[index]));

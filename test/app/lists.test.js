@@ -1,7 +1,16 @@
 // Search, the visit plan and prices.
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import * as fc from 'fast-check';
+import { Provider } from 'react-redux';
 import { linkEdit } from '#common/records/edits.js';
-import { contact, daysFromNow, edited, exhibitor, meeting, product, show } from '../support/samples.js';
+import { readRecord } from '#common/records/reading.js';
+import { CAPTURED, findCaptures } from '#common/shows/visits.js';
+import { committed } from '#store/actions.js';
+import { createAppStore } from '#store/index.js';
+import { useSearch } from '#store/indexes/search.js';
+import { selectCaptures } from '#store/indexes/visits.js';
+import { records as reduceRecords } from '#store/records/mirror.js';
+import { contact, daysFromNow, edited, exhibitor, meeting, people, product, show } from '../support/samples.js';
 import { launchSignedIn, user } from './support/app.js';
 import { openList } from './support/fair.js';
 
@@ -142,4 +151,43 @@ test('a product moves to another show, and to its supplier’s booth there', asy
   await user.tap('Save');
   await user.see('Product saved');
   expect(app.records('product')).toMatchObject([{ exhibitionId: old.id, supplierExhibitorId: there.id, earlierPrices: [] }]);
+});
+
+test('a search of texts that are not ready gives the start of its answer, then all, and all again after a save', async () => {
+  const store = createAppStore();
+  const commit = (records) =>
+    store.dispatch(
+      committed({
+        records: records.map((one) => ({ ...one, record: readRecord(one.entity, { id: one.id, payload: one.fields }) })),
+      }),
+    );
+  const everyone = people(undefined, 400);
+  commit(everyone);
+  // A phone so slow that each look at the clock finds a slice used up.
+  let now = 0;
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => (now += 100));
+  const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
+  const { result } = renderHook(() => useSearch('contact', everyone, 'person'), { wrapper });
+  expect(result.current).toEqual({ isComplete: false, found: everyone.slice(0, 50) });
+  await waitFor(() => expect(result.current).toMatchObject({ isComplete: true, found: everyone }));
+  act(() => void commit([edited(everyone[0], { name: 'Amy' })]));
+  expect(result.current).toEqual({ isComplete: true, found: everyone.slice(1) });
+  clock.mockRestore();
+});
+
+test('the visits that follow each commit equal those of a fresh pass', () => {
+  const [id, booth] = [fc.constantFrom('a', 'b', 'c'), fc.constantFrom('x', 'y', null)];
+  const createdAt = fc.constantFrom('2027-04-15T08:00:00.000Z', '2027-04-16T08:00:00.000Z', null);
+  const record = fc.option(fc.record({ exhibitorId: booth, supplierExhibitorId: booth, createdAt }));
+  const change = fc.record({ entity: fc.constantFrom(...CAPTURED), id, record });
+  fc.assert(
+    fc.property(fc.array(fc.array(change, { maxLength: 3 }), { size: 'medium' }), (commits) => {
+      let records;
+      for (const changes of commits) {
+        records = reduceRecords(records, committed({ records: changes }));
+        expect(selectCaptures({ records })).toEqual(findCaptures(records));
+      }
+    }),
+    { seed: 2027, numRuns: 30 },
+  );
 });

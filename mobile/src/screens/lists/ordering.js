@@ -4,7 +4,6 @@ import { standKey } from '#common/search/duplicates.js';
 import { compareText, fold } from '#common/text.js';
 
 const LAST = '\uffff';
-const HIGHEST_INTEREST = 5;
 
 /** Gives a function that sorts records by a key. `keyOf` also gets what the function gets after them. */
 const by =
@@ -41,7 +40,7 @@ function byPrice(products) {
 /** Each takes the products and the Map of exhibitors. */
 export const PRODUCT_ORDERS = {
   price: { label: 'By price', sort: byPrice },
-  interest: { label: 'By interest', sort: by((product) => `${HIGHEST_INTEREST - product.interest}${titleKey(product)}`) },
+  interest: { label: 'By interest', sort: by(({ interest }) => interest, -1) },
   moq: { label: 'By MOQ', sort: by(({ moq }) => moq ?? Infinity) },
   supplier: { label: 'By supplier', sort: by(supplierKey) },
   date: { label: 'Newest', sort: by((product) => pricedAt(product) ?? '', -1) },

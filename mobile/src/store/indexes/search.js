@@ -1,9 +1,12 @@
 // Searching lists of records, whose texts are prepared while the app is idle.
 import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { standKey } from '#common/search/duplicates.js';
 import { createFinder, createMatcher } from '#common/search/matching.js';
+import { supplierKey } from '#common/shows/suppliers.js';
 import { repeatWhenIdle } from '#services/idle.js';
 import { selectTextOf } from './searchTexts.js';
+import { selectLastVisit } from './visits.js';
 
 /** A finder whose texts are gathered while the app is idle. */
 export function useFinder(items, textOf) {
@@ -62,17 +65,22 @@ export const useMatching = (...search) => useSearch(...search).found;
 // A few new texts can wait for the search itself; a page of a pull cannot.
 const FEW_RECORDS = 50;
 
-const WARMED = ['contact', 'exhibitor', 'product'];
+/** What is worked out ahead for each record of an entity: first for opening a show, then for searching. */
+const WARMED = [
+  ['exhibitor', (state, exhibitor) => [standKey(exhibitor), selectLastVisit(state, exhibitor)]],
+  ...['contact', 'exhibitor', 'product'].map((entity) => [entity, (state, record) => selectTextOf[entity](state)(record)]),
+  ['exhibitor', (_state, exhibitor) => supplierKey(exhibitor)],
+];
 
-/** Prepares every text while the app is idle, before any list asks for it. Gives a function that stops it. */
+/** Prepares texts and keys while the app is idle, before any list asks for them. Gives a function that stops it. */
 export const warmSearch = () => (_dispatch, getState, runtime) => {
-  const finderOf = (entity) =>
-    createFinder([...getState().records[entity].values()], (record) => selectTextOf[entity](getState())(record));
+  const finderOf = ([entity, prepare]) =>
+    createFinder([...getState().records[entity].values()], (record) => prepare(getState(), record));
   let stop = null;
   function start() {
     stop?.();
-    const finders = {};
-    stop = repeatWhenIdle(() => WARMED.some((entity) => (finders[entity] ??= finderOf(entity)).gatherSome()));
+    const finders = [];
+    stop = repeatWhenIdle(() => WARMED.some((step, index) => (finders[index] ??= finderOf(step)).gatherSome()));
   }
 
   start();
