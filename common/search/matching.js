@@ -100,9 +100,5 @@ export function createFinder(items, textOf) {
     return false;
   }
   const findSoFar = (matches) => items.slice(0, texts.length).filter((_item, index) => matches(texts[index]));
-  function find(matches) {
-    gatherFor(Infinity);
-    return findSoFar(matches);
-  }
-  return { gatherSome, gatherFor, findSoFar, find };
+  return { gatherSome, gatherFor, findSoFar };
 }

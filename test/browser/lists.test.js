@@ -44,7 +44,8 @@ test('a list draws one screen of rows, and Tab or a scroll brings the rest', asy
   assert.ok(atFirst <= 7, `${atFirst} rows are drawn`);
 
   const visited = new Set();
-  for (let step = 0; step < atFirst + 3; step++) {
+  // Each row is followed by its tick.
+  for (let step = 0; step < 2 * (atFirst + 3); step++) {
     visited.add(await phone.page.evaluate(() => document.activeElement.ariaLabel));
     await phone.page.keyboard.press('Tab');
     await sleep(200);

@@ -9,7 +9,7 @@ import { selectTextOf } from './searchTexts.js';
 import { selectLastVisit } from './visits.js';
 
 /** A finder whose texts are gathered while the app is idle. */
-export function useFinder(items, textOf) {
+function useFinder(items, textOf) {
   const finder = useMemo(() => createFinder(items, textOf), [items, textOf]);
   useEffect(() => repeatWhenIdle(finder.gatherSome), [finder]);
   return finder;
@@ -18,10 +18,10 @@ export function useFinder(items, textOf) {
 const SLICE_MS = 12;
 
 /** A query that has had its whole answer keeps getting one, so that a save never shortens a list under the user's eyes. */
-function createAnswerer() {
+function createAnswerer(waitMs) {
   let answered = null;
   return (finder, matches) => {
-    const isComplete = !finder.gatherFor(matches === answered ? Infinity : SLICE_MS);
+    const isComplete = !finder.gatherFor(matches === answered ? Infinity : waitMs);
     if (isComplete) answered = matches;
     return { found: finder.findSoFar(matches), isComplete };
   };
@@ -30,12 +30,12 @@ function createAnswerer() {
 /**
  * Gives `found`: the `items` that hold every word of `query`, or `items` itself while it is empty. Each item is a record of
  * `entity`, or a contact's card. `withinShow` is for `createMatcher`.
- * A key does not wait for thousands of texts that are not ready: until `isComplete`, `found` is only the start of the answer.
+ * A key waits only `waitMs` for texts that are not ready: until `isComplete`, `found` is only the start of the answer.
  */
-export function useSearch(entity, items, query, { withinShow } = {}) {
+export function useSearch(entity, items, query, { withinShow, waitMs = SLICE_MS } = {}) {
   const finder = useFinder(items, useSelector(selectTextOf[entity]));
   const matches = useMemo(() => createMatcher(query, { withinShow }), [query, withinShow]);
-  const [answer] = useState(createAnswerer);
+  const [answer] = useState(() => createAnswerer(waitMs));
   const [late, setLate] = useState(null);
   const atOnce = useMemo(
     () => (matches ? answer(finder, matches) : { found: items, isComplete: true }),
@@ -59,8 +59,8 @@ export function useSearch(entity, items, query, { withinShow } = {}) {
   return late?.follows === atOnce ? late : atOnce;
 }
 
-/** What `useSearch` has found, for a list that says nothing about how many there are. */
-export const useMatching = (...search) => useSearch(...search).found;
+/** The whole answer at once, however long it takes. */
+export const useMatching = (entity, items, query) => useSearch(entity, items, query, { waitMs: Infinity }).found;
 
 // A few new texts can wait for the search itself; a page of a pull cannot.
 const FEW_RECORDS = 50;
