@@ -1,4 +1,7 @@
 import { Mutex } from 'async-mutex';
+import { pacedLoop } from '#common/pace.js';
+
+const FEW_CALLBACKS = 10;
 
 /**
  * Gives one caller at a time the use of an expo-sqlite database, whose own transactions interleave when they overlap.
@@ -26,7 +29,9 @@ export function createConnection(sqlite) {
       await sql.exec('ROLLBACK').catch(() => {});
       throw error;
     }
-    for (const callback of callbacks) callback();
+    // A large save is announced a slice at a time, so that the screen can answer in between.
+    if (callbacks.length > FEW_CALLBACKS) await pacedLoop()(callbacks, (callback) => callback());
+    else for (const callback of callbacks) callback();
     return result;
   }
 

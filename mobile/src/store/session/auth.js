@@ -35,7 +35,7 @@ const resumeSession = () => async (dispatch, _getState, runtime) => {
 };
 
 /** Opens the database and, with no need of a network, the account that was signed in. */
-export const startApp = () => async (dispatch) => {
+const startApp = () => async (dispatch) => {
   try {
     await Promise.all([dispatch(openDatabase()), dispatch(loadDevicePreferences())]);
     await dispatch(resumeSession());
