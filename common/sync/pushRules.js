@@ -103,7 +103,7 @@ function contest(change, mine, stored, deviceId) {
   const isSame = sameContent(payload, stored.payload);
   if (relation === 'plain' && isSame && change.stamp === stored.stamp) return { wins: false, isEcho: true };
   const wins = stamp > stored.stamp || (stamp === stored.stamp && deviceId > stored.writer);
-  const byStamp = { wins, payload, forks: true };
+  const byStamp = { wins, payload, forks: relation === 'conflict' };
   if (relation === 'plain' || isSame || isLoserAccountedFor(change, stored, wins)) return byStamp;
 
   const [loser, winner] = wins ? [stored, mine] : [mine, stored];

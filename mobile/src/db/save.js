@@ -3,7 +3,7 @@ import { allowance, upgradeNote } from '#common/plans.js';
 import { inApplyingOrder, SaveError, startSave } from '#common/records/applyEdits.js';
 import { deleteDraft } from './drafts.js';
 import { enqueue } from './pendingChanges.js';
-import { rememberReplaced } from './restore/lineage.js';
+import { rememberOverwritten } from './restore/lineage.js';
 import { readRows, writeRows } from './rows.js';
 
 // Few enough that the screen can answer between two slices of a large save.
@@ -36,7 +36,7 @@ export async function writeEdits(sql, account, edits, { signal, onProgress } = {
     const replaced = [...byKey.keys()].flatMap((key) => stored.get(key) ?? []);
     for (const [key, row] of byKey) if (!row.deleted && (stored.get(key)?.deleted ?? true)) added.add(row.entity);
 
-    await rememberReplaced(sql, account, replaced);
+    await rememberOverwritten(sql, account, replaced);
     await writeRows(sql, account, rows);
     await enqueue(sql, account, rows);
     onProgress?.((done + slice.length) / ordered.length);

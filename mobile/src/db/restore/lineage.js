@@ -7,7 +7,7 @@ import { keyList } from '../rows.js';
 const LISTED = 'json_each(?) k CROSS JOIN lineage l ON l.account = ? AND l.entity = k.value ->> 0 AND l.id = k.value ->> 1';
 
 /** Takes stored rows that are being overwritten. Call it before their new change is queued. */
-export async function rememberReplaced(sql, account, rows) {
+export async function rememberOverwritten(sql, account, rows) {
   if (!rows.length) return;
   await sql.run(
     `INSERT INTO lineage (account, entity, id, fingerprint, position)
@@ -18,6 +18,14 @@ export async function rememberReplaced(sql, account, rows) {
     account.id,
   );
 }
+
+/** Takes stored rows over which a pull writes. One that is in doubt is only being confirmed. */
+export const rememberReplaced = (sql, account, rows) =>
+  rememberOverwritten(
+    sql,
+    account,
+    rows.filter((row) => !row.lostSince),
+  );
 
 /**
  * Adds `replaces` to waiting changes. The server knows a record's history up to the change's base, so only the saves

@@ -9,11 +9,15 @@ import { RecordCard } from '#components/records/RecordCard.js';
 import { ParentPicker } from '#components/records/RecordPicker.js';
 import { RECORD_SCREENS } from '#components/records/recordScreens.js';
 import { Text } from '#components/Text.js';
+import { makeStyles } from '#theme/index.js';
 import { describeRecord } from '#words/describe.js';
 import { ReviewCard } from './ReviewCard.js';
 import { countKinds, inWords, labelOf, nounOf, ofWhen } from './reviewWords.js';
 
 const SHOWN_AT_FIRST = 5;
+
+// On a phone each has a line of its own, which it fills.
+const useStyles = makeStyles(() => ({ action: { flexGrow: 1 } }));
 
 /** The records, in which the deleted contacts and products of a family still have their names. */
 function withNames(records, family) {
@@ -57,6 +61,7 @@ function Orphans({ orphans, records, onOpen }) {
 /** A delete that met an edit or an addition: bring the record back, move what was added, or let the delete stand. */
 export function DisputedDelete({ dispute, records, onSettle, onOpen }) {
   const { entity, id, fields, family } = dispute;
+  const styles = useStyles();
   const [dialog, setDialog] = useState(null);
   const noun = nounOf(entity);
   const named = withNames(records, family);
@@ -76,19 +81,24 @@ export function DisputedDelete({ dispute, records, onSettle, onOpen }) {
 
   const actions = (
     <>
-      <Button mode="text" isDanger label="Leave deleted" onPress={() => setDialog('leave')} />
+      <Button style={styles.action} mode="text" isDanger label="Leave deleted" onPress={() => setDialog('leave')} />
       {entity === 'exhibition' && movable.length > 0 && movable.every((orphan) => orphan.entity === 'meeting') && (
-        <Button mode="contained-tonal" label="Keep without a show" onPress={() => moveTo(null)} />
+        <Button style={styles.action} mode="contained-tonal" label="Keep without a show" onPress={() => moveTo(null)} />
       )}
       {movable.length > 0 && (
         <Button
+          style={styles.action}
           mode={fields ? 'contained-tonal' : 'contained'}
           label={`Move to another ${noun}`}
           onPress={() => setDialog('move')}
         />
       )}
       {fields && (
-        <Button label={`Bring back ${noun}`} onPress={() => settle(bringingBack(records, dispute), `${title} is back`)} />
+        <Button
+          style={styles.action}
+          label={`Bring back ${noun}`}
+          onPress={() => settle(bringingBack(records, dispute), `${title} is back`)}
+        />
       )}
     </>
   );
