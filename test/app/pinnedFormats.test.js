@@ -9,11 +9,11 @@ test.each(pinnedVersions())(
     Object.assign(phone, { sqlite: openNodeSqlite(read('device.sqlite')), isOnline: false });
     phone.keychain.set('session', JSON.stringify(expected.session));
     const app = await launchApp();
-    await user.seeBadge('3 pending');
+    await user.seeBadge('3 pending, 1 to review');
     await user.see('Unsaved exhibitor: Half typed');
     await user.tap('Continue');
     await user.tap('Save');
-    await user.seeBadge('4 pending');
+    await user.seeBadge('4 pending, 1 to review');
     expect(app.records('exhibitor').at(-1)).toMatchObject({ company: 'Half typed', booth: 'C7' });
   },
 );
