@@ -68,7 +68,7 @@ test('cards show their best product, and are filtered and ordered by its interes
   ];
   const links = [linkEdit(ben.id, lamp.id), linkEdit(ben.id, vase.id)];
   await launchBoard([fair, booth, ana, ben, edited(cem, { exhibitorId: booth.id }), lamp, vase, bowl, ...links]);
-  await screen.findByLabelText(/^Ben, Vase · USD 2.35, interest 4/);
+  await screen.findByLabelText(/^Ben, ★4 Vase · USD 2.35/);
   await user.tap('Filters');
   await user.tap('By interest');
   await seeColumn('New', ['Cem', 'Ben', 'Ana']);

@@ -70,7 +70,7 @@ export function useCardWords(card, today, { isTight }) {
   const spoken = [
     words.name,
     words.company,
-    product && `${joinParts(product.name, words.product.price)}, interest ${product.interest}`,
+    product && `★${product.interest} ${joinParts(product.name, words.product.price)}`,
     words.place,
     words.standing.label,
     ...words.tags,

@@ -42,7 +42,10 @@ export function Compose({
   const [store, dispatch, navigation] = [useStore(), useDispatch(), useNavigation()];
   const templates = useSelector(selectTemplates);
   const byKey = (wanted) => templates.find(({ key }) => key === wanted);
-  const template = byKey(run.templateKey) ?? byKey(usualTemplateKey({ contact, meetings }));
+  const template =
+    byKey(run.templateKey) ??
+    templates.find(({ key }) => run.typed[`${id}/${key}`]) ??
+    byKey(usualTemplateKey({ contact, meetings }));
   const filled = useSelector((state) => selectMessage(state, contact, template), shallowEqual);
   const company = useSelector((state) => selectWhereabouts(state, contact).company);
   const [routes, route] = chooseRoute(selectRoutes(store.getState(), contact), run.via);
