@@ -11,13 +11,20 @@ const useStyles = makeStyles(({ card, colors, size, space }) => ({
   plain: { flexGrow: 1, flexShrink: 1, minHeight: size.touch, justifyContent: 'center', gap: space.xs },
   top: { alignItems: 'flex-start' },
   title: { flexShrink: 1 },
+  badges: { marginTop: space.xs },
   note: { flexGrow: 1, flexBasis: '30%', textAlign: 'right' },
   figure: { flexGrow: 1, flexShrink: 0, maxWidth: '60%', marginLeft: 'auto', textAlign: 'right', alignSelf: 'flex-start' },
 }));
 
-/** All that a card or a table's row says, for a screen reader. */
-export const spokenRecord = ({ title, figure, lines = [], note, badges = [], badge }, mark) =>
-  [title, figure, ...lines, note, ...[...badges, badge, mark].map((one) => one?.spoken ?? one?.label)].filter(Boolean).join(', ');
+/**
+ * A row's label, from its texts and the props of its badges. It begins with the visible words in their order, which is what
+ * voice control listens for, and ends with what only an icon says.
+ */
+export function labelOfRow(parts, mark) {
+  const visible = parts.filter(Boolean);
+  const unwritten = [...visible.map(({ spoken }) => spoken), isEveryday(mark) && mark.label];
+  return [...visible.map((part) => part.label ?? part), ...unwritten].filter(Boolean).join(', ');
+}
 
 /**
  * A record in a list: its title, a prominent `figure`, `lines` of detail, a `badge` at the side, `badges` underneath (both as
@@ -27,11 +34,11 @@ export const spokenRecord = ({ title, figure, lines = [], note, badges = [], bad
 export function RecordCard({ entity, id, isPlain = false, isOpen = false, style, onPress, ...description }) {
   const styles = useStyles();
   const mark = useSyncMark(entity, id);
+  const warning = !isEveryday(mark) && mark;
   const { title, figure, lines = [], badge, badges = [], note } = description;
-  const underneath = mark && !isEveryday(mark) ? [...badges, mark] : badges;
   return (
     <Touchable
-      aria-label={spokenRecord(description, mark)}
+      aria-label={labelOfRow([title, figure, ...lines, ...badges, note, badge, warning], mark)}
       aria-current={isOpen || undefined}
       style={[isPlain ? styles.plain : styles.card, isOpen && styles.open, style]}
       onPress={onPress}
@@ -54,21 +61,22 @@ export function RecordCard({ entity, id, isPlain = false, isOpen = false, style,
               {line}
             </Text>
           ))}
+          {badges.length > 0 && (
+            <Row wraps style={styles.badges}>
+              {badges.map((one, index) => (
+                <Badge key={index} {...one} />
+              ))}
+              {note ? (
+                <Text variant="caption" tone="subtle" numberOfLines={2} style={styles.note}>
+                  {note}
+                </Text>
+              ) : null}
+            </Row>
+          )}
         </Fill>
         {badge && <Badge {...badge} />}
       </Row>
-      {underneath.length > 0 && (
-        <Row wraps>
-          {underneath.map((one, index) => (
-            <Badge key={index} {...one} />
-          ))}
-          {note ? (
-            <Text variant="caption" tone="subtle" numberOfLines={2} style={styles.note}>
-              {note}
-            </Text>
-          ) : null}
-        </Row>
-      )}
+      {warning && <Badge {...warning} />}
     </Touchable>
   );
 }

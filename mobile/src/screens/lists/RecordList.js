@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { CardList } from '#components/CardList.js';
 import { Box } from '#components/primitives/elements';
 import { HandOverButton } from '#components/records/HandOver.js';
-import { selectDescription, StoredRecordCard } from '#components/records/StoredRecordCard.js';
+import { StoredRecordCard } from '#components/records/StoredRecordCard.js';
 import { useTableWidth } from '#components/SearchPane.js';
 import { Text } from '#components/Text.js';
 import { makeStyles } from '#theme/index.js';
@@ -41,7 +41,7 @@ export function RecordList({
   entity,
   items,
   columns,
-  describe = selectDescription,
+  describe,
   renderControl,
   chips,
   actions,
@@ -61,11 +61,11 @@ export function RecordList({
   const renderItem = useCallback(
     (item) => {
       if (item.heading) return <ListHeading text={item.heading} isTable={isTable} />;
-      const props = { entity, record: item, describe };
+      const props = { entity, record: item };
       const row = isTable ? (
         <TableRow {...props} columns={shown} hasControl={hasControl} />
       ) : (
-        <StoredRecordCard {...props} style={hasControl && styles.besideControl} />
+        <StoredRecordCard {...props} describe={describe} style={hasControl && styles.besideControl} />
       );
       if (!hasControl) return row;
       return (

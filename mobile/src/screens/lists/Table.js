@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { sameContent } from '#common/records/validation.js';
 import { Badge } from '#components/Badge.js';
 import { Box } from '#components/primitives/elements';
-import { spokenRecord } from '#components/records/RecordCard.js';
+import { labelOfRow } from '#components/records/RecordCard.js';
 import { useOpenRecord } from '#components/records/StoredRecordCard.js';
 import { Row } from '#components/Row.js';
 import { isEveryday, MarkIcon, useSyncMark } from '#components/sync/SyncMark.js';
@@ -64,19 +64,16 @@ function Cell({ column: { size, variant, isFigure }, value }) {
   );
 }
 
-/** It is announced as the record's card is, by `describe`. */
-export const TableRow = memo(function TableRow({ entity, record, columns, describe, hasControl }) {
+export const TableRow = memo(function TableRow({ entity, record, columns, hasControl }) {
   const styles = useStyles();
   const mark = useSyncMark(entity, record.id);
   const { isOpen, onPress } = useOpenRecord(entity, record.id);
-  const [label, first, ...values] = useSelector(
-    (state) => [spokenRecord(describe(state, entity, record), mark), ...columns.map(({ read }) => read(state, record))],
-    sameContent,
-  );
+  const [first, ...values] = useSelector((state) => columns.map(({ read }) => read(state, record)), sameContent);
+  const warning = !isEveryday(mark) && mark;
   const [title, under] = [first].flat();
   return (
     <Touchable
-      aria-label={label}
+      aria-label={labelOfRow([title, warning, under, ...values], mark)}
       aria-current={isOpen || undefined}
       style={[styles.row, hasControl && styles.besideControl, isOpen && styles.open]}
       onPress={onPress}
@@ -87,7 +84,7 @@ export const TableRow = memo(function TableRow({ entity, record, columns, descri
             {title}
           </Text>
           {mark && <MarkIcon mark={mark} />}
-          {mark && !isEveryday(mark) && (
+          {warning && (
             <Text variant="caption" tone={mark.tone} numberOfLines={1} style={styles.shrinks}>
               {mark.label}
             </Text>

@@ -31,16 +31,7 @@ export const EXHIBITOR_COLUMNS = [
     'large',
     own(({ company }) => company),
   ),
-  column(
-    'Hall',
-    'narrow',
-    own(({ hall }) => hall),
-  ),
-  column(
-    'Booth',
-    'narrow',
-    own(({ booth }) => booth),
-  ),
+  column('Hall and booth', 'small', own(formatStand)),
   column(
     'Country',
     'fixed',
