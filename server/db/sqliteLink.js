@@ -6,6 +6,7 @@ import Sqlite from 'better-sqlite3';
 import { isUpToDate } from './migrate.js';
 
 const BUSY_TIMEOUT_MS = 5000;
+const CACHE_KILOBYTES = 4000;
 // Longer statements are bulk ones, whose text differs with every row count.
 const LONGEST_CACHED_STATEMENT = 1000;
 
@@ -19,6 +20,8 @@ function connect(source, isUsable = () => true) {
     connection.exec(
       'pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma temp_store = memory; pragma foreign_keys = on',
     );
+    // The system keeps the file in memory anyway.
+    connection.pragma(`cache_size = -${CACHE_KILOBYTES}`);
   } catch (error) {
     connection.close();
     throw error;

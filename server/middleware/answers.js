@@ -26,10 +26,13 @@ export function sendAnswer(response, { status = 200, headers, body }) {
 /** Sends JSON text as fast as the caller reads it. A failure before the first piece still gets its own status. */
 export async function sendPieces(response, pieces) {
   try {
-    const { done, value } = await pieces.next();
-    if (done) return;
+    const { value } = await pieces.next();
     response.setTimeout(STALLED_READER_MS).set('Cache-Control', 'no-store').setHeader('Content-Type', JSON_TYPE).write(value);
-    await pipeline(Readable.from(pieces, { objectMode: false }), response);
+    const rest = Readable.from(pieces, { objectMode: false });
+    const sent = pipeline(rest, response);
+    // The compressor would hold a short piece back.
+    rest.on('data', () => response.flush());
+    await sent;
   } catch (error) {
     if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
   } finally {

@@ -18,6 +18,6 @@ export const compressLargeAnswers = compression({
   filter: (request, response) =>
     (response.getHeader('Content-Length') ?? Infinity) >= SMALLEST_COMPRESSED &&
     (response.getHeader('Content-Type') === ANSWER_TYPE || compression.filter(request, response)),
-  // The next step that saves much, 10, takes twenty times as long.
-  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } },
+  // The next step that saves much, 10, takes twenty times as long. The window spans the largest page of a pull.
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 20 } },
 });

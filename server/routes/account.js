@@ -2,11 +2,7 @@ import { toUser } from '../services/accountRow.js';
 
 export const accountRoutes = [
   { method: 'get', path: '/me', handle: (_services, { account }) => ({ body: toUser(account) }) },
-  {
-    method: 'get',
-    path: '/export',
-    handle: ({ exportAccount }, { account, onHangUp }) => ({ pieces: exportAccount(account, onHangUp) }),
-  },
+  { method: 'get', path: '/export', handle: ({ exportAccount }, { account }) => ({ pieces: exportAccount(account) }) },
   {
     method: 'delete',
     path: '/account',

@@ -11,7 +11,8 @@ import { openExportCopy } from './exportCopy.js';
 import { positionOf, toCursor } from './history.js';
 import { endOfPage, readRows } from './records.js';
 
-const SLICE_BYTES = 100_000;
+const SLICE_BYTES = 40_000;
+const SLICES_PER_SIGN_OF_LIFE = 100;
 const MOST_AT_ONCE = 20;
 const MOST_PER_ACCOUNT = 2;
 const RETRY_AFTER_MS = 60_000;
@@ -23,8 +24,8 @@ export function createExporter({ database }) {
   /** However many exports there are, other requests wait for one slice at most. */
   const inSlice = (work) => turn.runExclusive(() => letOthersIn().then(work));
 
-  /** Gives the account's row at the moment that the copy shows, or null if the caller left. */
-  async function fill(copy, known, hasLeft) {
+  /** Gives the account's row at the moment that the copy shows. Yields a space now and then, or a proxy would give up. */
+  async function* fill(copy, known) {
     let cursor;
     const copyPage = async (query, account) => {
       const after = await positionOf(query, account, cursor);
@@ -33,11 +34,11 @@ export function createExporter({ database }) {
       cursor = toCursor(account, end);
       return end === account.head && account;
     };
-    while (!hasLeft()) {
+    for (let slices = 1; ; slices++) {
       const account = await inSlice(() => readAccount(database, known, copyPage));
       if (account) return account;
+      if (slices % SLICES_PER_SIGN_OF_LIFE === 0) yield ' ';
     }
-    return null;
   }
 
   async function* listOf(copy, entity) {
@@ -60,19 +61,16 @@ export function createExporter({ database }) {
   }
 
   /** Yields the JSON text in pieces. */
-  return async function* exportAccount(known, onHangUp) {
+  return async function* exportAccount(known) {
     if (underWay.length >= MOST_AT_ONCE || underWay.filter((id) => id === known.id).length >= MOST_PER_ACCOUNT)
       throw new Refusal('rate_limited', {
         message: 'Other exports are under way. Try again in a minute.',
         retryAfterMs: RETRY_AFTER_MS,
       });
-    let hasLeft = false;
-    onHangUp(() => (hasLeft = true));
     const copy = openExportCopy();
     underWay.push(known.id);
     try {
-      const account = await fill(copy, known, () => hasLeft);
-      if (!account) return;
+      const account = yield* fill(copy, known);
       yield JSON.stringify({ user: toUser(account), publicCard: cardOf(account) }).slice(0, -1);
       for (const entity of new Set([...ENTITY_NAMES, ...copy.entities])) {
         yield `,${JSON.stringify(entity)}:[`;
