@@ -5,6 +5,8 @@ import { createPostgresNews } from './postgresNews.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 60_000;
+// Networks forget a silent connection, which the one that listens mostly is.
+const KEEP_ALIVE_MS = 30_000;
 
 const isOnThisMachine = (url) => /^(|localhost|127(\.\d+){3}|\[::1\]|%2f.*)$/i.test(new URL(url).hostname);
 
@@ -18,6 +20,7 @@ export function openPostgres(url) {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     types,
   };
   const pool = new pg.Pool(settings);
