@@ -59,5 +59,11 @@ export async function openLedger(entity, records, each) {
       fields,
     );
 
-  return { get, add, fill, findAll: index.findAll, findSure, fittest, edits: () => [...planned.values()].map(editOf) };
+  async function edits() {
+    const all = [];
+    await each([...planned.values()], (record) => all.push(editOf(record)));
+    return all;
+  }
+
+  return { get, add, fill, findAll: index.findAll, findSure, fittest, edits };
 }

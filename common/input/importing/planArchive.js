@@ -57,7 +57,7 @@ export async function planArchive(archive, { records, newId, ...pace }) {
     await each(archive[entity], (exported) =>
       tally.count({ example: String(exported?.[ENTITIES[entity].titleField] ?? ENTITIES[entity].label) }, () => plan(exported)),
     );
-    edits = [...edits, ...added.values(), ...(ledger ? ledger.edits() : [])];
+    edits = [...edits, ...added.values(), ...(ledger ? await ledger.edits() : [])];
   }
 
   for (const entity of ENTITY_NAMES) if (archive[entity]) await planEntity(entity);

@@ -98,7 +98,9 @@ async function contactPlanner(job) {
     const { showId, unplaced } = showOf(job, values.exhibition);
     const isElsewhere = showId && known && known.exhibitionId !== showId && records.exhibition.has(known.exhibitionId);
     if (isElsewhere) tally.remark(entry.line, { reason: 'Known from another show, and stays listed there', example: known.name });
-    checked('contact', { ...fieldsOf('contact', entry, [...unplaced, ...STAND]), name });
+    // A row that will be refused must not leave its exhibitor behind.
+    if (STAND.some((meaning) => values[meaning]))
+      checked('contact', { ...fieldsOf('contact', entry, [...unplaced, ...STAND]), name });
     const where = { exhibitionId: showId, exhibitorId: boothOf(values, showId) };
     const fields = {
       ...fieldsOf('contact', entry, where.exhibitorId ? unplaced : [...unplaced, ...STAND]),
@@ -143,5 +145,5 @@ export async function planRows(table, choices, { records, room = Infinity, newId
     }),
   );
   await finish?.();
-  return { edits: [...exhibitors.edits(), ...(contacts?.edits() ?? []), ...meetings], ...tally.summary() };
+  return { edits: [...(await exhibitors.edits()), ...((await contacts?.edits()) ?? []), ...meetings], ...tally.summary() };
 }

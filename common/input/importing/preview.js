@@ -1,4 +1,5 @@
 // From a file that has been read, and what the user has chosen so far, to all that the preview shows.
+import { nextTask } from '../../pace.js';
 import { allowance, LIMITED_ENTITIES } from '../../plans.js';
 import { ENTITIES } from '../../records/entities.js';
 import { guessEntity, guessMeanings } from './meanings.js';
@@ -37,6 +38,7 @@ function chooseTable(sheets, { sheet, startsWithHeader }) {
  */
 export async function previewImport({ archive, sheets, areCards }, chosen, context) {
   if (archive) return previewArchive(archive, context);
+  await nextTask();
   const { table, sheetNames } = chooseTable(sheets, chosen);
   const entity = areCards ? 'contact' : (chosen.entity ?? guessEntity(table));
   const meanings = Object.assign(guessMeanings(table, entity), chosen.meanings);

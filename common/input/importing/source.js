@@ -91,5 +91,6 @@ export async function readFile(bytes, { encoding = encodingOf(bytes), ...pace } 
   if (isZip(bytes)) return readZip(bytes);
   const [, format, advice = INSTEAD] = otherFormat(bytes) ?? [];
   if (format) throw new ImportRefusal(`This is ${format}. ${advice}`.trim());
+  await nextTask();
   return readText(decode(bytes, encoding), { encoding, ...pace });
 }
