@@ -12,7 +12,7 @@ export const isVCard = (text) => /^\s*BEGIN:VCARD/im.test(text.slice(0, 1000));
 function unfold(text) {
   const lines = [];
   let goesOn = false;
-  for (const line of text.split(/\r*\n|\r/)) {
+  for (const line of text.split(/\r{0,2}\n|\r/)) {
     const isFolded = /^[ \t]/.test(line) && lines.length > 0;
     if (CARD_EDGE.test(line) || !(goesOn || isFolded)) lines.push([]);
     const parts = lines.at(-1);
@@ -38,9 +38,11 @@ const unescaped = (value) =>
     .replace(/\r\n?/g, '\n')
     .trim();
 
+// Far more than a record can hold.
+const LONGEST_VALUE = 100_000;
 const PARTS = { ';': /(?:\\[^]?|[^\\;])*;?/g, ',': /(?:\\[^]?|[^\\,])*,?/g };
 const partsOf = (value, mark) =>
-  `${value} ${mark}`
+  `${value.slice(0, LONGEST_VALUE)} ${mark}`
     .match(PARTS[mark])
     .slice(0, -1)
     .map((part) => unescaped(part.slice(0, -1)));

@@ -111,8 +111,8 @@ test('rows without a header are all data, and their columns can be named', async
     { company: 'Lumo', hall: 'Hall 4', website: 'www.lumo.example' },
     { company: 'Lux', hall: 'Hall 5' },
   ]);
-  assert.deepEqual(await read('Société;Allée\nLumo;4', { entity: 'exhibitor', startsWithHeader: true }), [
-    { company: 'Lumo', notes: 'Allée: 4' },
+  assert.deepEqual(await read('Société;Produits\nLumo;Lampes', { entity: 'exhibitor', startsWithHeader: true }), [
+    { company: 'Lumo', notes: 'Produits: Lampes' },
   ]);
 });
 

@@ -23,7 +23,10 @@ function delimiterOf(start) {
 
 /** The rows of CSV or TSV text, as `{ line, cells }`. Empty rows are left out, but counted in `line`. */
 export function readDelimited(written) {
-  const text = written.replace(/\r*\n|\r/g, '\n').replace(CODE_FENCE, '');
+  const text = written
+    .replace(/\r{0,2}\n|\r/g, '\n')
+    .replace(CODE_FENCE, '')
+    .trimEnd();
   const rows = [];
   let line = 0;
   Papa.parse(text, {

@@ -85,7 +85,7 @@ export function rowReader({ headers, headerWidth }, entity, meanings) {
         note(header || field.label);
       }
       if (index >= headerWidth) doubts.push({ reason: 'More cells than headings: a comma may have shifted them', example: text });
-      if (meaning === 'extra') return note();
+      if (meaning === 'extra' || text.length > LIMITS.notesLength) return note();
       if (meaning === 'notes') return note(null);
       if (meaning === 'phones' && isLabelled[index] && /fax|传真/i.test(cells[index - 1])) return note('Fax');
 

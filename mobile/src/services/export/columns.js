@@ -125,10 +125,10 @@ const FOR_A_READER = {
   },
 };
 
-/** The same for these records alone, with their products and prices, and without empty columns. */
-export function shortlistTable(entity, ids, records) {
+/** The same for these records alone, with their products and prices and any `more` columns, and without empty ones. */
+export function shortlistTable(entity, ids, records, more) {
   const rows = ids.flatMap((id) => records[entity].get(id) ?? []);
-  const columns = columnsOf(entity, FOR_A_READER[entity]).filter(({ header }) => header !== 'Source');
+  const columns = columnsOf(entity, { ...FOR_A_READER[entity], ...more }).filter(({ header }) => header !== 'Source');
   const table = tableOf(columns, rows, records);
   const isUsed = columns.map((_column, index) => table.some((cells, line) => line > 0 && cells[index]));
   return table.map((cells) => cells.filter((_cell, index) => isUsed[index]));
