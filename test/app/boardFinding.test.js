@@ -68,7 +68,7 @@ test('cards show their best product, and are filtered and ordered by its interes
   ];
   const links = [linkEdit(ben.id, lamp.id), linkEdit(ben.id, vase.id)];
   await launchBoard([fair, booth, ana, ben, edited(cem, { exhibitorId: booth.id }), lamp, vase, bowl, ...links]);
-  await screen.findByLabelText(/^Ben, ★4 Vase · USD 2.35/);
+  await screen.findByLabelText(/^Ben, ★4 · USD 2.35 · Vase/);
   await user.tap('Filters');
   await user.tap('By interest');
   await seeColumn('New', ['Cem', 'Ben', 'Ana']);

@@ -19,8 +19,6 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
   // Three lines of equal height. A long company takes two, and whole lines drop out below.
   facts: { overflow: 'hidden' },
   line: { flexShrink: 0, lineHeight: type.body.lineHeight },
-  product: { flexDirection: 'row', flexShrink: 0, gap: space.xs },
-  productName: { flexShrink: 1 },
   last: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, overflow: 'hidden' },
   standing: { flexShrink: 0, flexGrow: 1, maxWidth: '100%' },
   tag: {
@@ -56,7 +54,8 @@ export function useCardWords(card, today, { isTight }) {
   const words = {
     name: contact.name,
     company: company ?? contact.role,
-    product: product && { name: product.name, price: formatPrice(product), interest: product.interest },
+    // The price comes first, so that a long name does not cut it off.
+    product: product && joinParts(`★${product.interest}`, formatPrice(product), product.name),
     // The booth comes first, so that a long show name does not cut it off.
     place: joinParts(shortStand(booth), show?.name ?? NO_SHOW),
     tags: contact.tags.slice(0, mostTags),
@@ -70,7 +69,7 @@ export function useCardWords(card, today, { isTight }) {
   const spoken = [
     words.name,
     words.company,
-    product && `★${product.interest} ${joinParts(product.name, words.product.price)}`,
+    words.product,
     words.place,
     words.standing.label,
     ...words.tags,
@@ -98,17 +97,9 @@ export function CardFace({ words: { name, company, product, place, standing, tag
           </Text>
         ) : null}
         {product && (
-          <Box style={styles.product}>
-            <Text variant="badge" tone="primary" style={styles.line}>{`★${product.interest}`}</Text>
-            <Text variant="caption" numberOfLines={1} style={[styles.line, styles.productName]}>
-              {product.name}
-            </Text>
-            {product.price && (
-              <Text variant="badge" style={styles.line}>
-                {product.price}
-              </Text>
-            )}
-          </Box>
+          <Text variant="badge" tone="primary" numberOfLines={1} style={styles.line}>
+            {product}
+          </Text>
         )}
         <Text variant="caption" tone="subtle" numberOfLines={1} style={styles.line}>
           {place}
