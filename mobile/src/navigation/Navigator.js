@@ -4,12 +4,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
 import { CrashGuard } from './CrashGuard.js';
-import { Skeleton } from '#components/Skeleton.js';
-import { selectIsLoaded } from '#store/records/selectors.js';
 import { makeStyles, useTheme } from '#theme/index.js';
 import { Header } from './Header.js';
+import { LaterScreen, LaterScreensProvider } from './LaterScreen.js';
 import { createLinking, noteScreens, tabName } from './linking.js';
 import { STACK_SCREENS, TABS } from './routes.js';
 import { STAGE } from './stage';
@@ -20,25 +18,24 @@ const Stack = createNativeStackNavigator();
 
 const useStyles = makeStyles(() => ({ body: { flex: 1 } }));
 
-function ScreenBody({ opensEarly, children }) {
-  const isReady = useSelector((state) => opensEarly || selectIsLoaded(state));
+function ScreenBody({ children }) {
   const { left, right } = useSafeAreaInsets();
   return (
     <View role="main" style={[useStyles().body, { paddingLeft: left, paddingRight: right }]}>
-      {isReady ? <CrashGuard>{children}</CrashGuard> : <Skeleton />}
+      <CrashGuard>{children}</CrashGuard>
     </View>
   );
 }
 
 const titleOf = ({ title }, params) => (typeof title === 'function' ? title(params) : title);
 
-const stackScreen = ({ name, title, component, opensEarly }) => (
+const stackScreen = ({ name, title, component = LaterScreen }) => (
   <Stack.Screen
     key={name}
     name={name}
     component={component}
     options={({ route }) => ({ title: titleOf({ title }, route.params) })}
-    layout={({ children }) => <ScreenBody opensEarly={opensEarly}>{children}</ScreenBody>}
+    layout={({ children }) => <ScreenBody>{children}</ScreenBody>}
   />
 );
 
@@ -69,9 +66,11 @@ export function Navigator() {
       onStateChange={noteScreens}
       documentTitle={DOCUMENT_TITLE}
     >
-      <Tabs.Navigator backBehavior="history" screenOptions={tabOptions}>
-        {tabScreens}
-      </Tabs.Navigator>
+      <LaterScreensProvider>
+        <Tabs.Navigator backBehavior="history" screenOptions={tabOptions}>
+          {tabScreens}
+        </Tabs.Navigator>
+      </LaterScreensProvider>
     </NavigationContainer>
   );
 }

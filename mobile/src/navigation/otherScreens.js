@@ -1,0 +1,24 @@
+// Every screen but the first, by the name of its route. They load together, once the first list is on screen.
+export { BoardScreen as FollowUps } from '#screens/board/BoardScreen.js';
+export { TodayScreen as Today } from '#screens/board/TodayScreen.js';
+export { ContactDetailScreen as ContactDetail } from '#screens/contactDetail/ContactDetailScreen.js';
+export { ContactEditScreen as ContactEdit } from '#screens/contacts/ContactEditScreen.js';
+export { MeetingEditScreen as MeetingEdit } from '#screens/contacts/MeetingEditScreen.js';
+export { UnplacedContactsScreen as UnplacedContacts } from '#screens/contacts/UnplacedContactsScreen.js';
+export { DuplicatesScreen as Duplicates } from '#screens/duplicates/DuplicatesScreen.js';
+export { EarlierSuppliersScreen as EarlierSuppliers } from '#screens/exhibitions/EarlierSuppliersScreen.js';
+export { ExhibitionDetailScreen as ExhibitionDetail } from '#screens/exhibitions/ExhibitionDetailScreen.js';
+export { ExhibitionEditScreen as ExhibitionEdit } from '#screens/exhibitions/ExhibitionEditScreen.js';
+export { ExhibitorDetailScreen as ExhibitorDetail } from '#screens/exhibitors/ExhibitorDetailScreen.js';
+export { ExhibitorEditScreen as ExhibitorEdit } from '#screens/exhibitors/ExhibitorEditScreen.js';
+export { ImportScreen as Import } from '#screens/import/ImportScreen.js';
+export { MyCardScreen as MyCard } from '#screens/myCard/MyCardScreen.js';
+export { PricesScreen as Prices } from '#screens/products/PricesScreen.js';
+export { ProductDetailScreen as ProductDetail } from '#screens/products/ProductDetailScreen.js';
+export { ProductEditScreen as ProductEdit } from '#screens/products/ProductEditScreen.js';
+export { ScanCardScreen as ScanCard } from '#screens/scan/ScanCardScreen.js';
+export { SettingsScreen as Settings } from '#screens/settings/SettingsScreen.js';
+export { ReviewScreen as Review } from '#screens/sync/ReviewScreen.js';
+export { SyncScreen as Sync } from '#screens/sync/SyncScreen.js';
+export { TemplateEditScreen as TemplateEdit } from '#screens/write/TemplateEditScreen.js';
+export { WriteScreen as Write } from '#screens/write/WriteScreen.js';

@@ -1,1 +1,0 @@
-export const formTitle = (noun) => (params) => `${params?.id ? 'Edit' : 'New'} ${noun}`;
