@@ -117,7 +117,7 @@ for (const [name, options] of Object.entries({
     await board.tap('Select cards');
     await board.page.locator('[id^="card-"]').first().click();
     await board.assertAccessible();
-    await board.tap('Stop selecting');
+    await board.tap(/Stop selecting$/);
     await board.page.locator('[id^="card-"]').first().click();
     await board.see('Get in touch');
     await board.assertAccessible();

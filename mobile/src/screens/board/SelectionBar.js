@@ -52,7 +52,13 @@ export function SelectionBar({ selection: { selected, lane, clear }, actions }) 
   return (
     <View style={styles.anchor}>
       <View role="toolbar" aria-label="Selected cards" style={styles.bar}>
-        <BarButton isLive icon="close" label={`${selected.size} selected`} spoken="Stop selecting" onPress={clear} />
+        <BarButton
+          isLive
+          icon="close"
+          label={`${selected.size} selected`}
+          spoken={`${selected.size} selected. Stop selecting`}
+          onPress={clear}
+        />
         <BarButton
           icon="select-all"
           label="All"
