@@ -27,14 +27,12 @@ export function decodeCard(text) {
   }
 }
 
-/**
- * The fields to keep, given the server's copy of the card or null. Either one may be the older, so a key must be on in both.
- * The server's value is preferred.
- */
+/** The fields to keep, given the server's copy of the card or null. It decides each key that it has newer, and adds none. */
 export function fieldsToKeep(scanned, serverCard) {
   if (!serverCard) return scanned;
-  const onInBoth = serverCard.visibleKeys.filter((key) => Object.hasOwn(scanned, key));
-  return approvedFields({ ...scanned, ...readFields(serverCard.fields) }, onInBoth);
+  const { visibleKeys, newerKeys = CARD_KEYS } = serverCard;
+  const kept = Object.keys(scanned).filter((key) => !newerKeys.includes(key) || visibleKeys.includes(key));
+  return approvedFields({ ...scanned, ...approvedFields(readFields(serverCard.fields) ?? {}, newerKeys) }, kept);
 }
 
 export const isEmail = (text) => emailSchema.safeParse(text).success;

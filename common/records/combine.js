@@ -21,12 +21,19 @@ export function withNotes(known, given) {
   return [known, added.join('\n').trim()].filter(Boolean).join('\n\n') || null;
 }
 
-const givenFields = (entity, given) =>
-  Object.entries(ENTITIES[entity].fields).filter(([name, field]) => !field.isBookkeeping && given[name]?.length);
+// These say where a record stands, and each caller has its own rule for them.
+const NOT_COMBINED = ['source', 'followUpState', 'relationshipType'];
 
-function combined({ kind }, name, known, given) {
-  if (kind === 'notes') return withNotes(known, given);
-  if (kind !== 'list') return known ?? given;
+const isBlank = ({ fallback }, value) => value == null || value.length === 0 || value === fallback;
+
+const givenFields = (entity, given) =>
+  Object.entries(ENTITIES[entity].fields).filter(
+    ([name, field]) => !field.isBookkeeping && !NOT_COMBINED.includes(name) && !isBlank(field, given[name]),
+  );
+
+function combined(field, name, known, given) {
+  if (field.kind === 'notes') return withNotes(known, given);
+  if (field.kind !== 'list') return isBlank(field, known) ? given : known;
   const added = newItems(name, known ?? [], given);
   return added.length ? [...(known ?? []), ...added] : known;
 }
@@ -39,10 +46,13 @@ export const fillIn = (entity, known, given) =>
       .filter(([name, value]) => value !== known[name]),
   );
 
-/** The names of the one-line fields that `fillIn` leaves out, since `known` says something else there. */
+const GROWING_OR_UNSPOKEN = ['notes', 'list', 'reference', 'instant'];
+
+/** The names of the one-value fields that `fillIn` leaves out, since `known` says something else there. */
 export const disagreements = (entity, known, given) =>
   givenFields(entity, given)
-    .filter(([name, { kind }]) => ['line', 'code'].includes(kind) && known[name] && !isSameValue(name, known[name], given[name]))
+    .filter(([name, field]) => !GROWING_OR_UNSPOKEN.includes(field.kind) && !isBlank(field, known[name]))
+    .filter(([name]) => !isSameValue(name, String(known[name]), String(given[name])))
     .map(([name]) => name);
 
 /** As `fillIn`, and each disagreement goes into the notes, such as "Role: Buyer". */

@@ -11,6 +11,8 @@ import { choiceLabel, fieldsOf, readPayload } from './reading.js';
 
 // Of two states, the one further along stands.
 const PROGRESS = ['New', 'Dormant', 'Contacted', 'InTalks', 'Won'];
+// One of a later release must not be lost, so it counts as furthest.
+const progressOf = ({ followUpState }) => (PROGRESS.includes(followUpState) ? PROGRESS.indexOf(followUpState) : PROGRESS.length);
 
 const laterFields = (entity, survivor, other) =>
   Object.fromEntries(
@@ -23,7 +25,7 @@ function mergedContact(survivor, other) {
     [survivor, other].map((contact) => contact.relationshipType).filter((type) => type !== field.fallback),
   );
   const notes = withNotes(other.notes, otherType && `${field.label}: ${choiceLabel(field, otherType)}`);
-  const isFurther = PROGRESS.indexOf(other.followUpState) > PROGRESS.indexOf(survivor.followUpState);
+  const isFurther = progressOf(other) > progressOf(survivor);
   return {
     // Where the other was met becomes a meeting.
     ...fillInAndNote('contact', survivor, { ...other, notes, exhibitionId: null, exhibitorId: null }),

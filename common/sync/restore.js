@@ -1,5 +1,5 @@
 // What a restore from a backup adds to the rules of a push. It forks history, so stamps and numbers repeat, and a
-// version is known only by the fingerprint of its content. docs/sync.md has the reasons and a glossary.
+// version is known only by the fingerprint of its content. docs/review.md has the reasons, and docs/sync.md a glossary.
 import { z } from 'zod';
 import { instantSchema } from '../records/fieldKinds.js';
 import { fingerprint, FINGERPRINTS_KEPT } from './fingerprint.js';

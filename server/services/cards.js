@@ -86,9 +86,11 @@ function cardFor(token, account) {
     token === account.card_token ? { keys: card.firstKeys ?? card.visibleKeys } : (readToken(token, card.secrets ?? []) ?? {});
   if (!keys || since > Date.parse(card.updatedAt)) return null;
   const visibleKeys = card.visibleKeys.filter((key) => keys.includes(key));
-  return visibleKeys.length || token !== account.card_token
-    ? { fields: approvedFields(card.fields, visibleKeys), visibleKeys, updatedAt: card.updatedAt }
-    : null;
+  const shown = { fields: approvedFields(card.fields, visibleKeys), visibleKeys, updatedAt: card.updatedAt };
+  if (token === account.card_token) return visibleKeys.length ? shown : null;
+  // The code's device may hold changes that have yet to arrive, so only what changed after the code overrules it.
+  const isNewer = (key) => [card.changedAt[key], card.switchedAt[key]].some((time) => Date.parse(time) > since);
+  return { ...shown, newerKeys: keys.filter(isNewer) };
 }
 
 export function createCards({ database, clock, randomBytes, randomText }) {

@@ -71,3 +71,10 @@ test('too much text is refused, and no other text throws', () => {
     { seed: 7, numRuns: 300 },
   );
 });
+
+test('an initial in an address is no label, and a fax or a tax number is no phone', () => {
+  const { emails, phones } = readDetails(
+    'm.chen@lamps.example\nEmail: p.li@lamps.example\n传 真：020-55500142\nVAT GB 555 0159 11',
+  );
+  assert.deepEqual([emails, phones], [['m.chen@lamps.example', 'p.li@lamps.example'], []]);
+});

@@ -196,3 +196,48 @@ it(
     assert.deepEqual(await published(scene), ['name', 'role', 'email', 'phone']);
   }),
 );
+
+it(
+  'lets a code’s unsent changes stand beside a later change from another device',
+  story(async ({ phone, laptop, time, syncAll }) => {
+    await show(phone, 'name', 'email');
+    await syncAll();
+    await type(phone, 'email', 'new@lamps.example');
+    await flip(phone, 'role', true);
+    await time.advance(60_000);
+    await type(laptop, 'name', 'Inês C.');
+    await laptop.sync();
+    assert.deepEqual(await codeOn(phone)(), { name: 'Inês C.', role: 'Buyer', email: 'new@lamps.example' });
+  }),
+);
+
+it(
+  'keeps a number that was typed while another device switched its field off, or emptied a box that never showed it',
+  story(async ({ phone, laptop, time, syncAll }) => {
+    await show(phone, 'name', 'phone');
+    await syncAll();
+    await type(phone, 'phone', '+351 555 0199');
+    await flip(laptop, 'phone', false);
+    await time.advance(1000);
+    await flip(laptop, 'email', true);
+    for (const text of ['x', '']) await type(laptop, 'email', text);
+    await syncAll(laptop, phone);
+    assert.deepEqual(phone.get('me').values, { ...VALUES, phone: '+351 555 0199' });
+    assert.deepEqual([phone.get('me').visibleKeys, phone.pending()], [['name', 'email'], []]);
+  }),
+);
+
+it(
+  'changes no field by giving a secret to a card that was stored with no times',
+  story(async (scene) => {
+    const { phone, laptop, time } = scene;
+    for (const device of [phone, laptop])
+      await device.edit('publicCard', 'me', { values: VALUES, visibleKeys: ['name', 'phone'] });
+    await time.advance(1000);
+    await flip(phone, 'phone', false);
+    await phone.sync();
+    await change(laptop, (card) => card);
+    await scene.syncAll(laptop, phone);
+    assert.deepEqual(await published(scene), ['name']);
+  }),
+);

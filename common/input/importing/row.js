@@ -3,6 +3,7 @@ import { localNoon } from '../../days.js';
 import { unguarded } from '../../formulaGuard.js';
 import { LIMITS } from '../../limits.js';
 import { emailSchema } from '../../records/fieldKinds.js';
+import { oneLine } from '../../text.js';
 import { readList } from '../typedInput.js';
 import { fullName, isBuiltInGroup } from '../vcard.js';
 import { countryCode } from './countries.js';
@@ -17,14 +18,15 @@ const SHORTEST_PHONE = 5;
 // Programs write ="007" to keep Excel from dropping the zeros.
 const cellText = (cell) => unguarded(cell.trim().replace(/^="([^"]*)"$/, '$1')).trim();
 
-const oneLine = (text) => text.replace(/\s+/g, ' ');
-
 const FROM_TEXT = {
   choice: (text, { labels }) =>
     Object.keys(labels).find((value) => [value, labels[value]].map(headingKey).includes(headingKey(text))),
   code: countryCode,
   instant: (text) => (DAY.test(text) ? localNoon(text).toJSON() : text),
   notes: (text) => text,
+  quantity: Number,
+  rating: Number,
+  flag: (text) => ({ true: true, false: false })[text.toLowerCase()],
 };
 const UNFIT = {
   choice: 'is none of its choices',
@@ -101,7 +103,7 @@ export function rowReader({ headers, headerWidth }, entity, meanings) {
         return;
       }
       const { data: value } = field.schema.safeParse((FROM_TEXT[field.kind] ?? oneLine)(text, field) ?? NaN);
-      if (value == null) unfit(UNFIT[field.kind] ?? 'is too long');
+      if (value == null) unfit(UNFIT[field.kind] ?? (['line', 'notes'].includes(field.kind) ? 'is too long' : 'cannot be read'));
       else if ((values[meaning] ??= value) !== value) note();
     }
 

@@ -1,26 +1,29 @@
 // Which of a card's unlabelled phrases are the name, the company and the role.
 import { fold } from '../../text.js';
-import { ADDRESS, FAMILY_NAME, FREE_MAIL, HONORIFIC, LEGAL_FORM, ROLE, TRADE } from './words.js';
+import { ADDRESS, FAMILY_NAME, FREE_MAIL, HONORIFIC, LEGAL_FORM, LETTERS_AFTER_A_NAME, ROLE, TRADE } from './words.js';
 
 const HAN = /\p{Script=Han}/u;
-const LATIN_NAME = /^\p{Lu}[\p{L}'’.-]*(?: \(?(?:\p{Lu}[\p{L}'’.-]*|van|von|der|den|de|da|dos|di|del|la|bin|al)\)?){0,4}$/u;
+const LATIN_NAME =
+  /^\p{Lu}[\p{L}'’.-]*,?(?: \(?(?:\p{Lu}[\p{L}'’.-]*|van|von|der|den|de|da|dos|di|del|la|bin|binti|al)\)?){0,4}$/u;
 const HAN_NAME = /^(?:\p{Script=Han} ?){2,4}$/u;
 
 const lettersOf = (text) => fold(text).replace(/[^\p{L}\d]/gu, '');
 const wordsOf = (text) => fold(text).match(/\p{L}{2,}/gu) ?? [];
 const sharesWord = (text, clues) => wordsOf(text).some((word) => clues.some((clue) => clue.includes(word)));
 
-export const isRole = (text) => ROLE.test(text) && !LEGAL_FORM.test(text) && text.length <= 60 && !/\d/.test(text);
+export const isRole = (text) => ROLE.test(bareName(text)) && !LEGAL_FORM.test(text) && text.length <= 60 && !/\d/.test(text);
+
+export const bareName = (text) => text.replace(HONORIFIC, '').replace(LETTERS_AFTER_A_NAME, '');
 
 function nameScore(text, { mailboxes, domains }, neighbours) {
-  const name = text.replace(HONORIFIC, '');
+  const name = bareName(text);
   const isShaped = HAN.test(name) ? HAN_NAME.test(name) : LATIN_NAME.test(name);
   if (!isShaped || [ROLE, LEGAL_FORM].some((words) => words.test(name))) return 0;
   const clues = [
     [name !== text, 3],
     [FAMILY_NAME.test(name) && name.length <= 5, 3],
     [HAN.test(name) && !FAMILY_NAME.test(name), -1],
-    [sharesWord(name, mailboxes), 3],
+    [sharesWord(name, mailboxes), wordsOf(name).length > 1 || HAN.test(name) ? 3 : 2],
     [wordsOf(name).length === 2 || wordsOf(name).length === 3, 1],
     [neighbours.some(isRole), 2],
     [isRole(neighbours[1] ?? ''), 1],

@@ -6,18 +6,21 @@ const naming = (latin, chinese) => new RegExp(`(?<![a-z])(?:${anyOf(latin)})(?![
 
 /** What a label announces. Longer ones come first. */
 export const LABELS = {
-  fax: anyOf('facsimile fax f 传真 傳真'),
+  fax: anyOf('facsimile telefax faks fax f 传_真 傳_真'),
   handle: anyOf(
     'we_chat(?:_id)? weixin wx whats_app skype(?:_id)? line(?:_id)? telegram kakao(?:talk)? zalo viber qq 微信号? 微信號',
   ),
-  phone: anyOf(`telephone tel mobile mob cell(?:phone)? phone direct(?:_line)? office hotline handy ph mp hp t m p d o c
+  phone:
+    anyOf(`telephone tel mobile mob cell(?:phone)? phone direct(?:_line)? h/p (?:free|toll_free)(?:phone)? te1 office hotline handy ph mp hp t m p d o c
     (?:联系|聯繫|移动|行動|办公)?(?:电话|電話) 手机号?码? 手機 座机 热线 直线 总机`),
   email: anyOf('e-?mail mail e (?:电子)?邮箱 电邮 電郵 郵箱 邮件'),
   website: anyOf('website web url site w 网址 網址 网站 官网'),
   name: anyOf('name contact(?:_person)? attn 姓名 联系人 聯絡人'),
   company: anyOf('company 公司(?:名称)? 单位'),
   role: anyOf('title position 职位 职务 職稱'),
-  other: anyOf('address addr add a factory showroom booth zip note products? (?:公司|工厂)?地址 厂址 邮编 展位号? 主营'),
+  other: anyOf(
+    'address addr add a vat(?:_id)? p\\.iva tax_(?:code|id|no) uen nip gst(?:in)? iban account 账号 帐号 税号 統一編號 factory showroom booth zip note products? (?:公司|工厂)?地址 厂址 邮编 展位号? 主营',
+  ),
 };
 
 export const LEGAL_FORM = naming(
@@ -48,9 +51,13 @@ export const ADDRESS = naming(
 
 /** How a mail ends, and what a card says of itself. */
 export const FILLER =
-  /^(?:(?:with )?(?:best|kind|warm(?:est)?)(?: regards| wishes)?|b\.?r(?:gds)?|regards|(?:many )?thank(?:s| you).{0,20}|(?:yours )?(?:sincerely|faithfully|truly)(?: yours)?|cheers|sent from .*|此致|敬礼|祝好|顺[祝颂]商祺|谢谢)[,.! ]*$/i;
+  /^(?:(?:with )?(?:best|kind|warm(?:est)?)(?: regards| wishes)?|b\.?r(?:gds)?|regards|(?:many )?thank(?:s| you).{0,20}|(?:yours )?(?:sincerely|faithfully|truly)(?: yours)?|cheers|sent from .*|发自我的.*|direct|mobile|office|please consider the environment.*|此致|敬礼|祝好|顺[祝颂]商祺|谢谢)[,.! ]*$/i;
 
-export const HONORIFIC = /^(?:mr|mrs|ms|miss|dr|eng|ir)\.? |\s?\((?:mr|mrs|ms|miss)\.?\)$/i;
+/** What stands around a name and is not part of it. */
+export const HONORIFIC =
+  /^(?:mr|mrs|ms|miss|dr|eng|ir|ing|chief|prof|dott(?:\.ssa)?)\.? (?=\p{L})|\s?\((?:mrs?|ms|miss|s?he\/\w+|they\/them)\.?\)$| ?(?:先生|女士|小姐)$/iu;
+export const LETTERS_AFTER_A_NAME = /, (?:[A-Z]{2,5}|Ph\.?D\.?)$/;
+export const DEPARTMENT = /(?<=公司|[厂廠]) ?\p{Script=Han}{2,6}部$/u;
 
 /** The family names that most Chinese people have. */
 export const FAMILY_NAME =

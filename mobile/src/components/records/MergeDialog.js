@@ -14,10 +14,7 @@ import { Dialog } from '../Dialog.js';
 import { Detail } from '../Page.js';
 import { Text } from '../Text.js';
 
-const PREVIEWED = {
-  contact: ['name', 'company', 'role', 'phones', 'emails', 'handle', 'website', 'tags', 'followUpState', 'notes'],
-  exhibitor: ['company', 'hall', 'booth', 'website', 'notes'],
-};
+const isPreviewed = ({ kind, isBookkeeping }) => !isBookkeeping && !['reference', 'instant'].includes(kind);
 
 const BELONGINGS = {
   contact: { 'history item': selectMeetingsByContact, 'product link': selectLinksByContact },
@@ -62,9 +59,11 @@ export function MergeDialog({ entity, pair, onMerged, onDismiss }) {
           onPress={() => setSurvivor(record)}
         />
       ))}
-      {PREVIEWED[entity].map((name) => (
-        <Detail key={name} label={fields[name].label} value={inWords(fields[name], merged[name])} />
-      ))}
+      {Object.keys(fields)
+        .filter((name) => isPreviewed(fields[name]) && merged[name] !== fields[name].fallback)
+        .map((name) => (
+          <Detail key={name} label={fields[name].label} value={inWords(fields[name], merged[name])} />
+        ))}
       <Detail label="Comes along" value={moving.join(', ')} />
     </Dialog>
   );

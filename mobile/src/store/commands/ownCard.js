@@ -1,5 +1,4 @@
 import { cardEdit } from '#common/cards/ownCard.js';
-import { OWN_CARD } from '#common/cards/publicCard.js';
 import { newId } from '#services/ids.js';
 import { selectOwnCard } from '../records/ownCard.js';
 import { save } from './save.js';
@@ -13,5 +12,5 @@ export const changeCard = (change) => (dispatch, getState, runtime) => {
 /** Gives a stored card that has none a secret, without which its codes would never be brought up to date. */
 export const giveCardASecret = () => (dispatch, getState) => {
   const original = selectOwnCard(getState());
-  if (original.updatedAt && !original.secret) dispatch(save([{ ...OWN_CARD, original, fields: { secret: newId() } }]));
+  if (original.updatedAt && !original.secret) dispatch(changeCard((card) => card));
 };
