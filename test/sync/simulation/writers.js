@@ -142,7 +142,7 @@ export function createWriters(random) {
       const bases = wordsIn(replaced.map(({ version }) => version.base));
       const choices = [
         ...replaced.map((item) => () => settleReplaced(item)),
-        ...(replaced.length > 1 ? [() => ({ edits: combiningAll(replaced).edits, saw: bases, says: 'combines all' })] : []),
+        ...(replaced.length ? [() => ({ edits: combiningAll(replaced).edits, saw: bases, says: 'combines all' })] : []),
         ...disputesIn(records).map((dispute) => () => settleDispute(records, dispute)),
         ...overruledDeletes(records).map(({ version }) => () => ({
           edits: [removing('replacedVersion', version)],
