@@ -33,7 +33,8 @@ it(
     await phone.edit('contact', back, { notes: 'in time' });
     await syncAll();
     assert.deepEqual([laptop.get(gone), laptop.get(back).notes], [undefined, 'in time']);
-    assert.deepEqual(laptop.notesInReview(), ['too early', undefined]);
+    const replaced = laptop.review().filter(({ isHeld }) => !isHeld);
+    assert.deepEqual(replaced.map(({ payload }) => payload?.notes).sort(), ['too early', undefined]);
   }),
 );
 
