@@ -80,6 +80,10 @@ function takeCurrency(text, pattern, currency) {
   return named.includes(currency) ? { left: text.replace(pattern, '') } : { refused: word };
 }
 
+const CURRENCY_ANYWHERE = /\p{Sc}|\b(?:[A-Z]{3}|rmb)\b|人民币|[美欧日]?元/gu;
+// After a bare number, as in `500 @ 4.50` or `E27 $4.50`, this is the price.
+const LATER_PRICE = /\p{Sc} ?\d|\d[.,]\d\d?(?!\d)|\b(?:USD|EUR|CNY|RMB) ?\d/u;
+const NEXT_TIER = /^ ?[/~-] ?\d/;
 const NO_PRICE = { error: 'Enter a price of 0 or more, like 2.35.' };
 
 /**
@@ -100,6 +104,12 @@ export function readPrice(typed, currency) {
   const asDecimal = /^[.,]\p{Pd}/u.test(found.after) ? null : asDecimalText(figure);
   const { value, other } = pickReading({ asWhole: ungroup(figure), asDecimal, figure, currency });
   if (!value) return NO_PRICE;
+  const named = (text.match(CURRENCY_ANYWHERE) ?? []).filter(currenciesNamed);
+  if (named.length && !named.some((word) => currenciesNamed(word).includes(currency)))
+    return { error: `Choose the currency of “${named[0]}”.` };
+  const isBare = !/[.,]/.test(figure) && before.left === found.before && (after.left === found.after || /^ ?\d/.test(after.left));
+  if (isBare && LATER_PRICE.test(found.after) && !NEXT_TIER.test(found.after))
+    return { error: 'Begin with the price, like 4.50 for 500.' };
   const hasTerms = saysMore(before.left, after.left);
   return {
     value: scaled(value, zeros),
@@ -117,7 +127,7 @@ const CONDITION = /^(?:(?:per|each|for|of|at|if|or|to)$|每)/i;
  */
 export function readQuantity(typed, unit) {
   const found = firstFigure(tidy(typed));
-  if (!found) return { value: typed };
+  if (!found || /\p{Sc}/u.test(found.before) || /^ ?%/.test(found.after)) return { value: typed };
   const ownUnit = tidy(unit ?? '')
     .replace(/\.$/, '')
     .toLowerCase();

@@ -14,11 +14,15 @@ export const isSameValue = (name, a, b) => (IS_SAME[name] ?? byKey(looseKey))(a,
 /** Those of `items` that the list `known` lacks. */
 export const newItems = (name, known, items) => items.filter((item) => !known.some((other) => isSameValue(name, item, other)));
 
-/** Both notes, without the lines that `known` has already. */
+/** Both notes, without the lines that `known` has already. One that follows a new line of its paragraph belongs to that, and stays. */
 export function withNotes(known, given) {
   const had = new Set((known ?? '').split('\n').map(looseKey));
-  const added = (given ?? '').split('\n').filter((line) => !line.trim() || !had.has(looseKey(line)));
-  return [known, added.join('\n').trim()].filter(Boolean).join('\n\n') || null;
+  const added = (given ?? '').split(/\n\s*\n/).flatMap((paragraph) => {
+    const lines = paragraph.split('\n');
+    const firstNew = lines.findIndex((line) => line.trim() && !had.has(looseKey(line)));
+    return firstNew < 0 ? [] : lines.slice(firstNew).join('\n');
+  });
+  return [known, added.join('\n\n').trim()].filter(Boolean).join('\n\n') || null;
 }
 
 // These say where a record stands, and each caller has its own rule for them.

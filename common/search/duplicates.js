@@ -19,6 +19,21 @@ export const companyKey = (company) =>
 const HONORIFIC = /^(?:mr|mrs|ms|miss|dr|herr|frau) | ?(?:先生|女士|小姐)$/g;
 const namesIn = (name) => wordsOf(name).join(' ').replace(HONORIFIC, '');
 
+const WOMAN = /^(?:mrs|ms|miss|frau) |(?:女士|小姐)$/;
+const MAN = /^(?:mr|herr) |先生$/;
+const HAN = /^\p{Script=Han}+$/u;
+
+/** Mr Wang is not Ms Wang. And Chinese has the family name first, so 王林 is not 林王. */
+function areOthers(a, b) {
+  const [first, second] = [a, b].map(({ name }) => wordsOf(name).join(' '));
+  const [one, other] = [a, b].map(({ name }) => namesIn(name));
+  return (
+    (MAN.test(first) && WOMAN.test(second)) ||
+    (WOMAN.test(first) && MAN.test(second)) ||
+    (HAN.test(one) && HAN.test(other) && one !== other)
+  );
+}
+
 /** The same whichever end the family name stands at and however it is spaced: the least of the letters' rotations. */
 export function nameKey(name) {
   const letters = namesIn(name).replaceAll(' ', '');
@@ -75,7 +90,7 @@ function sharedDetail(a, b) {
   return handleKey(a.handle) && handleKey(a.handle) === handleKey(b.handle) ? 'handle' : null;
 }
 
-const canBeReached = ({ emails, phones, handle }) => Boolean(emails?.length || phones?.length || handleKey(handle));
+export const canBeReached = ({ emails, phones, handle }) => Boolean(emails?.length || phones?.length || handleKey(handle));
 
 /** "Amy" may be "Amy Wu", and "Leo Wu" is not. */
 function isNameWithin(a, b) {
@@ -88,9 +103,9 @@ function isNameWithin(a, b) {
  * It is not sure when colleagues could be sharing an address, or strangers a name.
  */
 export function contactLikeness(a, b) {
-  const isSameName = Boolean(nameKey(a.name)) && nameKey(a.name) === nameKey(b.name);
+  const isSameName = Boolean(nameKey(a.name)) && nameKey(a.name) === nameKey(b.name) && !areOthers(a, b);
   const shared = sharedDetail(a, b);
-  if (shared) return { shared, isSure: isSameName || isNameWithin(a, b) };
+  if (shared) return { shared, isSure: isSameName || (isNameWithin(a, b) && !areOthers(a, b)) };
   if (!isSameName || companyKey(a.company) !== companyKey(b.company)) return null;
   return { shared: 'name', isSure: Boolean(companyKey(a.company)) || !canBeReached(a) || !canBeReached(b) };
 }
@@ -117,8 +132,9 @@ const exhibitorMarks = (exhibitor) => [
 function exhibitorLikeness(a, b) {
   const isSameStand = Boolean(a.booth) && standKey(a) === standKey(b);
   const isSameBoothOnly = !(a.hall && b.hall) && bare(BOOTH_WORDS, a.booth) === bare(BOOTH_WORDS, b.booth);
+  const joined = (exhibitor) => wordsOf(`${exhibitor.hall ?? ''} ${exhibitor.booth}`).join('');
   if (companyKey(a.company) !== companyKey(b.company)) return isSameStand ? { shared: 'booth', isSure: false } : null;
-  return { shared: 'company', isSure: !a.booth || !b.booth || isSameStand || isSameBoothOnly };
+  return { shared: 'company', isSure: !a.booth || !b.booth || isSameStand || isSameBoothOnly || joined(a) === joined(b) };
 }
 
 const KINDS = {

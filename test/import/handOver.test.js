@@ -38,7 +38,7 @@ test('a copied shortlist has the chosen rows in their order, one to a line, with
   const text = clipboardText(shortlistTable('contact', [ada.id, chen.id], account.phone.records()));
   assert.equal(text.split('\n').length, 3);
   assert.deepEqual(columns(parsed(text), 'Name', 'Products', 'Notes', 'Role'), [
-    ["'=Ada", "'@Bulb", 'a =1 / =2', undefined],
+    ["'=Ada", "'@Bulb", "a '=1 / '=2", undefined],
     ['陈晓岚', 'Desk lamp · USD 4.50 · MOQ 500', '', undefined],
   ]);
 });

@@ -42,7 +42,7 @@ function cellXml(cell, address) {
 }
 
 /** An .xlsx file from rows by sheet name. A cell is text, or a number as `{ stored, format }`. */
-export function workbook(sheets) {
+export function workbook(sheets, afterRows = '') {
   const each = (items, write) => items.map((item, index) => write(item, index + 1)).join('');
   const names = Object.keys(sheets);
   const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
@@ -57,7 +57,8 @@ export function workbook(sheets) {
     'xl/styles.xml': `<styleSheet><numFmts>${each(NUMBER_FORMATS, (code, at) => `<numFmt numFmtId="${200 + at}" formatCode="${code}"/>`)}</numFmts><cellXfs>${each(NUMBER_FORMATS, (_code, at) => `<xf numFmtId="${200 + at}"/>`)}</cellXfs></styleSheet>`,
   };
   names.forEach((name, index) => {
-    parts[`xl/worksheets/sheet${index + 1}.xml`] = `<worksheet><sheetData>${each(sheets[name], rowXml)}</sheetData></worksheet>`;
+    parts[`xl/worksheets/sheet${index + 1}.xml`] =
+      `<worksheet><sheetData>${each(sheets[name], rowXml)}</sheetData>${afterRows}</worksheet>`;
   });
   return zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])));
 }

@@ -21,26 +21,34 @@ function delimiterOf(start) {
   return errors.some(({ type }) => type === 'Delimiter') ? DELIMITERS[0] : meta.delimiter;
 }
 
+/** A cell such as `"Svet" LLC`, which only begins with quoted words. */
+const quotedStart = (delimiter) =>
+  new RegExp(`(?<=^|[${delimiter}])"[^"\\n${delimiter}]+" [^"\\n${delimiter}]*[^\\s"${delimiter}](?=$|[${delimiter}])`, 'gm');
+
 /** The rows of CSV or TSV text, as `{ line, cells }`. Empty rows are left out, but counted in `line`. */
 export function readDelimited(written) {
   const text = written
     .replace(/\r{0,2}\n|\r/g, '\n')
     .replace(CODE_FENCE, '')
     .trimEnd();
+  const delimiter = delimiterOf(text.slice(0, 100_000));
   const rows = [];
   let line = 0;
-  Papa.parse(text, {
-    delimiter: delimiterOf(text.slice(0, 100_000)),
-    newline: '\n',
-    step({ data: cells, errors }) {
-      line++;
-      // The rows after a stray quotation mark would all end up in one cell.
-      if (errors.length)
-        throw new ImportRefusal(`Row ${line} has a quotation mark (") that is not closed. Remove it, and try again.`);
-      if (!isBlankRow(cells)) rows.push({ line, cells });
-      checkRows(rows.length - LINES_ABOVE_HEADER);
-      checkColumns(cells.findLastIndex(Boolean));
+  Papa.parse(
+    text.replace(quotedStart(delimiter), (cell) => `"${cell.replaceAll('"', '""')}"`),
+    {
+      delimiter,
+      newline: '\n',
+      step({ data: cells, errors }) {
+        line++;
+        // The rows after a stray quotation mark would all end up in one cell.
+        if (errors.length)
+          throw new ImportRefusal(`Row ${line} has a quotation mark (") that is not closed. Remove it, and try again.`);
+        if (!isBlankRow(cells)) rows.push({ line, cells });
+        checkRows(rows.length - LINES_ABOVE_HEADER);
+        checkColumns(cells.findLastIndex(Boolean));
+      },
     },
-  });
+  );
   return rows;
 }

@@ -69,6 +69,7 @@ export function guessMeanings({ headers, rows, isHeaderKnown }, entity) {
   if (title >= 0 && guesses.some((meaning, index) => meaning === 'role' && index !== title)) guesses[title] = 'extra';
   if (entity === 'exhibitor' && !has('company')) replace('name', 'company');
   if (entity === 'contact' && !has('company')) replace('exhibitor', 'company');
+  for (const [index, meaning] of guesses.entries()) if (!known[meaning]) guesses[index] = 'extra';
   if (!['name', 'firstName', 'lastName', 'company'].some(has)) {
     const firstText = guesses.findIndex(
       (meaning, index) => meaning === 'extra' && /\p{L}{2}/u.test(valuesIn(rows, index).join()),
@@ -82,5 +83,5 @@ export function guessMeanings({ headers, rows, isHeaderKnown }, entity) {
     const [first, second] = stands.filter((index) => index > guesses.indexOf('company'));
     if (first) Object.assign(guesses, second ? { [first]: 'hall', [second]: 'booth' } : { [first]: 'booth' });
   }
-  return guesses.map((meaning) => (known[meaning] ? meaning : 'extra'));
+  return guesses;
 }

@@ -1,7 +1,9 @@
 // What the rows of a table would make of the account's records.
 import { pacedLoop } from '../../pace.js';
+import { whereMet } from '../../records/booths.js';
 import { adding } from '../../records/edits.js';
 import { ENTITIES } from '../../records/entities.js';
+import { nameKey } from '../../search/duplicates.js';
 import { looksLikeEmail, looksLikePhone } from './headings.js';
 import { checked, openLedger } from './ledger.js';
 import { MEANINGS, MEETING_FIELDS } from './meanings.js';
@@ -9,7 +11,8 @@ import { personFinder, standInName } from './samePerson.js';
 import { rowReader } from './row.js';
 import { createTally, Fault } from './tally.js';
 
-const TOTAL = /^((grand )?total|summe|gesamt|合计|总计)[\s:：\d]*$/i;
+const TOTAL = /^((grand )?total|summe|gesamt|合计|总计)(?:[\s:：]*\d[\d,.]*\s*\p{L}*|[\s:：]*)$/iu;
+const SECTION = /^(?:halle? ?\d[\w.]*|\d[\d.]*号[馆館])$/i;
 const STAND = ['exhibitor', 'hall', 'booth'];
 
 const pick = (values, names) => Object.fromEntries(names.flatMap((name) => (values[name] == null ? [] : [[name, values[name]]])));
@@ -49,7 +52,10 @@ function exhibitorPlanner(job) {
 /** Adds what a row says was discussed or planned, unless the contact's meetings say so already. */
 async function meetingPlanner({ records, meetings, newId, each }) {
   const said = new Set();
-  const wordsOf = (meeting) => Object.entries(pick(meeting, MEETING_FIELDS)).map((entry) => `${meeting.contactId} ${entry}`);
+  const wordsOf = (meeting) =>
+    Object.entries(pick({ ...meeting, place: whereMet(records, meeting) || null }, MEETING_FIELDS)).map(
+      (entry) => `${meeting.contactId} ${entry}`,
+    );
   const remember = (meeting) => wordsOf(meeting).forEach((words) => said.add(words));
   await each([...records.meeting.values()], remember);
 
@@ -57,9 +63,11 @@ async function meetingPlanner({ records, meetings, newId, each }) {
     const fields = {
       ...pick(values, [...MEETING_FIELDS, 'createdAt']),
       contactId,
-      ...((values.place || values.discussion) && where),
+      // Undated, it would say that the booth was visited today.
+      ...((values.place || values.discussion) && (values.createdAt ? where : { exhibitionId: where.exhibitionId })),
     };
-    if (wordsOf(fields).every((words) => said.has(words))) return false;
+    const told = Object.entries(pick(values, MEETING_FIELDS)).map((entry) => `${contactId} ${entry}`);
+    if (told.every((words) => said.has(words))) return false;
     checked('meeting', fields);
     remember(fields);
     meetings.push(adding('meeting', newId(), fields));
@@ -97,6 +105,11 @@ async function contactPlanner(job) {
     if (!known && room < 1) return { outcome: 'overLimit' };
     const { showId, unplaced } = showOf(job, values.exhibition);
     const isElsewhere = showId && known && known.exhibitionId !== showId && records.exhibition.has(known.exhibitionId);
+    if (known && values.name && nameKey(known.name) !== nameKey(name))
+      tally.remark(entry.line, {
+        reason: 'Has the details of someone known by another name, and joins them',
+        example: `${name}: ${known.name}`,
+      });
     if (isElsewhere) tally.remark(entry.line, { reason: 'Known from another show, and stays listed there', example: known.name });
     // A row that will be refused must not leave its exhibitor behind.
     if (STAND.some((meaning) => values[meaning]))
@@ -139,6 +152,7 @@ export async function planRows(table, choices, { records, room = Infinity, newId
   await each(entries, (entry) =>
     tally.count({ line: entry.line, example: firstCell(entry) }, () => {
       if (entry === entries.at(-1) && TOTAL.test(firstCell(entry))) throw new Fault('This is the list’s total');
+      if (SECTION.test(entry.cells.join('').trim())) throw new Fault('This is a heading within the list');
       const result = plan(entry);
       if (result.record) entry.doubts.forEach((doubt) => tally.remark(entry.line, doubt));
       return result;

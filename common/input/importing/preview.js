@@ -8,6 +8,9 @@ import { planRows } from './planRows.js';
 import { ImportRefusal } from './refusals.js';
 import { isBlankRow, tableOf } from './table.js';
 
+// Only such text shows whether the encoding is right.
+const isUnusual = (cell) => /[^\0-\x7f]/.test(cell);
+
 const roomFor = (entity, { plan, records }) => Math.max(allowance(plan, entity) - records[entity].size, 0);
 
 async function previewArchive(archive, context) {
@@ -56,5 +59,10 @@ export async function previewImport({ archive, sheets, areCards }, chosen, conte
     return example ? { index, header, example: example.trim().slice(0, 60) } : [];
   });
   const planned = await planRows(table, choices, { ...context, room: roomFor('contact', context) });
-  return { ...planned, choices, columns, sheetNames, areCards, above: table.above, isHeaderKnown: table.isHeaderKnown };
+  const { above, isHeaderKnown, hasHeader } = table;
+  const unusualText = table.rows
+    .find(({ cells }) => cells.some(isUnusual))
+    ?.cells.find(isUnusual)
+    .slice(0, 40);
+  return { ...planned, choices, columns, sheetNames, areCards, above, isHeaderKnown, hasHeader, unusualText };
 }

@@ -50,9 +50,13 @@ const itemsIn = (text, of, header) =>
     (item) => of !== 'tag' || header === 'Tags' || !isBuiltInGroup(item),
   );
 
+const WRITTEN_TOGETHER = /^[\p{Script=Han}\p{Script=Hangul}]+$/u;
+
 /** "Name" is the whole name, unless the column beside it holds the other half. */
 function nameOf({ name, firstName: given, middleName: middle, lastName: family }) {
-  const isHalf = (part, otherPart) => part && !otherPart && !name.includes(part);
+  const holds = (part) =>
+    WRITTEN_TOGETHER.test(name) ? name.includes(part) : ` ${name.replaceAll(',', ' ')} `.includes(` ${part} `);
+  const isHalf = (part, otherPart) => part && !otherPart && !holds(part);
   if (name && !isHalf(given, family) && !isHalf(family, given)) return name;
   return fullName({ given: given ?? name, middle, family: family ?? name }) || undefined;
 }
@@ -61,7 +65,7 @@ const STAND = /^halle?\s*(.+?),\s*(?:booth|stand)\s*(.+)$|^halle?\s*([^\s,/|]+)(
 
 /** A booth column may hold the hall too. */
 function standOf({ hall, booth }) {
-  const parts = !hall && booth?.match(STAND);
+  const parts = !hall && booth?.replace(/^(halle? ?\d\w*(?:\.\d)?)-(?=[a-z]\d)/i, '$1 ').match(STAND);
   return parts ? { hall: parts[1] ?? parts[3], booth: parts[2] ?? parts[4] } : { hall, booth };
 }
 
@@ -90,6 +94,9 @@ export function rowReader({ headers, headerWidth }, entity, meanings) {
       if (meaning === 'extra' || text.length > LIMITS.notesLength) return note();
       if (meaning === 'notes') return note(null);
       if (meaning === 'phones' && isLabelled[index] && /fax|传真/i.test(cells[index - 1])) return note('Fax');
+
+      // A spreadsheet's link shows its words, and not its address.
+      if (meaning === 'website' && !text.includes('.')) return unfit('is not an address');
 
       if (field.kind === 'list') {
         const items = itemsIn(text, field.of, header);

@@ -1,5 +1,5 @@
 // Which contact, stored or from an earlier row, a row describes.
-import { nameKey } from '../../search/duplicates.js';
+import { canBeReached, nameKey } from '../../search/duplicates.js';
 import { fold } from '../../text.js';
 
 const SHARED_MAILBOX =
@@ -24,7 +24,9 @@ export async function personFinder({ contacts, records, entries, each }) {
     const name = values.name ?? standInName(values);
     const isStored = ({ record }) => records.contact.has(record.id);
     // An export tells its people apart by id, however alike they are.
-    const matches = contacts.findAll({ ...values, name }).filter((match) => !id || isStored(match));
+    // Two addresses with only their company for a name are two people.
+    const isColleague = ({ record, shared }) => shared === 'name' && !values.name && canBeReached(values) && canBeReached(record);
+    const matches = contacts.findAll({ ...values, name }).filter((match) => (!id || isStored(match)) && !isColleague(match));
     const isNamesake = ({ record, isSure }) => isSure && nameKey(record.name) === nameKey(name);
     // Bob and Robert are one person if the address is one person's. So is someone who was saved without a name.
     const isRenamed = ({ record, shared, isSure }) =>

@@ -24,16 +24,23 @@ export function findHeader(rowsOfCells) {
 
 /**
  * Gives `headers` ('' for a column without one), the data `rows`, the lines `above` the header, and `isHeaderKnown`.
- * Where no heading is known, `startsWithHeader` says whether the first row is one.
+ * Where it is not, `startsWithHeader` says whether the first row is one.
  */
-export function tableOf(sheetRows, startsWithHeader = false) {
+export function tableOf(sheetRows, startsWithHeader) {
   const all = sheetRows.filter(({ cells }) => !isBlankRow(cells));
   const found = findHeader(all.slice(0, LINES_ABOVE_HEADER).map(({ cells }) => cells));
-  const at = found.score || !startsWithHeader ? found.index : 0;
+  // One known word among several may be a value, such as "Mobile" or "Supplier".
+  const cellsFound = filled(all[found.index]?.cells ?? []);
+  const isHeaderKnown = found.score > 1 || (found.score === 1 && (cellsFound.length === 1 || isHeading(cellsFound[0])));
+  const isHeaderLikely = found.score > 0 && !cellsFound.some((cell) => /\d/.test(cell));
+  const at = isHeaderKnown || (startsWithHeader ?? isHeaderLikely) ? Math.max(found.index, 0) : -1;
   const named = all[at]?.cells.map((cell) => cell.replace(/\s+/g, ' ').trim()) ?? [];
   // A list that was printed or pieced together repeats its header.
   const isHeaderAgain = (cells) => at >= 0 && named.every((header, index) => header === (cells[index] ?? '').trim());
   const rows = all.slice(at + 1).filter(({ cells }) => !isHeaderAgain(cells));
+  // Or gives it in a second language.
+  const second = filled(rows[0]?.cells ?? []);
+  if (at >= 0 && second.length > 1 && second.every(isHeading)) rows.shift();
   checkRows(rows.length);
   const width = rows.reduce((most, { cells }) => Math.max(most, cells.length), named.length);
   return {
@@ -41,6 +48,7 @@ export function tableOf(sheetRows, startsWithHeader = false) {
     headerWidth: at >= 0 ? named.length : width,
     rows,
     above: all.slice(0, Math.max(at, 0)).map(({ cells }) => filled(cells).join(' ')),
-    isHeaderKnown: found.score > 0,
+    isHeaderKnown,
+    hasHeader: at >= 0,
   };
 }

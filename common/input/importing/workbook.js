@@ -31,6 +31,25 @@ const withZeros = (sheet, formats) =>
     return `${start}t="str"><v>${[whole.padStart(digits, '0'), fraction.padEnd(places, '0')].filter(Boolean).join('.')}</v>`;
   });
 
+const MERGED_DOWN = /<mergeCell ref="([A-Z]+)(\d+):\1(\d+)"/g;
+const MOST_MERGED_COLUMNS = 10;
+const CELL = /<c r="([A-Z]+\d+)"([^<>]{0,200}?(?:\/>|>.*?<\/c>))/gs;
+
+/** A cell that is merged over several rows, such as a hall, holds for each of them. */
+function withMergesFilled(sheet) {
+  const topOf = new Map();
+  for (const [, column, first, last] of sheet.matchAll(MERGED_DOWN)) {
+    checkRows((topOf.size + (last - first)) / MOST_MERGED_COLUMNS);
+    for (let row = Number(first) + 1; row <= last; row++) topOf.set(column + row, column + first);
+  }
+  const contents = new Map();
+  if (!topOf.size) return sheet;
+  return sheet.replace(CELL, (_cell, address, rest) => {
+    contents.set(address, contents.get(topOf.get(address)) ?? rest);
+    return `<c r="${address}"${contents.get(address)}`;
+  });
+}
+
 /** The library lays out a full grid, which one far cell would make huge. */
 function checkExtent(sheet) {
   for (const [, letters, row] of sheet.matchAll(FILLED_CELL)) {
@@ -49,9 +68,10 @@ export async function readWorkbook(zip) {
 
   // Packed again without compression: the library would unzip with no limit, and in a Worker, which a phone lacks.
   const plain = new JSZip();
-  for (const [name, xml] of Object.entries(parts)) {
+  for (const [name, written] of Object.entries(parts)) {
     const isSheet = name.includes('worksheets/');
-    if (isSheet) checkExtent(xml);
+    if (isSheet) checkExtent(written);
+    const xml = isSheet ? withMergesFilled(written) : written;
     await nextTask();
     plain.file(name, new TextEncoder().encode(isSheet && formats.some(Boolean) ? withZeros(xml, formats) : xml));
   }

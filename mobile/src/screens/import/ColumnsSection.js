@@ -6,7 +6,7 @@ import { Notice } from '#components/Notice.js';
 import { Section } from '#components/Page.js';
 import { Text } from '#components/Text.js';
 
-const NO_HEADER = 'No heading that the app knows was found. Check what each column means.';
+const NO_HEADER = 'The headings are missing or unclear. Check what each column means.';
 
 const nameOf = ({ header, index }) => header || `Column ${index + 1}`;
 
@@ -28,7 +28,7 @@ function Summary({ columns, meanings }) {
 }
 
 /** The meaning of each column that holds something. */
-export function ColumnsSection({ formats, preview: { columns, choices, isHeaderKnown }, chosen, choose }) {
+export function ColumnsSection({ formats, preview: { columns, choices, isHeaderKnown, hasHeader }, chosen, choose }) {
   const [isOpened, setOpened] = useState(false);
   const isOpen = isOpened || !isHeaderKnown;
   const options = Object.entries(formats.MEANINGS[choices.entity]).map(([value, { label }]) => ({ value, label }));
@@ -39,7 +39,7 @@ export function ColumnsSection({ formats, preview: { columns, choices, isHeaderK
           <Notice tone="warning" message={NO_HEADER} />
           <Toggle
             label="The first row is a header"
-            isOn={Boolean(chosen.startsWithHeader)}
+            isOn={chosen.startsWithHeader ?? hasHeader}
             onChange={(startsWithHeader) => choose({ startsWithHeader })}
           />
         </>

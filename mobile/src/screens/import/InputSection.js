@@ -5,8 +5,6 @@ import { Section } from '#components/Page.js';
 import { Text } from '#components/Text.js';
 import { countOf } from '#words/format.js';
 
-const GUESSED = 'If letters look wrong below, choose another encoding.';
-
 export function InputSection({ input, formats, encoding, preview, error, choose, onChangeEncoding, onChangeInput }) {
   const { above = [], sheetNames = [] } = preview ?? {};
   const encodings = encoding && Object.entries({ [encoding]: encoding, ...formats.ENCODINGS });
@@ -18,7 +16,7 @@ export function InputSection({ input, formats, encoding, preview, error, choose,
           label="Encoding"
           value={encoding}
           options={encodings.map(([value, label]) => ({ value, label }))}
-          hint={preview && !encoding.startsWith('utf') && GUESSED}
+          hint={preview?.unusualText && `Reads as “${preview.unusualText}”. If that looks wrong, choose another encoding.`}
           onChange={onChangeEncoding}
         />
       )}

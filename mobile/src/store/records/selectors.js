@@ -21,19 +21,6 @@ function addTo(groups, key, value) {
   else groups.set(key, [value]);
 }
 
-/** Like `selectAll`, for work that reads only ids and `fields`: it gives the same Map until one of those changes. */
-export function selectAllFor(entity, fields = NONE) {
-  let [given, seen] = [new Map(), new Map()];
-  const differs = (a, b) => !a || !b || fields.some((field) => a[field] !== b[field]);
-  return (state) => {
-    const records = state.records[entity];
-    if (records === seen) return given;
-    if ([...changedIds(seen, records)].some((id) => differs(seen.get(id), records.get(id)))) given = records;
-    seen = records;
-    return given;
-  };
-}
-
 const sameItems = (a, b) => a?.length === b.length && a.every((item, index) => item === b[index]);
 
 function groupAll(records, field, previous) {
@@ -75,7 +62,6 @@ function groupedBy(entity, field) {
 export const selectExhibitorsByExhibition = groupedBy('exhibitor', 'exhibitionId');
 export const selectProductsByExhibition = groupedBy('product', 'exhibitionId');
 export const selectProductsByExhibitor = groupedBy('product', 'supplierExhibitorId');
-export const selectContactsByExhibitor = groupedBy('contact', 'exhibitorId');
 export const selectMeetingsByContact = groupedBy('meeting', 'contactId');
 export const selectLinksByContact = groupedBy('contactProduct', 'contactId');
 export const selectLinksByProduct = groupedBy('contactProduct', 'productId');
