@@ -7,7 +7,7 @@ const BRACKETED = /[<([] ?[^\s<>()[\]@]{1,254}@/;
 const AFTER_AN_ADDRESS = /(?<=@\S{1,254})\s+/;
 const CURLY_APOSTROPHE = /(?<=[\p{L}\d])[‘’ʼ](?=[\p{L}\d])/gu;
 // As in wu@lamps.example (sales).
-const REMARK = /(?<=@[^\s(]{1,254}) ?\([^()@\d]{0,60}\)/g;
+const REMARK = /(?<=@[^\s(]{1,254}) ?[(【](?![^)】]*\d{5})[^()【】@]{0,60}[)】]/g;
 const PHONE = /(?:\d[ .-]?){7}/;
 
 // `Li@Acme` in a name is no address, but in brackets it is a bad one.

@@ -21,7 +21,7 @@ export const splitPhones = (text) =>
     .split(BETWEEN_PHONES)
     .map((phone) => phone.trim().replace(/^tel:/i, ''));
 
-const LABEL = /^[^\d+(]{0,40}(?:\d ?:)?/;
+const LABEL = /^[^\d+(]{0,40}(?:\d ?:|(?<=\p{L})\d\.|\d (?=\+))?/u;
 // As in 020 5550 0142/0143.
 const OTHER_ENDINGS = /\/(?<=(?:\d\D{0,3}){10}\/).*/;
 const NUMBER = /^ ?\(?\+?[ (]{0,4}\d[\d\s().\p{Pd}ー−/]*/u;
@@ -40,7 +40,9 @@ function readPhone(typed, country) {
   const rest = text.slice(written.length);
   const digits = written.replace(/\D/g, '');
   // Letters or dial codes go on where the digits stop, as in 1-800-FLOWERS: a part would reach someone else.
-  if (digits.length < SHORTEST_WHOLE && rest.trim()) return { dialled: '', national: '', extension: '' };
+  const goesOnInLetters =
+    /\p{Pd}$/u.test(written) && /^[a-z]{2}/i.test(rest) && !EXTENSION.test(rest) && !parseValid(written, country);
+  if ((digits.length < SHORTEST_WHOLE && rest.trim()) || goesOnInLetters) return { dialled: '', national: '', extension: '' };
 
   const [, extension = ''] = rest.match(EXTENSION) ?? [];
   const known = (phone, ending) => phone && { dialled: phone.number, national: phone.nationalNumber, extension: ending };

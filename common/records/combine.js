@@ -1,12 +1,12 @@
 // Putting together two accounts of one contact or exhibitor, without losing a word of either.
-import { companyKey, isSamePhone, nameKey } from '../search/duplicates.js';
+import { companyKey, isSameName, isSamePhone } from '../search/duplicates.js';
 import { fold, tagKey } from '../text.js';
 import { ENTITIES } from './entities.js';
 
 const byKey = (keyOf) => (a, b) => keyOf(a) === keyOf(b);
 const looseKey = (text) => fold(text).replace(/\s/g, '');
 
-const IS_SAME = { name: byKey(nameKey), company: byKey(companyKey), phones: isSamePhone, tags: byKey(tagKey) };
+const IS_SAME = { name: isSameName, company: byKey(companyKey), phones: isSamePhone, tags: byKey(tagKey) };
 
 /** Whether two values of the field with this name, or two items of that list, say the same. */
 export const isSameValue = (name, a, b) => (IS_SAME[name] ?? byKey(looseKey))(a, b);
@@ -59,9 +59,18 @@ export const disagreements = (entity, known, given) =>
     .filter(([name]) => !isSameValue(name, String(known[name]), String(given[name])))
     .map(([name]) => name);
 
+const STAND = ['hall', 'booth'];
+
 /** As `fillIn`, and each disagreement goes into the notes, such as "Role: Buyer". */
 export function fillInAndNote(entity, known, given) {
   const { fields } = ENTITIES[entity];
-  const others = disagreements(entity, known, given).map((name) => `${fields[name].label}: ${given[name]}`);
-  return fillIn(entity, known, { ...given, notes: withNotes(given.notes, others.join('\n')) });
+  const differing = disagreements(entity, known, given);
+  // Half of another stand would make one that does not exist.
+  const otherStand = differing.some((name) => STAND.includes(name)) ? STAND.filter((name) => given[name] && !known[name]) : [];
+  const others = [...otherStand, ...differing].map((name) => `${fields[name].label}: ${given[name]}`);
+  return fillIn(entity, known, {
+    ...given,
+    ...Object.fromEntries(otherStand.map((name) => [name, null])),
+    notes: withNotes(given.notes, others.join('\n')),
+  });
 }

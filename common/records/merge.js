@@ -2,7 +2,7 @@
 // A merge leaves a record of itself, by which every device hands the survivor whatever reaches the other one later.
 import { keepImpliedEntry, lastContacted } from '../followUps/history.js';
 import { compareText } from '../text.js';
-import { boothOfMeeting, formerlyAfter } from './booths.js';
+import { boothOfMeeting, companyOf, formerlyAfter } from './booths.js';
 import { fillInAndNote, withNotes } from './combine.js';
 import { adding, changing, derivedId, linkEdit, removing } from './edits.js';
 import { ENTITIES } from './entities.js';
@@ -62,9 +62,22 @@ function keepHistory(records, survivor, other) {
   ].map((edit) => ({ ...edit, fields: { ...edit.fields, contactId: survivor.id } }));
 }
 
+/** A contact with their company as it is called now, so that a corrected name does not come back. */
+export function withPresentCompany(records, entity, record) {
+  if (entity !== 'contact') return record;
+  const meetings = [...records.meeting.values()].filter(({ contactId }) => contactId === record.id);
+  return { ...record, company: companyOf(records, record, meetings) };
+}
+
 const absorbing = (records, entity, survivor, other) => [
   ...(entity === 'contact' ? keepHistory(records, survivor, other) : []),
-  changing(entity, survivor, (now) => mergedFields(entity, now, other)),
+  changing(entity, survivor, (now) =>
+    mergedFields(
+      entity,
+      withPresentCompany(records, entity, { ...now, id: survivor.id }),
+      withPresentCompany(records, entity, other),
+    ),
+  ),
 ];
 
 const POINTERS = {

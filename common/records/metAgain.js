@@ -1,4 +1,5 @@
 // What meeting a known person again does to their contact. `given` holds the fields that were typed or scanned this time.
+import { isNameWithin } from '../search/duplicates.js';
 import { disagreements, fillIn, newItems, withNotes } from './combine.js';
 import { ENTITIES } from './entities.js';
 
@@ -6,14 +7,17 @@ const { fields: FIELDS } = ENTITIES.contact;
 
 /**
  * The changes to offer, as `{ name, label, from, to, isTaken }`. `answers` holds the user's, by name. Unanswered, a change is
- * taken, except that of the name, or to the `boothCompany`: an agent may be met at anyone's booth.
+ * taken, except with another's name, or to the `boothCompany`: an agent may be met at anyone's booth.
  */
-export const offersFor = (known, given, { answers, boothCompany }) =>
-  disagreements('contact', known, given).map((name) => {
+export function offersFor(known, given, { answers, boothCompany }) {
+  const names = disagreements('contact', known, given);
+  const mayBeAnother = names.includes('name') && !answers.name && !isNameWithin(known, given);
+  return names.map((name) => {
     const isPrefill = name === 'company' && given.company === boothCompany;
-    const isTaken = answers[name] ?? (name !== 'name' && !isPrefill);
+    const isTaken = answers[name] ?? (name !== 'name' && !isPrefill && !mayBeAnother);
     return { name, label: FIELDS[name].label, from: known[name], to: given[name], isTaken, isPrefill };
   });
+}
 
 /** The `fields` to lay over `known`. A replaced value goes into the notes, and one that was `declined` is text for the meeting. */
 export function updateAfterMeeting(known, given, offers) {

@@ -1,5 +1,5 @@
 // Spotting a person, a company or a booth that has been captured before.
-import { phoneKey } from '../input/phones.js';
+import { dialled, phoneKey } from '../input/phones.js';
 import { oncePerRecord } from '../records/perRecord.js';
 import { digitsOf, fold, naturalKey, PHONE_LIKE } from '../text.js';
 
@@ -21,17 +21,23 @@ const namesIn = (name) => wordsOf(name).join(' ').replace(HONORIFIC, '');
 
 const WOMAN = /^(?:mrs|ms|miss|frau) |(?:女士|小姐)$/;
 const MAN = /^(?:mr|herr) |先生$/;
-const HAN = /^\p{Script=Han}+$/u;
 
-/** Mr Wang is not Ms Wang. And Chinese has the family name first, so 王林 is not 林王. */
-function areOthers(a, b) {
-  const [first, second] = [a, b].map(({ name }) => wordsOf(name).join(' '));
-  const [one, other] = [a, b].map(({ name }) => namesIn(name));
-  return (
-    (MAN.test(first) && WOMAN.test(second)) ||
-    (WOMAN.test(first) && MAN.test(second)) ||
-    (HAN.test(one) && HAN.test(other) && one !== other)
-  );
+/** A name's letters, starting from each of its words. */
+const ordersOf = (name) =>
+  namesIn(name)
+    .split(' ')
+    .map((_word, at, words) => [...words.slice(at), ...words.slice(0, at)].join(''));
+
+/** Mr Wang is not Ms Wang. */
+function differInTitle(a, b) {
+  const [first, second] = [a, b].map((name) => wordsOf(name).join(' '));
+  return (MAN.test(first) && WOMAN.test(second)) || (WOMAN.test(first) && MAN.test(second));
+}
+
+/** Only whole words change places: Amy is not Mya, nor 王林 林王. */
+export function isSameName(a, b) {
+  const [ours, theirs] = [ordersOf(a), ordersOf(b)];
+  return Boolean(ours[0]) && (ours.includes(theirs[0]) || theirs.includes(ours[0])) && !differInTitle(a, b);
 }
 
 /** The same whichever end the family name stands at and however it is spaced: the least of the letters' rotations. */
@@ -67,6 +73,8 @@ const endingOf = (phone) => digitsOf(phone).slice(-PHONE_ENDING);
 export function isSamePhone(a, b) {
   if (a === b) return true;
   if (endingOf(a) !== endingOf(b)) return false;
+  const numbers = [dialled(a), dialled(b)];
+  if (numbers.every((number) => number.startsWith('+')) && numbers[0] !== numbers[1]) return false;
   const [shorter, longer] = [phoneKey(a), phoneKey(b)].sort((x, y) => x.length - y.length);
   return shorter.length >= PHONE_ENDING && longer.endsWith(shorter);
 }
@@ -93,9 +101,9 @@ function sharedDetail(a, b) {
 export const canBeReached = ({ emails, phones, handle }) => Boolean(emails?.length || phones?.length || handleKey(handle));
 
 /** "Amy" may be "Amy Wu", and "Leo Wu" is not. */
-function isNameWithin(a, b) {
+export function isNameWithin(a, b) {
   const [fewer, more] = [a, b].map(({ name }) => namesIn(name).split(' ').filter(Boolean)).sort((x, y) => x.length - y.length);
-  return fewer.every((word) => more.includes(word));
+  return fewer.every((word) => more.includes(word)) && !differInTitle(a.name, b.name);
 }
 
 /**
@@ -103,10 +111,10 @@ function isNameWithin(a, b) {
  * It is not sure when colleagues could be sharing an address, or strangers a name.
  */
 export function contactLikeness(a, b) {
-  const isSameName = Boolean(nameKey(a.name)) && nameKey(a.name) === nameKey(b.name) && !areOthers(a, b);
+  const isNamesake = isSameName(a.name, b.name);
   const shared = sharedDetail(a, b);
-  if (shared) return { shared, isSure: isSameName || (isNameWithin(a, b) && !areOthers(a, b)) };
-  if (!isSameName || companyKey(a.company) !== companyKey(b.company)) return null;
+  if (shared) return { shared, isSure: isNamesake || isNameWithin(a, b) };
+  if (!isNamesake || companyKey(a.company) !== companyKey(b.company)) return null;
   return { shared: 'name', isSure: Boolean(companyKey(a.company)) || !canBeReached(a) || !canBeReached(b) };
 }
 

@@ -57,7 +57,12 @@ const BOOTH_BEGUN = /(?<=hall \S+) b(?:o(?:o(?:th?)?)?)?$/;
 
 /** A test for the digits of a phone number, with or without its country code or trunk zero, however they are spaced. */
 function createDigitsTest(typed) {
-  const forms = [digitsOf(typed), digitsOf(typed.replace(/^\(?(?:\+|00)\d{1,3}\b/, '')), phoneDigits(typed)]
+  const forms = [
+    digitsOf(typed),
+    digitsOf(typed.replace(/^\(?(?:\+|00)\d{1,3}\b/, '')),
+    phoneDigits(typed),
+    ...(digitsOf(typed).length > 11 ? [phoneDigits(`+${digitsOf(typed)}`)] : []),
+  ]
     .map((digits) => digits.replace(/^0+(?=\d{5})/, ''))
     .filter((digits) => digits.length >= FEWEST_DIGITS);
   const pattern = new RegExp([...new Set(forms)].map((digits) => [...digits].join('[ ().,/ー-]{0,3}')).join('|'));

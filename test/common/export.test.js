@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { NEW_CARD } from '#common/cards/publicCard.js';
+import { unguarded } from '#common/formulaGuard.js';
 import { ENTITY_NAMES } from '#common/records/entities.js';
 import { validate } from '#common/records/validation.js';
 import { buildArchive } from '#services/export/archive.js';
@@ -71,7 +72,7 @@ test('whatever is typed, each contact is one record with its text whole', async 
   const { rows } = await exported(texts.map((notes) => contact(null, { notes })));
   assert.equal(rows.length, texts.length);
   rows.forEach(({ Notes: cell }, index) => {
-    assert.ok(cell === texts[index] || cell === `'${texts[index]}`, JSON.stringify(cell));
+    assert.equal(unguarded(cell), texts[index]);
     assert.doesNotMatch(cell, /^\s*[=+\-@]/);
   });
 });

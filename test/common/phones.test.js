@@ -12,6 +12,8 @@ test('a number is dialled whole, without its trunk zero, label or extension', ()
     '03ー5550ー0142': '0355500142',
     '03−5550−0142': '0355500142',
     'Tel 1: +86 20 5550 0142': '+862055500142',
+    'Tel2. 020 5550 0142': '02055500142',
+    'Tel 1 +86 20 5550 0142': '+862055500142',
     '+86-20-55500142-808': '+862055500142',
     '+86 755 8888 6666 (8001)': '+8675588886666',
     '+49 30 5550142-808': '+49305550142808',
@@ -23,7 +25,8 @@ test('a number is dialled whole, without its trunk zero, label or extension', ()
 });
 
 test('nothing is dialled where only a part would be', () => {
-  for (const typed of ['1-800-FLOWERS', '*21*5550142#', 'ask at the booth', '']) assert.equal(dialled(typed), '', typed);
+  for (const typed of ['1-800-FLOWERS', '1-800-555-HELP', '*21*5550142#', 'ask at the booth', ''])
+    assert.equal(dialled(typed), '', typed);
 });
 
 test('a number with no country code is read in the country where it was noted, if it can be one of there', () => {
@@ -50,6 +53,8 @@ test('one line has one key, and another line or extension has another', () => {
 test('an email loses a remark after it, and its apostrophe is a straight one', () => {
   assert.deepEqual(splitEmails('wu@lamps.example（销售）'), ['wu@lamps.example']);
   assert.deepEqual(splitEmails('wu@lamps.example (sales), li@lamps.example'), ['wu@lamps.example', 'li@lamps.example']);
+  for (const remark of ['(销售1部)', '【销售】'])
+    assert.deepEqual(splitEmails(`wu@lamps.example${remark}`), ['wu@lamps.example']);
   assert.deepEqual(splitEmails('n.o’dowd@lamps.example'), ["n.o'dowd@lamps.example"]);
 });
 

@@ -6,7 +6,7 @@ import { LABELS } from './words.js';
 const ONE_LABEL = `(?:${Object.values(LABELS).join('|')})(?![a-z]|[\\w.+-]{0,64}@)`;
 // As in "Mob/WhatsApp:", "Tel. No." or "电话 Tel 2:". Without a mark, only a number or an address may follow.
 const LABEL = new RegExp(
-  `(?<![a-z_@./-])(?:${ONE_LABEL}\\.? ?[/&(,]? ?){1,4}\\)?(?:no\\b\\.?|\\d(?= ?:))? ?(?::|(?=[+(]|\\d[\\d ().-]{6}|www\\.|[\\w.-]{1,64}@))\\s*`,
+  `(?<![a-z_@./-])(?:${ONE_LABEL}\\.? ?[/&(,]? ?){1,4}\\)?(?:no\\b\\.?|\\d(?= ?:))? ?(?::(?!//)|(?=[+(]|\\d[\\d ().-]{6}|www\\.|[\\w.-]{1,64}@))\\s*`,
   'gi',
 );
 const IS_LABEL = Object.entries(LABELS).map(([kind, words]) => [kind, new RegExp(`(?<![a-z])(?:${words})(?![a-z])`, 'i')]);

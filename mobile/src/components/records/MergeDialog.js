@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { formatStand } from '#common/records/booths.js';
 import { ENTITIES } from '#common/records/entities.js';
-import { mergedFields, mergeEdits } from '#common/records/merge.js';
+import { mergedFields, mergeEdits, withPresentCompany } from '#common/records/merge.js';
 import { choiceLabel } from '#common/records/reading.js';
 import { save } from '#store/commands/save.js';
 import { selectPeopleByBooth } from '#store/indexes/booths.js';
@@ -30,9 +30,10 @@ export function MergeDialog({ entity, pair, onMerged, onDismiss }) {
   const [survivor, setSurvivor] = useState(pair[0]);
   const other = pair.find((record) => record !== survivor);
   const { fields, titleField } = ENTITIES[entity];
-  const merged = { ...survivor, ...mergedFields(entity, survivor, other) };
-
   const state = store.getState();
+  const [kept, absorbed] = [survivor, other].map((record) => withPresentCompany(state.records, entity, record));
+  const merged = { ...kept, ...mergedFields(entity, kept, absorbed) };
+
   const moving = Object.entries(BELONGINGS[entity])
     .map(([noun, selectGroups]) => [(selectGroups(state).get(other.id) ?? NONE).length, noun])
     .flatMap(([count, noun]) => (count ? countOf(count, noun) : []));

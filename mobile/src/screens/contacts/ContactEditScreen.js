@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { FormPage } from '#components/form/FormPage.js';
 import { FormTags } from '#components/form/FormTags.js';
 import { FormText } from '#components/form/inputs.js';
@@ -8,8 +8,7 @@ import { useRecordForm } from '#components/form/useRecordForm.js';
 import { Section } from '#components/Page.js';
 import { PlanUsage, useIsFull } from '#components/records/PlanUsage.js';
 import { offerInTalks } from '#store/commands/meetAgain.js';
-import { useRecord } from '#store/records/selectors.js';
-import { contactParts, toContactEdits } from './contactForm.js';
+import { contactParts, selectKnown, toContactEdits } from './contactForm.js';
 import { FilingFields } from './FilingFields.js';
 import { MeetingFields } from './MeetingFields.js';
 import { PersonSection } from './PersonSection.js';
@@ -20,7 +19,8 @@ export function ContactEditScreen({ route: { params = {} } }) {
   const store = useStore();
   const form = useRecordForm((state) => contactParts(state, params));
   const { control, getValues } = form.fields;
-  const known = useRecord('contact', useWatch({ control, name: 'contact.knownId' }));
+  const knownId = useWatch({ control, name: 'contact.knownId' });
+  const known = useSelector((state) => selectKnown(state, knownId));
   const isBlocked = useIsFull('contact') && form.isNew && !known;
   const isAtBooth = form.isNew && Boolean(params.exhibitorId);
 

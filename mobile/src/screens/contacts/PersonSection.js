@@ -5,6 +5,7 @@ import { FormList } from '#components/form/FormList.js';
 import { FormText, PROPER_NAME, VERBATIM } from '#components/form/inputs.js';
 import { Section } from '#components/Page.js';
 import { selectCompanyOf } from '#store/indexes/booths.js';
+import { createStartTest, startsOf } from '#store/indexes/known.js';
 import { KnownPerson, OfferedChanges } from './KnownPerson.js';
 import { PasteDetails } from './PasteDetails.js';
 import { PeopleSuggestions } from './PeopleSuggestions.js';
@@ -27,11 +28,16 @@ export function PersonSection({ form, known, isAtBooth, takesFocus }) {
     form.scrollToTop();
   }
 
-  // What was typed is only the start of their name, or of their company's.
-  const takeSuggested = (person) =>
-    meetAgain(person, { name: person.name, ...(!isAtBooth && { company: selectCompanyOf(store.getState(), person) ?? '' }) });
-  const takeTwin = (person) => meetAgain(person, { name: getValues('contact.name').trim() || person.name });
-  const letGo = () => set({ knownId: '', ...(getValues('contact.name') === known.name && { name: '' }) });
+  // What was typed is the start of their name. Their company's is filled in too, unless another was typed.
+  function takeSuggested(person) {
+    const { name, company } = getValues('contact');
+    const theirs = selectCompanyOf(store.getState(), person) ?? '';
+    const isTheirs = !isAtBooth && (createStartTest(company)?.(startsOf(theirs)) ?? true);
+    meetAgain(person, { name: person.name, ...(isTheirs && { company: theirs }), typedBefore: { name, company } });
+  }
+  const takeTwin = (person) => meetAgain(person, { name: getValues('contact.name').trim() || person.name, typedBefore: {} });
+  const letGo = () =>
+    set({ knownId: '', ...(getValues('contact.name') === known.name && { name: '' }), ...getValues('contact.typedBefore') });
 
   const action = known ? (
     <Button mode="text" label="Someone else" onPress={letGo} />
@@ -42,7 +48,10 @@ export function PersonSection({ form, known, isAtBooth, takesFocus }) {
     <Section title={known ? 'Met again' : 'Person'} action={action}>
       {isPasting && <PasteDetails prefilledCompany={boothCompany} onDone={() => setPasting(false)} />}
       {known ? (
-        <KnownPerson contact={known} />
+        <>
+          <KnownPerson contact={known} />
+          <OfferedChanges names={['name']} />
+        </>
       ) : (
         <FormText
           name="contact.name"
@@ -55,7 +64,7 @@ export function PersonSection({ form, known, isAtBooth, takesFocus }) {
       {!isAtBooth && <FormText name="contact.company" next="contact.role" {...PROPER_NAME} />}
       {form.isNew && !known && <PeopleSuggestions isAtBooth={isAtBooth} onTake={takeSuggested} />}
       <FormText name="contact.role" next="contact.phones" autoCapitalize="words" />
-      {known && <OfferedChanges names={['name', 'company', 'role']} />}
+      {known && <OfferedChanges names={['company', 'role']} />}
       <FormList name="contact.phones" next="contact.emails" />
       <FormList name="contact.emails" next="contact.handle" />
       <FormText name="contact.handle" next="meeting.nextAction" {...VERBATIM} />

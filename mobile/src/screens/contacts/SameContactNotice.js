@@ -17,13 +17,15 @@ export function SameContactNotice({ fields, onAddMeeting }) {
     (person) =>
       person.id !== fields.id && contactLikeness(fields, { name: person.name, company: selectCompanyOf(state, person) }),
   );
-  const [{ record = namesake, shared = 'name' } = {}] = contacts.findAll(fields);
+  const [{ record = namesake, shared = 'name', isSure = true } = {}] = contacts.findAll(fields);
   if (!record) return null;
   const company = selectCompanyOf(state, record);
   const news = shared === 'name' ? 'is already a contact' : `already has this ${shared}`;
   return (
     <Notice icon="content-duplicate" message={`${record.name}${company ? ` (${company})` : ''} ${news}.`}>
-      {onAddMeeting && <Button mode="text" label="Add a meeting" onPress={() => onAddMeeting(record)} />}
+      {onAddMeeting && (
+        <Button mode="text" label={isSure ? 'Add a meeting' : `This is ${record.name}`} onPress={() => onAddMeeting(record)} />
+      )}
     </Notice>
   );
 }

@@ -3,6 +3,7 @@ import { latestMeeting } from '#common/followUps/rules.js';
 import { boothOfMeeting } from '#common/records/booths.js';
 import { withNotes } from '#common/records/combine.js';
 import { changing, linkEdit, removing } from '#common/records/edits.js';
+import { mergeSurvivors } from '#common/records/merge.js';
 import { offersFor, updateAfterMeeting } from '#common/records/metAgain.js';
 import { placingEdit } from '#common/records/move.js';
 import { selectCompanyOf } from '#store/indexes/booths.js';
@@ -15,9 +16,9 @@ const NO_CONTACT_YET = '00000000-0000-0000-0000-000000000000';
 
 /**
  * The form's own values: the `knownId` of the person who is being met again, the `answers` to the changes offered for them,
- * text that is `pasted` and not yet placed, and whether a contact that is given another show `wasMisfiled`.
+ * what was `typedBefore` they were taken, text that is `pasted` and not yet placed, and whether a contact that is given another show `wasMisfiled`.
  */
-const EXTRAS = { knownId: '', answers: {}, pasted: '', wasMisfiled: false };
+const EXTRAS = { knownId: '', answers: {}, typedBefore: {}, pasted: '', wasMisfiled: false };
 
 const meetingsOf = (state, id) => selectMeetingsByContact(state).get(id) ?? NONE;
 
@@ -59,9 +60,13 @@ export const isCorrection = (stored, typed) =>
     ? typed.exhibitorId !== (stored.exhibitorId ?? '')
     : Boolean(typed.exhibitionId) && typed.wasMisfiled;
 
+/** The person with this id, or the one whom they have since been merged into. */
+export const selectKnown = ({ records }, id) =>
+  id ? (records.contact.get(id) ?? mergeSurvivors(records).get(id)?.survivor) : undefined;
+
 /** The known person as the form shows them, and the changes to them that are on offer. Null if it is a new person. */
 export function selectMetAgain(state, typed, given) {
-  const stored = state.records.contact.get(typed.knownId);
+  const stored = selectKnown(state, typed.knownId);
   if (!stored) return null;
   const known = { ...stored, company: selectCompanyOf(state, stored) };
   const offers = offersFor(known, given, { answers: typed.answers, boothCompany: companyAt(state.records, typed) });
@@ -93,7 +98,16 @@ function storedContactEdits(state, typed, contact, meeting) {
   const moves = (isMoved ? meetingsOf(state, contact.id) : NONE)
     .filter((one) => wasWhereFiled(records, stored, one))
     .map((one) => placingEdit(records, one, isCorrection(stored, typed) ? booth : {}));
-  return [contact, ...moves, ...(meeting ? meetingEdits(records, meeting, meeting.original ? {} : booth) : [])];
+  // Away from its booth, the copy of a company's name would no longer be known for an old one.
+  const company = isMoved && typed.company !== (stored.company ?? '') && { company: typed.company || null };
+  // This form has no field for the meeting's show, though a draft from 1.0.1 may hold one.
+  const { exhibitionId: drafted, place, ...said } = meeting?.fields ?? {};
+  const written = meeting?.original && drafted ? { ...meeting, fields: said } : meeting;
+  return [
+    { ...contact, fields: { ...company, ...contact.fields } },
+    ...moves,
+    ...(written ? meetingEdits(records, written, written.original ? {} : booth) : []),
+  ];
 }
 
 /** The edits that save the form, from its `typed` contact and each part's edit. `meeting` is null if it is to stay as it is. */

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { formatStand } from '#common/records/booths.js';
 import { fillInAndNote } from '#common/records/combine.js';
 import { changing } from '#common/records/edits.js';
 import { moveExhibitorEdits } from '#common/records/move.js';
-import { findSameStand } from '#common/search/duplicates.js';
+import { companyKey, findSameStand } from '#common/search/duplicates.js';
 import { fold } from '#common/text.js';
 import { ConfirmDialog } from '#components/Dialog.js';
 import { FormPage, SideBySide } from '#components/form/FormPage.js';
@@ -39,6 +39,7 @@ export function ExhibitorEditScreen({ navigation, route }) {
   const isLatest = useSelector((state) => selectExhibitorsByExhibition(state).get(exhibitionId)?.at(-1).id === id);
   const halls = useSelector((state) => selectRecent(state, hallsAt(exhibitionId)));
   const [handingOver, setHandingOver] = useState(null);
+  const taken = useRef(null);
 
   const goOn = {
     toBooth: (exhibitorId) => navigation.replace('ExhibitorDetail', { id: exhibitorId }),
@@ -59,13 +60,24 @@ export function ExhibitorEditScreen({ navigation, route }) {
     else leaveFor({ twin, go, edits: [] });
   }
 
+  /** Fills the blanks from a known company, in place of what the one before it filled in. */
+  function fillFrom(known) {
+    for (const name of ['website', 'country']) {
+      const typed = getValues(`exhibitor.${name}`);
+      if (!typed || typed === taken.current?.[name]) setValue(`exhibitor.${name}`, known?.[name] ?? '');
+    }
+    taken.current = known;
+  }
+
   function takeCompany(known) {
     if (known.exhibitionId === exhibitionId) return giveWayTo(known, goOn.toBooth);
     setValue('exhibitor.company', known.company, { shouldValidate: true });
-    for (const name of ['website', 'country'])
-      setValue(`exhibitor.${name}`, getValues(`exhibitor.${name}`) || (known[name] ?? ''));
+    fillFrom(known);
     return setFocus('exhibitor.hall');
   }
+
+  const forgetOtherCompany = () =>
+    taken.current && companyKey(taken.current.company) !== companyKey(getValues('exhibitor.company')) && fillFrom(null);
 
   // What was typed about another company stays a draft.
   function takePlanned(planned) {
@@ -89,7 +101,13 @@ export function ExhibitorEditScreen({ navigation, route }) {
   return (
     <FormPage form={form} toEdits={toEdits} onSaved={remember} {...(form.isNew && boothFlow)}>
       <Section title="Booth">
-        <FormText name="exhibitor.company" next="exhibitor.hall" {...PROPER_NAME} autoFocus={form.isNew} />
+        <FormText
+          name="exhibitor.company"
+          next="exhibitor.hall"
+          {...PROPER_NAME}
+          autoFocus={form.isNew}
+          onBlur={forgetOtherCompany}
+        />
         {form.isNew && <CompanySuggestions onTake={takeCompany} />}
         <SideBySide>
           <FormText name="exhibitor.hall" next="exhibitor.booth" selectTextOnFocus {...CODE} />

@@ -1,11 +1,12 @@
 import { followMergeEdits } from '#common/records/merge.js';
 import { repeatWhenIdle } from '#services/idle.js';
 import { selectIsDownloaded } from '../session/sync.js';
+import { mergeFollowed } from './undoSteps.js';
 
 /** Keeps handing each survivor of a merge what reaches the merged-away record. Gives a function that stops it. */
 export const followMerges =
   () =>
-  (_dispatch, getState, { account }) => {
+  (dispatch, getState, { account }) => {
     let stopWaiting = null;
 
     function follow() {
@@ -14,7 +15,11 @@ export const followMerges =
       // The next page of a pull may hold the Undo of a merge.
       const edits = selectIsDownloaded(state) ? followMergeEdits(state.records) : [];
       // What cannot be stored stays where it is, in sight, and is tried again at the next change.
-      if (edits.length) account.save(edits).catch(() => {});
+      if (edits.length)
+        account.save(edits).then(
+          (undo) => dispatch(mergeFollowed(undo)),
+          () => {},
+        );
     }
 
     function followSoon() {
@@ -22,7 +27,7 @@ export const followMerges =
     }
 
     followSoon();
-    const unsubscribe = account.subscribe(followSoon);
+    const unsubscribe = account.subscribe(({ drafts }) => drafts || followSoon());
     return () => {
       unsubscribe();
       stopWaiting?.();

@@ -17,12 +17,11 @@ const copy = async (text) => ((await copies(text)) ? showToast(`Copied ${text}`)
 
 /** Each way to reach a contact. `reach()` resolves with a toast to dispatch, or with null once another app has opened. */
 export const waysToReach = ({ phones, emails, handle }, country) => [
-  ...phones.map((value) => ({
-    verb: 'Call',
-    value,
-    icon: 'phone-outline',
-    reach: () => open(telLink(value, country), `This device cannot call ${value}.`),
-  })),
+  ...phones.map((value) => {
+    const link = telLink(value, country);
+    if (!link) return { verb: 'Copy phone', value, icon: 'content-copy', reach: () => copy(value) };
+    return { verb: 'Call', value, icon: 'phone-outline', reach: () => open(link, `This device cannot call ${value}.`) };
+  }),
   ...emails.map((value) => ({
     verb: 'Email',
     value,

@@ -27,10 +27,13 @@ export function selectProductsOf(state, contact) {
 /** `{ booth, show, company, country }` as of the last meeting. Pass `shallowEqual` to `useSelector`. */
 export function selectWhereabouts(state, contact) {
   const { exhibition } = state.records;
-  const [booth] = selectBoothsOf(state, contact);
+  const booths = selectBoothsOf(state, contact);
+  const [booth] = booths;
   const met = booth ?? latestMeeting(selectMeetingsByContact(state).get(contact.id) ?? NONE);
   const show = exhibition.get(met?.exhibitionId) ?? exhibition.get(contact.exhibitionId);
-  return { booth, show, company: selectCompanyOf(state, contact) ?? booth?.company, country: booth?.country ?? show?.country };
+  // Their numbers were noted where they were first met, and stay of that country at a show abroad.
+  const { country } = [...[...booths].reverse(), exhibition.get(contact.exhibitionId), show].find((one) => one?.country) ?? {};
+  return { booth, show, company: selectCompanyOf(state, contact) ?? booth?.company, country };
 }
 
 // A card is made anew when its contact or meetings change, so only the other records can make a known interest stale.
