@@ -51,9 +51,9 @@ export function listTemplates(stored) {
   ];
 }
 
-const PLACEHOLDER = /\{([^{}\n]{1,30})\}/g;
+const PLACEHOLDER = /[{｛]+([^{}｛｝\n]{1,30})[}｝]+/g;
 const OPTIONAL_PART = /\[([^[\]\n]*)\]/g;
-const AFTER_SENTENCE = /(?<=[.!?] |[。！？])/;
+const AFTER_SENTENCE = /(?<=[.!?] |[。！？])(?<!\b(?:no|nr|mrs?|ms|dr|co|e\.g|i\.e)\. )/i;
 
 const nameOf = (written) => written.trim().toLowerCase();
 const namesIn = (text) => [...text.matchAll(PLACEHOLDER)].map(([, written]) => nameOf(written));
@@ -70,8 +70,9 @@ export function fillTemplate(text, values) {
   const lines = [];
   for (const line of text.split('\n')) {
     const kept = line.replace(OPTIONAL_PART, chooseOptional).split(AFTER_SENTENCE).filter(isWhole).join('').trimEnd();
+    const lead = lines.findLastIndex(Boolean);
     if (kept || !line.trim()) lines.push(kept);
-    else if (/[:：]$/.test(lines.at(-1))) lines.push(lines.pop().split(AFTER_SENTENCE).slice(0, -1).join('').trimEnd());
+    else if (/[:：]$/.test(lines[lead])) lines[lead] = lines[lead].split(AFTER_SENTENCE).slice(0, -1).join('').trimEnd();
   }
   const tidy = lines.join('\n').replace(/\n{3,}/g, '\n\n');
   // Last, so that nothing in a value is read as a placeholder or a bracket.

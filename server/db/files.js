@@ -1,5 +1,5 @@
 // The files in DATA_DIR.
-import { appendFileSync, existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 export const sqliteFile = (dataDir) => join(dataDir, 'server.sqlite');
@@ -27,11 +27,15 @@ function isRunning(pid) {
   }
 }
 
+// Another process may have the number by now, as in a container.
+const ABANDONED_MS = 10 * 60_000;
+const isAbandoned = (file) => Date.now() - statSync(file, { throwIfNoEntry: false })?.mtimeMs > ABANDONED_MS;
+
 /** Removes the unfinished copies that killed commands left in a folder, among those whose name begins with `prefix`. */
 export function removePartials(folder, prefix) {
   for (const name of readdirSync(folder)) {
     const pid = name.startsWith(prefix) && /\.(\d+)\.partial(-journal)?$/.exec(name)?.[1];
-    if (pid && !isRunning(Number(pid))) rmSync(join(folder, name), { force: true });
+    if (pid && (!isRunning(Number(pid)) || isAbandoned(join(folder, name)))) rmSync(join(folder, name), { force: true });
   }
 }
 

@@ -29,6 +29,17 @@ function connect(source, isUsable = () => true) {
   return { connection, inode: connection.memory ? null : inodeOf(source), statements: new Map() };
 }
 
+/** A backup under way holds the log, and is not waited for. */
+export function emptyLog(connection) {
+  const patience = connection.pragma('busy_timeout', { simple: true });
+  connection.pragma('busy_timeout = 0');
+  try {
+    return !connection.pragma('wal_checkpoint(truncate)', { simple: true });
+  } finally {
+    connection.pragma(`busy_timeout = ${patience}`);
+  }
+}
+
 /** `source` is a file, `:memory:` or what `serialize` gave. To Kysely, the link is the connection. */
 export function openLink(source) {
   let current = connect(source);
@@ -60,12 +71,9 @@ export function openLink(source) {
       if (isInMemory) return;
       const inode = inodeOf(source);
       if (current && inode === current.inode) return;
-      try {
-        // The log may have stayed behind, and belongs in the old file.
-        current?.connection.pragma('wal_checkpoint(truncate)');
-      } finally {
-        await close();
-      }
+      // The log belongs in the old file, and would damage the new one.
+      if (current && !emptyLog(current.connection)) throw fileGone();
+      await close();
       if (inode === undefined) throw fileGone();
       current = connect(source, isUpToDate);
     },

@@ -7,6 +7,7 @@
 // we hold the write lock on an empty log.
 import { closeSync, fsyncSync, openSync, readSync, statSync, writeSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
+import { emptyLog } from './sqliteLink.js';
 
 const CHUNK_BYTES = 2 ** 20;
 // Holds no data, and Windows does not let it be read.
@@ -51,17 +52,6 @@ function pagesInLog(log, pageSize) {
   return numbers;
 }
 
-/** A backup under way holds the log, and is not waited for. */
-function emptyLog(connection) {
-  const patience = connection.pragma('busy_timeout', { simple: true });
-  connection.pragma('busy_timeout = 0');
-  try {
-    return !connection.pragma('wal_checkpoint(truncate)', { simple: true });
-  } finally {
-    connection.pragma(`busy_timeout = ${patience}`);
-  }
-}
-
 /**
  * `link` is the open file, and `betweenTransactions(work)` runs `work` with its connection to itself.
  * Gives false if another process got in the way, so that it has to be tried again.
@@ -70,7 +60,8 @@ export async function scrub(link, betweenTransactions, signal) {
   const { connection } = link;
   const setting = (name) => connection.pragma(name, { simple: true });
   const pageSize = setting('page_size');
-  const log = `${connection.name}-wal`;
+  // Beside the file itself, where its name is a link.
+  const log = `${connection.pragma('database_list')[0].file}-wal`;
 
   // In such a file a page's first byte does not tell its kind.
   if (setting('auto_vacuum') || setting('page_count') >= TOO_MANY_PAGES)

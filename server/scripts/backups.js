@@ -94,7 +94,12 @@ export async function restore(config, file) {
       throw new Error(ifDamaged);
     refuseNewerRelease(source);
     const copy = await keepCopy(config);
-    await overwrite(source, live);
+    // Said first, so that a kill leaves no copy that nobody knows of.
+    if (copy) console.error(`The present data is being kept in ${copy}`);
+    await overwrite(source, live).catch((error) => {
+      if (copy) rmSync(copy);
+      throw error;
+    });
     return copy;
   });
   // Opening it brings an older release's backup up to date.

@@ -3,11 +3,13 @@
 import { Refusal } from '../refusal.js';
 
 const MOST_FAILURES = 10;
-// Whoever once knew the password may have collected device keys.
-const MOST_FROM_ALL_DEVICES = 30;
+// Whoever once knew the password may have collected device keys, so those from before its last change share this.
+const MOST_FROM_EARLIER_DEVICES = 30;
 const WINDOW_MS = 15 * 60_000;
 
 export const STRANGER = null;
+export const asEarlier = (device) => `earlier ${device}`;
+export const isEarlier = (device) => device !== STRANGER && device.startsWith('earlier ');
 export const NO_FAILURES = { failures: '[]' };
 
 const recentFailures = (account, now) => JSON.parse(account.failures).filter(({ at }) => at + WINDOW_MS > now);
@@ -17,8 +19,8 @@ const lockedUntil = (failures, most) => (failures.length < most ? 0 : failures.a
 export function refuseIfLockedOut(account, device, now) {
   const recent = recentFailures(account, now);
   const own = recent.filter((failure) => failure.device === device);
-  const shared = device === STRANGER ? [] : recent.filter((failure) => failure.device !== STRANGER);
-  const retryAfterMs = Math.max(lockedUntil(own, MOST_FAILURES), lockedUntil(shared, MOST_FROM_ALL_DEVICES)) - now;
+  const shared = isEarlier(device) ? recent.filter((failure) => isEarlier(failure.device)) : [];
+  const retryAfterMs = Math.max(lockedUntil(own, MOST_FAILURES), lockedUntil(shared, MOST_FROM_EARLIER_DEVICES)) - now;
   if (retryAfterMs <= 0) return;
   throw new Refusal('rate_limited', {
     message: `Too many wrong passwords. Try again in ${Math.ceil(retryAfterMs / 60_000)} min.`,

@@ -1,11 +1,14 @@
 // The three ways to get a session. Each gives `{ token, user, deviceKey }`.
+import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { readInput, Refusal } from '../refusal.js';
 import { changeAccount, toUser, updateAccount } from './accountRow.js';
-import { afterAttempt, refuseIfLockedOut, STRANGER } from './attempts.js';
+import { afterAttempt, asEarlier, isEarlier, refuseIfLockedOut, STRANGER } from './attempts.js';
 import { newPasswordSchema, passwordSchema } from './passwords.js';
 
 const DEVICE_KEY = 'device';
+
+const passwordMark = (account) => createHash('sha256').update(account.password_hash).digest('base64url').slice(0, 8);
 
 const signInInput = z.object({
   email: z.string('Enter an email address.'),
@@ -18,13 +21,14 @@ export function createSignIn({ database, clock, randomText, signer, passwords, s
   const startSession = async (transaction, account, device) => ({
     token: await sessions.start(transaction, account),
     user: toUser(account),
-    deviceKey: await signer.sign(transaction, [DEVICE_KEY, account.id, device ?? randomText(9)]),
+    deviceKey: await signer.sign(transaction, [DEVICE_KEY, account.id, device ?? randomText(9), passwordMark(account)]),
   });
 
   /** A device key opens nothing. It only shows that its holder has signed in to this account before. */
   async function deviceOf(deviceKey, account) {
-    const [kind, accountId, device] = (await signer.read(deviceKey)) ?? [];
-    return kind === DEVICE_KEY && accountId === account.id ? device : STRANGER;
+    const [kind, accountId, device, mark] = (await signer.read(deviceKey)) ?? [];
+    if (kind !== DEVICE_KEY || accountId !== account.id) return STRANGER;
+    return mark === passwordMark(account) ? device : asEarlier(device);
   }
 
   /**
@@ -53,7 +57,7 @@ export function createSignIn({ database, clock, randomText, signer, passwords, s
       const known = await accounts.find(email);
       const device = await deviceOf(deviceKey, known);
       const session = await attempt(known, device, password, (transaction, account, isRight) =>
-        isRight ? startSession(transaction, account, device) : null,
+        isRight ? startSession(transaction, account, isEarlier(device) ? null : device) : null,
       );
       if (!session) throw new Refusal('wrong_password');
       return session;
@@ -69,7 +73,7 @@ export function createSignIn({ database, clock, randomText, signer, passwords, s
         if (account.password_hash !== known.password_hash) throw new Refusal('unauthorized');
         if (!isRight) return null;
         await accounts.replacePassword(transaction, account, passwordHash);
-        return startSession(transaction, account);
+        return startSession(transaction, { ...account, password_hash: passwordHash });
       });
       // Not 401, which would tell a client that its session has ended.
       if (!session) throw new Refusal('wrong_password', { status: 403 });

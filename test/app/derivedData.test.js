@@ -73,9 +73,16 @@ const meetingsOf = (state, { id }) => all(state, 'meeting').filter(({ contactId 
 test('the columns hold each contact once, in order', () =>
   assertAlways((state) => {
     const cards = all(state, 'contact').map((contact) => toCard(contact, meetingsOf(state, contact)));
+    const columns = selectColumns(state);
+    const withMeetingsAsSet = (card) => ({ ...card, meetings: new Set(card.meetings) });
     assert.deepEqual(
-      selectColumns(state),
-      byState((name) => cards.filter(({ contact }) => contact.followUpState === name).sort(compareCards)),
+      byState((name) => columns[name].map(withMeetingsAsSet)),
+      byState((name) =>
+        cards
+          .filter(({ contact }) => contact.followUpState === name)
+          .sort(compareCards)
+          .map(withMeetingsAsSet),
+      ),
     );
   }));
 

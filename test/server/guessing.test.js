@@ -46,7 +46,7 @@ onEachBackend('Guessing a password', (backend) => {
   });
 });
 
-it('gives a device or a session ten tries, and all of them thirty', async (t) => {
+it('gives a device or a session ten tries, and the keys from before a new password thirty in all', async (t) => {
   const fake = await createFakeBackend();
   t.after(fake.close);
   const { user, http, deviceKey } = await signUp(fake);
@@ -57,5 +57,8 @@ it('gives a device or a session ten tries, and all of them thirty', async (t) =>
   const change = () => http.post('/auth/password', { currentPassword: 'a guess', newPassword: 'another password' });
   const changes = await Promise.all(Array.from({ length: 12 }, change));
   assert.equal(changes.filter(({ status }) => status === 403).length, 10);
-  assert.equal(await guess(fake, user, collected), 10);
+  await fake.services.accounts.resetPassword(user.email, 'a new password');
+  const { data: owner } = await signIn(fake, user, 'a new password');
+  assert.equal(await guess(fake, user, collected), 30);
+  assert.equal((await signIn(fake, user, 'a new password', owner.deviceKey)).status, 200);
 });

@@ -64,5 +64,16 @@ export async function previewImport({ archive, sheets, areCards }, chosen, conte
     .find(({ cells }) => cells.some(isUnusual))
     ?.cells.find(isUnusual)
     .slice(0, 40);
-  return { ...planned, choices, columns, sheetNames, areCards, above, isHeaderKnown, hasHeader, unusualText };
+  return {
+    ...planned,
+    choices,
+    columns,
+    sheetNames,
+    areCards,
+    above,
+    isHeaderKnown,
+    hasHeader,
+    unusualText,
+    needsShow: needsShow && !choices.exhibitionId,
+  };
 }

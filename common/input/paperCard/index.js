@@ -1,6 +1,6 @@
 // The lines of a paper card or a mail signature, as text recognition or a mail app copies them.
 import { plainCharacters } from '../../text.js';
-import { readLine } from './reach.js';
+import { isLabelAlone, readLine } from './reach.js';
 import { bareName, findWho, isRole } from './who.js';
 import { ADDRESS, DEPARTMENT, FAMILY_NAME, FILLER, LEGAL_FORM, TRADE } from './words.js';
 
@@ -45,7 +45,10 @@ function continues(last, line) {
 
 function joinWrapped(lines) {
   const joined = [];
-  for (const line of lines) joined.push(continues(joined.at(-1), line) ? `${joined.pop()} ${line}` : line);
+  for (const line of lines) {
+    const isValue = /^[+(\d]/.test(line) && isLabelAlone(joined.at(-1) ?? '');
+    joined.push(isValue || continues(joined.at(-1), line) ? `${joined.pop()} ${line}` : line);
+  }
   return joined;
 }
 

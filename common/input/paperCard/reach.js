@@ -20,7 +20,7 @@ const WEBSITE =
 const PHONE =
   /(?<![a-z\d-])\(?\+? ?\(?\d[\d ().\p{Pd}]{5,60}\d(?:\/\d{1,4}(?!\d| ?\d))*(?:,? ?\(?(?:ext|x|转|轉|分机|分機|#)[.: ]{0,2}\d{1,5}\)?)?/giu;
 
-const NOT_A_PHONE = /\b(?:vat|p\.iva|iban|registered|reg\.? no)\b.*\d{3}/i;
+const NOT_A_PHONE = /\b(?:vat|p\.iva|iban|abn|registered|reg\.? no)\b.*\d{3}|[银农工建]行:/i;
 const WITHOUT_A_COLON = /^(?:微信号?|we ?chat|skype)\s+(?=[a-z])/i;
 
 const digitCount = (text) => text.replace(/\D/g, '').length;
@@ -57,7 +57,7 @@ function readPart({ label, kinds, text }) {
   const is = (kind) => kinds.includes(kind);
   const named = ['name', 'company', 'role', 'other'].find(is);
   if (named && !is('phone') && !is('email')) return [{ kind: named, text: named === 'other' ? label + text : text }];
-  if (NOT_A_PHONE.test(text) && !label) return [{ kind: 'other', text }];
+  if (NOT_A_PHONE.test(label + text) && !is('fax') && !/\+\d/.test(text)) return [{ kind: 'other', text }];
   if (is('fax') && !is('phone')) return [{ kind: 'other', text: label + text }];
 
   let rest = text;
@@ -85,6 +85,11 @@ function readPart({ label, kinds, text }) {
   const leftOver = found.length ? rest.replace(/\([^()]{0,30}\)|mailto:/gi, '') : label + rest;
   return [...found, { kind: label && !found.length ? 'other' : 'text', text: leftOver }];
 }
+
+const LABEL_ALONE = new RegExp(`^${ONE_LABEL}(?<=..):?$`, 'i');
+
+/** Text recognition puts a label and its value on two lines. */
+export const isLabelAlone = (line) => LABEL_ALONE.test(line);
 
 /** The line's items, as `{ kind, text }`. Kind `text` is what is still to be placed, and `other` what has no field. */
 export const readLine = (line) =>

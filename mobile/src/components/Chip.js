@@ -3,8 +3,8 @@ import { Chip as PaperChip } from 'react-native-paper';
 import { makeStyles } from '#theme/index.js';
 import { announcePressed } from './pressedState';
 
-const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
-  chip: { borderRadius: radius.control, borderColor: colors.border, maxWidth: '100%' },
+const useStyles = makeStyles(({ colors, isDark, radius, size, space, type }) => ({
+  chip: { borderRadius: radius.control, borderColor: isDark ? colors.outline : colors.border, maxWidth: '100%' },
   selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
   // Paper's touch area is as tall as its text and margins.
   text: { marginVertical: (size.touch - type.body.lineHeight) / 2, minWidth: size.smallIcon, textAlign: 'center', flexShrink: 1 },

@@ -29,7 +29,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     paddingVertical: space.lg,
   },
   tall: { flex: 1, maxHeight: size.content },
-  title: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  title: { paddingHorizontal: space.lg, marginBottom: space.sm },
   body: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.md },
   actions: { justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingTop: space.sm },
 }));

@@ -59,13 +59,14 @@ function Stage({ state: { routes, index }, descriptors }) {
   );
 }
 
-const LEAVES_THE_PANE = ['PUSH', 'NAVIGATE', 'GO_BACK'];
+const leavesThePane = ({ type, payload }) =>
+  type === 'GO_BACK' || (['PUSH', 'NAVIGATE'].includes(type) && (opensBeside(payload) || payload.pop));
 
-/** What the main screen opens takes the place of the records beside it. */
+/** A record that the main screen opens takes the place of those beside it. */
 const closingThePane = (router) => ({
   getStateForAction(state, action, options) {
     const main = mainIndexOf(state.routes, Dimensions.get('window').width);
-    const isFromMain = LEAVES_THE_PANE.includes(action.type) && action.source === state.routes[main].key;
+    const isFromMain = leavesThePane(action) && action.source === state.routes[main].key;
     const start = isFromMain ? { ...state, index: main, routes: state.routes.slice(0, main + 1) } : state;
     return router.getStateForAction(start, action, options);
   },

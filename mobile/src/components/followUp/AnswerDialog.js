@@ -73,7 +73,12 @@ export function AnswerDialog(props) {
   }
 
   return (
-    <FormDialog form={form} title={`Answer from ${form.title}`} canSave={!errors && !readPrices().errors} onSave={save}>
+    <FormDialog
+      form={form}
+      title={`Answer from ${form.title}`}
+      canSave={(form.hasWords || Boolean(typed.how)) && !errors && !readPrices().errors}
+      onSave={save}
+    >
       <TextField autoFocus multiline label="What they said" error={errors?.discussion} {...form.bindText('discussion')} />
       {seen.action && (
         <Toggle

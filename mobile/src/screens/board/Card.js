@@ -70,7 +70,11 @@ export const Card = memo(function Card({ card, today, measures, isSelected, isLi
         face
       )}
       {isSelected === undefined ? (
-        <MenuButton contact={card.contact} onPress={() => actions.open({ kind: 'menu', ids: [card.id] })} />
+        <MenuButton
+          contact={card.contact}
+          hasLabel={!measures.isTight || card.column !== card.contact.followUpState}
+          onPress={() => actions.open({ kind: 'menu', ids: [card.id] })}
+        />
       ) : (
         <SelectionMark isSelected={isSelected} />
       )}

@@ -27,6 +27,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     paddingVertical: space.xxs,
     borderRadius: radius.pill,
   },
+  bare: { paddingLeft: space.xxs },
   foot: {
     flexDirection: 'row',
     paddingRight: space.xs,
@@ -41,17 +42,19 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   accent: { color: colors.primary },
 }));
 
-/** The state chip, which opens the card's menu. */
-export function MenuButton({ contact, onPress }) {
+/** The state chip, which opens the card's menu. In a narrow column, whose heading names the state, it leaves the room to the name. */
+export function MenuButton({ contact, hasLabel, onPress }) {
   const styles = useStyles();
   const { colors, size } = useTheme();
   const { label, tone } = describeState(contact.followUpState);
   return (
     <Touchable aria-label={`Move or reach ${contact.name}, now ${label}`} style={styles.corner} onPress={onPress}>
-      <Box style={[styles.state, { backgroundColor: colors.tones[tone].fill }]}>
-        <Text variant="tab" tone={tone} maxFontSizeMultiplier={board.tightTextScale}>
-          {label}
-        </Text>
+      <Box style={[styles.state, !hasLabel && styles.bare, { backgroundColor: colors.tones[tone].fill }]}>
+        {hasLabel && (
+          <Text variant="tab" tone={tone} maxFontSizeMultiplier={board.tightTextScale}>
+            {label}
+          </Text>
+        )}
         <Icon name="dots-vertical" size={size.smallIcon} color={colors.tones[tone].text} />
       </Box>
     </Touchable>

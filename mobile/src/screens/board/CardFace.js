@@ -16,6 +16,7 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
   face: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xxs },
   // The corner button lies over the end of the first line.
   name: { marginRight: size.touch * 2 },
+  tightName: { marginRight: size.icon },
   // Three lines of equal height. A long company takes two, and whole lines drop out below.
   facts: { overflow: 'hidden' },
   line: { flexShrink: 0, lineHeight: type.body.lineHeight },
@@ -87,7 +88,7 @@ export function CardFace({ words: { name, company, product, place, standing, tag
   const styles = useStyles();
   return (
     <Box style={[styles.face, { height: measures.body }]}>
-      <Text variant="title" numberOfLines={1} style={styles.name}>
+      <Text variant="title" numberOfLines={1} style={measures.isTight ? styles.tightName : styles.name}>
         {name}
       </Text>
       <Box style={[styles.facts, { height: measures.facts }]}>

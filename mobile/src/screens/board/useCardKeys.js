@@ -23,13 +23,16 @@ export function useCardKeys({ isOn, lanes, view, reveal, selected, actions, besi
     cursor.current = { ...cursor.current, ...place, id: place && id, isActive: true };
     if (!place || !isOn) return undefined;
     reveal(place);
-    if (besideId && besideId !== id && !selected) actions.press(place.card);
+    if (besideId && besideId !== id) actions.show(id);
     return focusOn(cardElementId(id));
   });
 
+  /** With no card in focus, the keys mean the contact who is open beside the board. */
+  const meant = () => (besideId && !cursor.current.isActive ? { id: besideId, isActive: true } : cursor.current);
+
   /** Does what the key says, and resolves with the card that is then to have the focus. */
   const act = useLatest(async (name) => {
-    const { id, isActive } = cursor.current;
+    const { id, isActive } = meant();
     const place = locate(lanes, id);
     if (name === UNDO) return (await actions.undo())[0] ?? id;
     if (name in STEPS) {
@@ -54,7 +57,7 @@ export function useCardKeys({ isOn, lanes, view, reveal, selected, actions, besi
     if (!isOn) return;
     const id = await act(name);
     await nextFrame();
-    if (cursor.current.isActive || name in STEPS) await focus(id);
+    if (meant().isActive || name in STEPS) await focus(id);
   });
 
   const takeTurn = useLatest((name) => {
@@ -63,10 +66,12 @@ export function useCardKeys({ isOn, lanes, view, reveal, selected, actions, besi
     queue.last = queue.last.then(() => run(name)).finally(() => queue.waiting--);
   });
 
-  const onKey = useLatest((name, { isTyping, isSearching, isRepeat }) => {
+  const onKey = useLatest((name, { isTyping: isInField, isSearching, isRepeat }) => {
+    // Down has left the search box, though the focus has yet to follow.
+    const isTyping = isInField && !(isSearching && turns.current.waiting > 0);
     const isStep = name in STEPS && (!isTyping || (isSearching && name === 'ArrowDown'));
     const isCommand =
-      (name in COMMANDS || name in MOVES || name === UNDO) && (cursor.current.isActive || turns.current.waiting > 0) && !isTyping;
+      (name in COMMANDS || name in MOVES || name === UNDO) && (meant().isActive || turns.current.waiting > 0) && !isTyping;
     if (!isStep && !isCommand) return false;
     // Keys wait their turn, so that fast typing acts on one card after another. A key that is held down only steps.
     if (!isRepeat) takeTurn(name);

@@ -31,10 +31,11 @@ export function useCardWork(shown, view, isPartial = false) {
   useEffect(() => void (isInView || release()), [isInView, release]);
 
   const [toggle, selectLane] = [useLatest(selection.toggle), useLatest((lane) => isPartial || selection.selectLane(lane))];
+  const show = useLatest((id) => navigation.navigate('ContactDetail', { id }));
   const press = useLatest((card, { shiftKey, ctrlKey, metaKey } = {}) => {
     if (shiftKey) selection.extendTo(card);
     else if (selection.selected || ctrlKey || metaKey) selection.toggle(card);
-    else navigation.navigate('ContactDetail', { id: card.id });
+    else show(card.id);
   });
 
   /** What was done to selected cards ends the selection. */
@@ -57,6 +58,7 @@ export function useCardWork(shown, view, isPartial = false) {
     return {
       ...followUp,
       press,
+      show,
       toggle,
       selectLane,
       hold,
@@ -74,8 +76,9 @@ export function useCardWork(shown, view, isPartial = false) {
       finishAll: (ids) => settle(ids, dispatch(finishActions(nextActionsOf(ids)))),
       write: (ids) => settle(ids, followUp.write(ids)),
     };
-  }, [dispatch, followUp, hold, press, release, selectLane, settle, store, toggle, undo]);
+  }, [dispatch, followUp, hold, press, release, selectLane, settle, show, store, toggle, undo]);
 
   const besideId = beside?.name === 'ContactDetail' ? beside.params.id : undefined;
-  return { lanes, selection, dialog, actions, besideId, takesKeys: isInView && !dialog && !hasDialog };
+  const isFormBeside = Boolean(beside?.name.endsWith('Edit'));
+  return { lanes, selection, dialog, actions, besideId, takesKeys: isInView && !dialog && !hasDialog && !isFormBeside };
 }

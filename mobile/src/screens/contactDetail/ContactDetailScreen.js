@@ -14,6 +14,7 @@ import { WebsiteRow } from '#components/records/WebsiteRow.js';
 import { Detail, Page, Section } from '#components/Page.js';
 import { StoredRecordCard } from '#components/records/StoredRecordCard.js';
 import { SyncNotice } from '#components/sync/SyncNotice.js';
+import { TapShield } from '#components/TapShield.js';
 import { Text } from '#components/Text.js';
 import { formatDayOf, formatInstant } from '#words/format.js';
 import { useRecordHeader } from '#components/records/useRecordHeader.js';
@@ -80,6 +81,7 @@ export function ContactDetailScreen({ route: { params } }) {
     <>
       {card ? <ContactPage card={card} followUp={followUp} /> : <MissingRecord noun="contact" />}
       <FollowUpDialog dialog={dialog} onOpen={followUp.open} />
+      <TapShield />
     </>
   );
 }

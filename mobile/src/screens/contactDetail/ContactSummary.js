@@ -4,7 +4,8 @@ import { choicesOf } from '#common/records/reading.js';
 import { Badge } from '#components/Badge.js';
 import { Button } from '#components/Button.js';
 import { Section } from '#components/Page.js';
-import { Fill, Row } from '#components/Row.js';
+import { Box } from '#components/primitives/elements';
+import { Row } from '#components/Row.js';
 import { SelectField } from '#components/fields/SelectField';
 import { Text } from '#components/Text.js';
 import { describeLastContact } from '#words/followUpWords.js';
@@ -15,8 +16,8 @@ import { selectToday } from '#store/session/calendar.js';
 import { moveContacts } from '#store/commands/followUps.js';
 import { makeStyles } from '#theme/index.js';
 
-const useStyles = makeStyles(({ size }) => ({
-  top: { alignItems: 'flex-start' },
+const useStyles = makeStyles(({ size, space }) => ({
+  who: { gap: space.xxs },
   controls: { alignItems: 'flex-end' },
   half: { flexGrow: 1, flexBasis: size.halfField },
   grows: { flexGrow: 1 },
@@ -35,23 +36,19 @@ export function ContactSummary({ card, followUp }) {
   const secondary = { mode: 'contained-tonal', style: styles.grows };
   return (
     <Section>
-      <Row style={styles.top}>
-        <Fill>
-          <Text selectable variant="heading">
-            {contact.name}
-          </Text>
-          {position ? <Text selectable>{position}</Text> : null}
-          <Text tone="subtle">{describeLastContact(card, today)}</Text>
-        </Fill>
+      <Box style={styles.who}>
+        <Text selectable variant="heading">
+          {contact.name}
+        </Text>
+        {position ? <Text selectable>{position}</Text> : null}
+        <Text tone="subtle">{describeLastContact(card, today)}</Text>
+      </Box>
+      <Row wraps>
         <Badge {...describeState(contact.followUpState)} />
+        {contact.tags.map((tag, index) => (
+          <Badge key={index} icon="tag-outline" label={tag} />
+        ))}
       </Row>
-      {contact.tags.length > 0 && (
-        <Row wraps>
-          {contact.tags.map((tag, index) => (
-            <Badge key={index} icon="tag-outline" label={tag} />
-          ))}
-        </Row>
-      )}
       <Row wraps style={styles.controls}>
         <SelectField
           label="Follow-up state"

@@ -57,7 +57,7 @@ export function PersonSection({ form, known, isAtBooth, takesFocus }) {
           name="contact.name"
           next={isAtBooth ? 'contact.role' : 'contact.company'}
           autoFocus={takesFocus}
-          placeholder={isAtBooth ? `At ${boothCompany}` : undefined}
+          placeholder={isAtBooth ? `Who at ${boothCompany}?` : undefined}
           {...PROPER_NAME}
         />
       )}

@@ -1,5 +1,5 @@
 // The contact form edits a person and their latest meeting together. A new person may turn out to be known already.
-import { latestMeeting } from '#common/followUps/rules.js';
+import { latestMeeting, wasMet } from '#common/followUps/rules.js';
 import { boothOfMeeting } from '#common/records/booths.js';
 import { withNotes } from '#common/records/combine.js';
 import { changing, linkEdit, removing } from '#common/records/edits.js';
@@ -103,10 +103,12 @@ function storedContactEdits(state, typed, contact, meeting) {
   // This form has no field for the meeting's show, though a draft from 1.0.1 may hold one.
   const { exhibitionId: drafted, place, ...said } = meeting?.fields ?? {};
   const written = meeting?.original && drafted ? { ...meeting, fields: said } : meeting;
+  // A meeting that is written up later took place when they were captured. An action alone is no meeting.
+  const firstMeeting = { ...booth, ...(!isMoved && { createdAt: stored.createdAt }) };
   return [
     { ...contact, fields: { ...company, ...contact.fields } },
     ...moves,
-    ...(written ? meetingEdits(records, written, written.original ? {} : booth) : []),
+    ...(written ? meetingEdits(records, written, written.original || !wasMet(written.fields) ? {} : firstMeeting) : []),
   ];
 }
 

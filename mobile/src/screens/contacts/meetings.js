@@ -37,6 +37,6 @@ function storedMeetingEdits(edit) {
 export function meetingEdits(records, edit, fields) {
   const typed = { ...edit.fields, ...fields };
   if (!edit.original) return isBlank(typed) ? [] : [{ ...edit, fields: { ...typed, place: typedPlace(records, typed) } }];
-  const isMoved = 'exhibitionId' in typed || 'exhibitorId' in typed;
+  const isMoved = ['exhibitionId', 'exhibitorId', 'createdAt'].some((name) => name in typed);
   return storedMeetingEdits({ ...edit, fields: isMoved ? placingEdit(records, edit.original, typed).fields : typed });
 }

@@ -14,7 +14,7 @@ export function DuplicatesScreen() {
 
   const renderPair = ({ entity, pair, shared, isSure }) => (
     <Section
-      title={`${isSure ? 'Same' : 'Only the same'} ${shared}`}
+      title={`Same ${shared}${isSure ? '' : ', but may be another'}`}
       action={<Button mode="text" icon="call-merge" label="Merge" onPress={() => setMerging({ entity, pair })} />}
     >
       {pair.map((record, index) => (

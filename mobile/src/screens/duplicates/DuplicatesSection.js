@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '#components/Button.js';
 import { Section } from '#components/Page.js';
+import { Row } from '#components/Row.js';
 import { Text } from '#components/Text.js';
 
 export function DuplicatesSection() {
@@ -8,7 +9,9 @@ export function DuplicatesSection() {
   return (
     <Section title="Duplicates">
       <Text tone="subtle">Contacts and exhibitors that seem to have been captured twice.</Text>
-      <Button mode="outlined" icon="call-merge" label="Find duplicates" onPress={() => navigation.push('Duplicates')} />
+      <Row>
+        <Button mode="contained-tonal" icon="call-merge" label="Find duplicates" onPress={() => navigation.push('Duplicates')} />
+      </Row>
     </Section>
   );
 }

@@ -49,8 +49,8 @@ function FullName({ exhibition }) {
       <Text variant="strong" numberOfLines={3} style={styles.text}>
         {exhibition.name}
       </Text>
-      <Text variant="caption" tone="subtle" numberOfLines={2} style={styles.text}>
-        {joinParts(exhibition.venue, ...describeRecord('exhibition', exhibition).lines)}
+      <Text variant="caption" tone="subtle" numberOfLines={1} style={styles.text}>
+        {joinParts(...[...describeRecord('exhibition', exhibition).lines].reverse(), exhibition.venue)}
       </Text>
     </View>
   );

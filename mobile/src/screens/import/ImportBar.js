@@ -55,7 +55,7 @@ export function ImportBar({ preview, isBusy, isSaving, setSaving, onCancelReadin
           {!preview && <Button mode="text" label="Cancel" onPress={onCancelReading} />}
           {preview && !isSaving && (
             <Button
-              label={saved ? `Import ${saved}` : 'Nothing to import'}
+              label={saved ? `Import ${saved}` : preview.needsShow ? 'Choose an exhibition' : 'Nothing to import'}
               loading={isBusy}
               disabled={isBusy || !saved || !isDownloaded || Boolean(preview.exceeds)}
               style={styles.button}

@@ -31,7 +31,7 @@ export function ImportPreview({ input, start, onChangeInput, onImported }) {
         />
         {preview?.choices && <TargetSection preview={preview} chosen={chosen} choose={choose} />}
         {!preview?.isHeaderKnown && columns}
-        {preview && <OutcomeSection preview={preview} />}
+        {preview && !preview.needsShow && <OutcomeSection preview={preview} />}
         {preview?.isHeaderKnown && columns}
       </Page>
       {!error && <ImportBar {...{ preview, isBusy, isSaving, setSaving, onImported }} onCancelReading={onChangeInput} />}

@@ -1,35 +1,28 @@
 import { ChipStrip } from '#components/Chip.js';
-import { Box } from '#components/primitives/elements';
 import { Fill, Row } from '#components/Row.js';
 import { makeStyles } from '#theme/index.js';
 
-const useStyles = makeStyles(({ size, space }) => ({
+const useStyles = makeStyles(({ space }) => ({
   overTable: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   row: { gap: 0 },
-  // The buttons' own margins keep the rows apart.
-  actions: { gap: 0, marginHorizontal: -space.md, marginBottom: -space.sm },
-  end: { alignItems: 'flex-end', minWidth: size.touch },
 }));
 
-/** A list's `chips`, `actions` and `share` button. On a phone the actions go under the chips. */
+/** A list's `chips`, `actions` and `share` button. On a phone the actions follow the chips in their strip. */
 export function Toolbar({ chips, actions, share, isTable }) {
   const styles = useStyles();
-  const hasSecondRow = !isTable && Boolean(actions);
-  return (
-    <Box style={isTable && styles.overTable}>
-      {(isTable || chips) && (
-        <Row style={styles.row}>
-          <Fill>{chips && <ChipStrip>{chips}</ChipStrip>}</Fill>
-          {!hasSecondRow && actions}
-          {!hasSecondRow && share}
-        </Row>
-      )}
-      {hasSecondRow && (
-        <Row wraps style={styles.actions}>
+  const strip = isTable
+    ? chips
+    : (chips || actions) && (
+        <>
+          {chips}
           {actions}
-          <Fill style={styles.end}>{share}</Fill>
-        </Row>
-      )}
-    </Box>
+        </>
+      );
+  return (
+    <Row style={[styles.row, isTable && styles.overTable]}>
+      <Fill>{strip && <ChipStrip>{strip}</ChipStrip>}</Fill>
+      {isTable && actions}
+      {share}
+    </Row>
   );
 }

@@ -1,11 +1,12 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, useTheme } from '#theme/index.js';
 
 const useStyles = makeStyles(({ radius }) => ({ frame: { alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' } }));
 
 export function CardCode({ payload }) {
   const styles = useStyles();
-  const { colors, size } = useTheme();
+  const { colors, size, space } = useTheme();
+  const room = useWindowDimensions().width - 4 * space.lg;
   // Required here, so that the QR and SVG libraries cost nothing at start-up.
   const { default: QRCode } = require('react-native-qrcode-svg');
   return (
@@ -14,7 +15,7 @@ export function CardCode({ payload }) {
       <QRCode
         value={payload}
         ecl="L"
-        size={size.qrCode}
+        size={Math.min(size.qrCode, room)}
         quietZone={size.qrMargin}
         color={colors.qr.ink}
         backgroundColor={colors.qr.paper}

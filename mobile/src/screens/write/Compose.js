@@ -4,12 +4,21 @@ import { LIMITS } from '#common/limits.js';
 import { Button } from '#components/Button.js';
 import { TextField } from '#components/fields/Field.js';
 import { ChoiceChips } from '#components/followUp/ChoiceChips.js';
+import { Notice } from '#components/Notice.js';
 import { Section } from '#components/Page.js';
 import { Row } from '#components/Row.js';
 import { Text } from '#components/Text.js';
 import { newId } from '#services/ids.js';
 import { handOver } from '#store/commands/reach.js';
-import { selectMessage, selectRoutes, selectTemplates, usualTemplateKey } from '#store/commands/write.js';
+import {
+  actionToClose,
+  readClock,
+  selectMessage,
+  selectOwnName,
+  selectRoutes,
+  selectTemplates,
+  usualTemplateKey,
+} from '#store/commands/write.js';
 import { selectWhereabouts } from '#store/indexes/contactFacts.js';
 import { showError } from '#store/session/feedback.js';
 import { CHANNELS } from './channels.js';
@@ -33,19 +42,14 @@ const routeOptions = (routes) =>
   });
 
 /** The message for one person, to be changed and handed to another app. */
-export function Compose({
-  card: { id, contact, meetings, action },
-  writing: { run, change, changeAtOnce, skip },
-  heading,
-  children,
-}) {
+export function Compose({ card, writing: { run, change, changeAtOnce, skip }, heading, children }) {
+  const { id, contact } = card;
+  const isSigned = Boolean(useSelector(selectOwnName));
   const [store, dispatch, navigation] = [useStore(), useDispatch(), useNavigation()];
   const templates = useSelector(selectTemplates);
   const byKey = (wanted) => templates.find(({ key }) => key === wanted);
   const template =
-    byKey(run.templateKey) ??
-    templates.find(({ key }) => run.typed[`${id}/${key}`]) ??
-    byKey(usualTemplateKey({ contact, meetings }));
+    byKey(run.templateKey) ?? templates.find(({ key }) => run.typed[`${id}/${key}`]) ?? byKey(usualTemplateKey(card));
   const filled = useSelector((state) => selectMessage(state, contact, template), shallowEqual);
   const company = useSelector((state) => selectWhereabouts(state, contact).company);
   const [routes, route] = chooseRoute(selectRoutes(store.getState(), contact), run.via);
@@ -56,7 +60,15 @@ export function Compose({
   const type = (name) => (text) => change({ typed: { ...run.typed, [typedKey]: { ...run.typed[typedKey], [name]: text } } });
 
   async function open() {
-    const opened = { id, ...route, ...message, action, isClosing: true, isChasing: true };
+    const opened = {
+      id,
+      ...route,
+      ...message,
+      at: dispatch(readClock()),
+      action: actionToClose(card),
+      isClosing: true,
+      isChasing: true,
+    };
     const entryIds = { ...run.entryIds, [id]: newId() };
     // Stored first, since the system may end this app while the other is in front.
     changeAtOnce({ opened, entryIds });
@@ -73,6 +85,11 @@ export function Compose({
       other={run.ids.length > 1 && { label: 'Skip', onPress: skip }}
     >
       {heading}
+      {!isSigned && (
+        <Notice tone="warning" message="Your name is not on My Card yet, so this is unsigned.">
+          <Button mode="text" label="Add my name" onPress={() => navigation.navigate('MyCardTab')} />
+        </Notice>
+      )}
       <Section title={`To ${contact.name}`}>
         <Text tone="subtle">
           {[company, route.address ?? (routes.length === 1 && 'No email, phone or handle yet')].filter(Boolean).join('\n')}

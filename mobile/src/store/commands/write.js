@@ -1,7 +1,8 @@
 // Writing to one contact, or to several in turn. The `run` is a draft, so it survives a restart.
-import { addDays } from '#common/days.js';
+import { addDays, localDay } from '#common/days.js';
 import { lastContacted } from '#common/followUps/history.js';
 import { routesTo } from '#common/followUps/links.js';
+import { openActions } from '#common/followUps/rules.js';
 import { fillTemplate, listTemplates } from '#common/followUps/templates.js';
 import { CHASE } from '#common/followUps/wordings.js';
 import { namesOf } from '#words/followUpWords.js';
@@ -10,7 +11,6 @@ import { newId } from '#services/ids.js';
 import { selectProductsOf, selectWhereabouts } from '../indexes/contactFacts.js';
 import { selectOwnCard } from '../records/ownCard.js';
 import { derive, selectAll } from '../records/selectors.js';
-import { selectToday } from '../session/calendar.js';
 import { showError } from '../session/feedback.js';
 import { noteExchange } from './followUps.js';
 import { keepDraft } from './save.js';
@@ -26,6 +26,16 @@ function describeProduct(product) {
   return `- ${product.name}${terms && ` (${terms})`}`;
 }
 
+const LEAST_INTEREST = 3;
+
+/** Those rated low are left out, if there are others. */
+function wanted(products) {
+  const liked = products.filter(({ interest }) => interest >= LEAST_INTEREST);
+  return liked.length ? liked : products;
+}
+
+export const selectOwnName = (state) => selectOwnCard(state).values.name || state.session.user.displayName;
+
 /** The `{ subject, body }` that a template makes for a contact. */
 export function selectMessage(state, contact, { subject, body }) {
   const { booth, show, company } = selectWhereabouts(state, contact);
@@ -35,15 +45,31 @@ export function selectMessage(state, contact, { subject, body }) {
     company,
     show: show?.name,
     booth: formatStand(booth),
-    products: selectProductsOf(state, contact).map(describeProduct).join('\n'),
-    'my name': own.name || state.session.user.displayName,
+    products: wanted(selectProductsOf(state, contact)).map(describeProduct).join('\n'),
+    'my name': selectOwnName(state),
     'my company': own.company,
   };
   return { subject: fillTemplate(subject ?? '', values).replace(/\s+/g, ' '), body: fillTemplate(body ?? '', values) };
 }
 
-/** A first message asks for a quote, and a later one chases. */
-export const usualTemplateKey = ({ contact, meetings }) => (lastContacted(contact, meetings) ? 'chase' : 'quote');
+const TEMPLATE_FOR = { [CHASE]: 'chase', 'Ask for a quote': 'quote', 'Request samples': 'samples' };
+
+/** The open action that a message does: one that asks for a message, or else the next. */
+export const actionToClose = ({ meetings, action }) =>
+  openActions(meetings).find(({ nextAction }) => Object.hasOwn(TEMPLATE_FOR, nextAction)) ?? action;
+
+/** The one that the open action asks for. Otherwise a first message asks for a quote, and a later one chases. */
+export function usualTemplateKey(card) {
+  const words = actionToClose(card)?.nextAction;
+  if (Object.hasOwn(TEMPLATE_FOR, words)) return TEMPLATE_FOR[words];
+  return lastContacted(card.contact, card.meetings) ? 'chase' : 'quote';
+}
+
+/** Now, by the account's corrected clock. */
+export const readClock =
+  () =>
+  (_dispatch, _getState, { account }) =>
+    new Date(account.now()).toISOString();
 
 export const runKey = (to) => `write/${to}`;
 
@@ -84,15 +110,19 @@ export const stillToWrite = ({ contact, meeting }, { ids, skipped, entryIds }) =
 
 /** Logs the message that the run has `opened`, closes the action that was open then, and plans the chase. */
 export const logSent =
-  ({ entryIds, opened: { id, channel, subject, body, action, isClosing, isChasing } }, options) =>
-  (dispatch, getState) => {
+  ({ entryIds, opened: { id, at, channel, subject, body, action, isClosing, isChasing } }, options) =>
+  (dispatch) => {
     const isMail = channel === 'mail';
     const exchange = {
       id,
       entryId: entryIds[id],
-      said: { how: isMail ? 'email' : 'message', discussion: [isMail && subject, body].filter(Boolean).join('\n\n') || null },
+      said: {
+        contactedAt: at,
+        how: isMail ? 'email' : 'message',
+        discussion: [isMail && subject, body].filter(Boolean).join('\n\n') || null,
+      },
       closes: isClosing && action,
-      next: isChasing && { nextAction: CHASE, nextActionDue: addDays(selectToday(getState()), CHASE_AFTER_DAYS) },
+      next: isChasing && { nextAction: CHASE, nextActionDue: addDays(localDay(new Date(at)), CHASE_AFTER_DAYS) },
       describe: (who) => `Message to ${who} logged`,
     };
     return dispatch(noteExchange(exchange, options));

@@ -18,7 +18,7 @@ export const feedbackSlice = createSlice({
       reducer: (_state, { payload }) => payload,
     },
     dismissToast: () => null,
-    withdrawOffer: (state) => (state?.offers.some(({ opensDialog }) => opensDialog) ? null : state),
+    withdrawOffer: (state) => (state?.offers.some(({ opensDialog }) => opensDialog) ? { ...state, offers: [] } : state),
   },
   extraReducers: (builder) => builder.addCase(accountClosed, () => null),
 });
