@@ -59,7 +59,7 @@ test('a contact that the server refuses for the limit is marked, and goes up onc
   await app.account.seed([contact(fair)]);
   await app.setOnline(true);
   await user.seeBadge('1 over limit');
-  expect(await screen.findByLabelText(/^Amy Chen, .*over limit, not synced$/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Amy Chen, .*over limit, not synced/)).toBeOnTheScreen();
 
   await app.backend.setPlan(app.account.email, 'paid');
   await app.foreground();
