@@ -157,3 +157,34 @@ it(
     );
   }),
 );
+
+it(
+  'keeps an Undo whose first save had arrived with no answer',
+  story(async ({ phone, laptop, time, backend, sharedContact, syncAll }) => {
+    const id = await sharedContact();
+    const undo = await phone.edit('contact', id, { followUpState: 'Won' });
+    backend.failNext('lost_answer');
+    await phone.engine.syncNow();
+    await laptop.sync();
+    await laptop.edit('contact', id, { notes: 'second' });
+    await time.advance(1000);
+    await phone.account.save(undo);
+    await syncAll(laptop, phone);
+    assert.deepEqual([laptop.get(id).followUpState, laptop.notesInReview()], ['New', ['second']]);
+  }),
+);
+
+it(
+  'takes no tag for removed that an open form had from an edit which then lost',
+  story(async (scene) => {
+    const { phone, syncAll } = scene;
+    const id = await scene.sharedContact();
+    await editApart(scene, 'contact', id, { tags: ['LED'] }, { tags: ['OEM'] });
+    const opened = phone.get(id);
+    await syncAll();
+    await phone.remove('replacedVersion', phone.review()[0].id);
+    await phone.edit('contact', id, { tags: ['LED', 'CE'] }, opened);
+    await combineFirst(phone);
+    assert.deepEqual(phone.get(id).tags, ['LED', 'CE', 'OEM']);
+  }),
+);

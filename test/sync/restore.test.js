@@ -143,3 +143,34 @@ it(
     assert.deepEqual([laptop.get(id).notes, laptop.notesInReview()], ['later', ['earlier']]);
   }),
 );
+
+it(
+  'puts nothing in Review when a device that was behind heals a second restore',
+  story(async ({ phone, laptop, backend, sharedContact, syncAll }) => {
+    const id = await sharedContact();
+    const backup = await backend.snapshot();
+    await sharedContact();
+    await backend.restore(backup);
+    await editAndSync(phone, id, 'second');
+    await laptop.sync();
+    await backend.restore(backup);
+    await syncAll(laptop, phone);
+    assert.deepEqual([phone.get(id).notes, phone.review()], ['second', []]);
+  }),
+);
+
+it(
+  'does not redo a move that was taken back after the phone’s backup',
+  story(async ({ phone, laptop, time, sharedContact, syncAll }) => {
+    const id = await sharedContact();
+    await phone.edit('contact', id, { followUpState: 'Won' });
+    const backup = phone.backUp();
+    await time.advance(1000);
+    await phone.edit('contact', id, { followUpState: 'New', lastContactedAt: '2027-04-16T09:00:00.000Z' });
+    await phone.sync();
+    phone.restore(backup);
+    await phone.launch();
+    await syncAll();
+    assert.equal(laptop.get(id).followUpState, 'New');
+  }),
+);

@@ -24,12 +24,10 @@ export const storeAnswer = (account, batch, answer, receivedAt) =>
   account.connection.write(async (sql) => {
     const { results = [], records, card, plan, cursor, hasMore, serverTime } = answer;
     await settle(sql, account, batch, answer);
-    await adoptRecords(sql, account, records, { inOrder: true });
-    await adoptRecords(
-      sql,
-      account,
-      results.flatMap(({ record }) => record ?? []),
-    );
+    const standing = (wanted) => results.flatMap(({ status, record }) => (status === wanted && record) || []);
+    // What beat a change is taken only once that is acknowledged, and so after its Review entry.
+    await adoptRecords(sql, account, [...records, ...standing('superseded')], { inOrder: true });
+    await adoptRecords(sql, account, standing('applied'));
     if (card) await adoptCard(sql, account, card);
     await account.update(sql, {
       ...(plan !== account.user.plan && { user: { ...account.user, plan } }),

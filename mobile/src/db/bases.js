@@ -16,7 +16,7 @@ export function noteBasesNeeded(account, batch, results) {
   }
 }
 
-/** Adds `before` to the changes that were asked about. It is null for one that an earlier release queued. */
+/** Adds `before` to the changes that were asked about. It is null where that was forgotten, or release 1.0 queued it. */
 export async function withBases(sql, account, changes) {
   const asked = askedOf.get(account);
   const wanted = asked?.size ? changes.filter((change) => !change.deleted && asked.has(keyOf(change))) : [];
@@ -28,3 +28,10 @@ export async function withBases(sql, account, changes) {
     return base === undefined ? change : { ...change, before: base && toBefore(base, change.payload) };
   });
 }
+
+export const forgetBases = (sql, account, changes) =>
+  sql.run(
+    `UPDATE records SET base_payload = NULL WHERE rowid IN (SELECT r.rowid FROM ${LISTED_RECORDS})`,
+    keyList(changes),
+    account.id,
+  );

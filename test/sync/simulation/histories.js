@@ -59,6 +59,11 @@ export function createHistories() {
         if (histories.has(row.id)) versionsLike(histories.get(row.id), contentOf(row)).at(-1)?.holders.add(phone);
     },
 
+    /** What a phone heals a server with may have reached it after the restore, in an answer from before. */
+    recordHealing(phone, { entityId, payload = null }) {
+      if (histories.has(entityId)) doubtSkipped(phone, histories.get(entityId), payload);
+    },
+
     /** Takes the server's rows and the phones once the server, or the `restored` phone, is back at its backup. */
     recordRestore(serverRows, phones, restored) {
       const disks = phones.map((phone) => ({ phone, rows: phone.rows(), pendingIds: phone.pending().map(({ id }) => id) }));

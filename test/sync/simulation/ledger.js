@@ -20,10 +20,13 @@ export function createLedger() {
       const { phone, saw, undoes } = save;
       const named = changes.filter(({ after }) => save.edits.some(({ id }) => id === after.id));
       const brought = named.flatMap(({ before, after }) => without(wordsOfRow(after), wordsOfRow(before)));
+      // An edit and its Undo come to nothing, so together they dispute no delete.
+      const isEditUndone = undoes && named.every(({ before }) => before && !before.deleted);
       for (const word of brought) {
         if (removals.has(word)) carried.set(phone, [...(carried.get(phone) ?? []), word]);
         // A word that is back must be given up anew. Only what another device did to it meanwhile still counts.
-        const stillCounts = (removal) => removal.save !== undoes && !removal.isDelete;
+        const stillCounts = (removal) =>
+          removal.save !== undoes && (!removal.isDelete || (isEditUndone && removal.save.phone !== phone));
         removals.set(word, removals.get(word)?.filter(stillCounts) ?? []);
       }
       for (const { before, after } of named) {

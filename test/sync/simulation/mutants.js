@@ -1,7 +1,7 @@
 // Shows that the simulation can fail: breaks each rule in turn, and fails unless a schedule catches it.
+// A rule that schedules seldom or never put to the test names its catcher: a file of stories, and words from one's title.
 import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { register } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 const MOST_SCHEDULES = 5000;
@@ -11,9 +11,15 @@ const DELETES = 'common/review/deletes.js';
 const COMBINING = 'common/review/replacedEdits.js';
 
 const MUTANTS = [
-  ['a repeat writes nothing', RULES, 'seq <= stored?.settled[deviceId]', 'false'],
+  ['a repeat writes nothing', RULES, 'seq <= stored?.settled[deviceId]', 'false', ['conflicts', 'arrives twice']],
   ['an edit of the stored version is no conflict', RULES, 'change.base === stored.stamp && !isBaseInDoubt(change)', 'false'],
-  ['a device does not conflict with itself', RULES, 'deviceId && stored.writer === deviceId &&', 'false &&'],
+  [
+    'a device does not conflict with itself',
+    RULES,
+    'deviceId && stored.writer === deviceId &&',
+    'false &&',
+    ['conflicts', 'was in flight'],
+  ],
   ['the loser is kept', RULES, 'outcome.loser &&', 'undefined &&'],
   ['a stamp always rises', RULES, 'Math.max(mine.stamp, stored.stamp + 1)', 'mine.stamp'],
   ['a result carries the standing record', RULES, 'holdsWhatWasSent ?', 'true ?'],
@@ -29,7 +35,13 @@ const MUTANTS = [
     'payload && lineage?.includes(fingerprint(payload))',
     'false',
   ],
-  ['a reused number is sent again', 'mobile/src/db/restore/renumber.js', 'results[index].lastSeq', 'false'],
+  [
+    'a reused number is sent again',
+    'mobile/src/db/restore/renumber.js',
+    'results[index].lastSeq',
+    'false',
+    ['restore', 'ahead after the backup'],
+  ],
   ['a pull leaves a queued edit alone', 'mobile/src/db/adopt.js', 'row.seq !== null', 'false'],
   [
     'an acknowledgement leaves a newer edit queued',
@@ -50,9 +62,16 @@ const MUTANTS = [
     'common/records/applyEdits.js',
     'baseFor(entity, original, found, erased);',
     'original;',
+    ['combining', 'takes no tag for removed'],
   ],
   ['a base that a winner passed by is not shared', CONFLICT, 'change.base >= (stored.forkedAt ?? 0)', 'true'],
-  ['a base from before an arrived save is not shared', CONFLICT, 'stored.lineage.includes(earlierSave)', 'false'],
+  [
+    'a base from before an arrived save is not shared',
+    CONFLICT,
+    'stored.lineage.includes(earlierSave)',
+    'false',
+    ['combining', 'first save had arrived'],
+  ],
   ['only bookkeeping gives way', CONFLICT, 'earlierChanges.length && laterChanges.length', 'false'],
   ['words outlast later bookkeeping', CONFLICT, 'laterChanges.length ? later : earlier', 'later'],
   ['a base is erased once it is acknowledged', 'mobile/src/db/migrations.js', 'SET base_payload = NULL', 'SET deleted = deleted'],
@@ -69,24 +88,55 @@ const MUTANTS = [
   ['a wait brings its news', 'mobile/src/sync/listener.js', 'else onEnd(answer);', ''],
   ['an overtaken wait is dropped', 'mobile/src/sync/listener.js', 'if (wait !== current) return;', ''],
   ['half a download is known as that', 'mobile/src/db/account.js', ' && !row.hasMore', ''],
-].map(([rule, file, from, to]) => ({ rule, file, from, to }));
+  [
+    'a restored phone forgets its bases',
+    'mobile/src/db/restore/renumber.js',
+    'await forgetBases(sql, account, outdated);',
+    '',
+    ['restore', 'does not redo a move'],
+  ],
+  [
+    'a change that lost is accounted for',
+    'mobile/src/db/answers.js',
+    "...standing('superseded')], { inOrder: true });",
+    "], { inOrder: true }); await adoptRecords(sql, account, standing('superseded'));",
+    ['restore', 'heals a second restore'],
+  ],
+].map(([rule, file, from, to, story]) => ({ rule, file, from, to, story }));
+
+/** The code that makes a process load the broken rule, as a module's address. */
+function breaking({ file, from, to }) {
+  const source = readFileSync(new URL(`../../../${file}`, import.meta.url), 'utf8');
+  if (source.split(from).length !== 2) throw new Error(`${file} must hold "${from}" exactly once.`);
+  const settings = JSON.stringify([new URL('mutantHook.js', import.meta.url), { data: { file, from, to } }]);
+  return `data:text/javascript,${encodeURIComponent(`import { register } from 'node:module'; register(...${settings});`)}`;
+}
+
+// Only a check counts, not a crash of the broken code.
+const CHECK_FAILED = 'ERR_ASSERTION';
+
+function catchByStory(mutant) {
+  const [topic, title] = mutant.story;
+  const file = fileURLToPath(new URL(`../${topic}.test.js`, import.meta.url));
+  const { stdout } = spawnSync(process.execPath, ['--import', breaking(mutant), `--test-name-pattern=${title}`, file]);
+  return stdout.includes(CHECK_FAILED) && `Story: ${topic}, "${title}"`;
+}
+
+async function catchBySchedule(mutant) {
+  await import(breaking(mutant));
+  const { runSchedule } = await import('./schedule.js');
+  try {
+    for (let seed = 1; seed <= MOST_SCHEDULES; seed++) await runSchedule(seed);
+  } catch (error) {
+    if (error.cause?.code !== CHECK_FAILED) throw error;
+    return error.message.split('\n')[0];
+  }
+}
 
 async function hunt(mutant) {
-  const source = readFileSync(new URL(`../../../${mutant.file}`, import.meta.url), 'utf8');
-  if (source.split(mutant.from).length !== 2) throw new Error(`${mutant.file} must hold "${mutant.from}" exactly once.`);
-  register('./mutantHook.js', import.meta.url, { data: mutant });
-  const { runSchedule } = await import('./schedule.js');
-  for (let seed = 1; seed <= MOST_SCHEDULES; seed++) {
-    const error = await runSchedule(seed).then(
-      () => null,
-      (failure) => failure,
-    );
-    // Only one of the simulation's own checks counts, not a crash of the broken code.
-    if (error?.cause.code === 'ERR_ASSERTION') return console.log(`Caught: ${mutant.rule}. ${error.message.split('\n')[0]}`);
-    if (error) throw error;
-  }
-  console.log(`NOT CAUGHT in ${MOST_SCHEDULES} schedules: ${mutant.rule}`);
-  process.exitCode = 1;
+  const catcher = await (mutant.story ? catchByStory : catchBySchedule)(mutant);
+  console.log(catcher ? `Caught: ${mutant.rule}. ${catcher}` : `NOT CAUGHT: ${mutant.rule}`);
+  if (!catcher) process.exitCode = 1;
 }
 
 // Each mutant has a process of its own, since a module is loaded only once.

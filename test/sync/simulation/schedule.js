@@ -115,7 +115,7 @@ export async function runSchedule(seed) {
   const steps = [];
   const log = (text) => void steps.push(text);
   const oracles = { ledger: createLedger(), histories: createHistories() };
-  const world = await createWorld(random, log);
+  const world = await createWorld(random, log, oracles.histories.recordHealing);
   const user = createUser({ random, witnesses: Object.values(oracles), log, merges: random.chance(0.25) });
   const actions = createSteps({ world, random, user, oracles, log });
   const sometimes = (share, weight) => (random.chance(share) ? weight : 0);

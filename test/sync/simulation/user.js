@@ -10,6 +10,8 @@ const MANNERS = { atOnce: 12, open: 2, saveOpened: 3, undo: 2.5 };
 // These stay on screen while a sync goes on beneath them.
 const DIALOGS = { edit: 3, remove: 1 };
 
+const isDownloaded = ({ seen, hasMore }) => Boolean(seen) && !hasMore;
+
 /** `witnesses` hear of each save. */
 export function createUser({ random, witnesses, log, merges }) {
   const writers = createWriters(random);
@@ -45,7 +47,7 @@ export function createUser({ random, witnesses, log, merges }) {
     if (manner === 'undo' && undoSteps.get(account)?.length) return undoSteps.get(account).pop();
     if (manner === 'open') return void opened.set(account, writers[random.weighted(DIALOGS)](phone.records()));
     const dialog = manner === 'saveOpened' && opened.get(account);
-    if (!dialog) return writers[random.weighted(weights)](phone.records());
+    if (!dialog) return writers[random.weighted(weights)](phone.records(), isDownloaded(account));
     opened.delete(account);
     return { ...dialog, says: `${dialog.says} from an open dialog` };
   }
@@ -63,8 +65,7 @@ export function createUser({ random, witnesses, log, merges }) {
 
     /** What the app does by itself after a change. Resolves with whether there was anything to do. */
     async followMerges(phone) {
-      const { seen, hasMore } = phone.account;
-      const edits = merges && phone.isRunning && seen && !hasMore ? followMergeEdits(phone.records()) : [];
+      const edits = merges && phone.isRunning && isDownloaded(phone.account) ? followMergeEdits(phone.records()) : [];
       if (edits.length) await commit(phone, { edits, says: 'follows a merge', saw: [], isAutomatic: true });
       return edits.length > 0;
     },

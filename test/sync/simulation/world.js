@@ -22,7 +22,8 @@ async function createTemplate() {
 }
 let sharedTemplate;
 
-export async function createWorld(random, log) {
+/** `onHealing(phone, change)` hears of each version in doubt that a phone sends. */
+export async function createWorld(random, log, onHealing) {
   const template = await (sharedTemplate ??= createTemplate());
   const time = createVirtualTime();
   const backend = await createFakeBackend({ clock: time, random: random.next, from: template.server });
@@ -41,7 +42,12 @@ export async function createWorld(random, log) {
   const network = createNetwork({ random, serve, log });
   const phones = [];
   for (const [name, disk] of Object.entries(template.disks)) {
-    const adapter = network.adapterFor(name);
+    const send = network.adapterFor(name);
+    function adapter(config) {
+      if (config.data?.includes('"lostSince"'))
+        for (const change of JSON.parse(config.data).changes) if (change.lostSince) onHealing(phone, change);
+      return send(config);
+    }
     const phone = await createPhone({ time, adapter, session: template.session, newId: random.id, disk });
     phones.push(Object.assign(phone, { name }));
   }

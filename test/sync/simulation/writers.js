@@ -137,8 +137,8 @@ export function createWriters(random) {
       return other && { edits: mergeEdits(records, entity, survivor, other), saw: [], says };
     },
 
-    review(records) {
-      const replaced = replacedEdits(records);
+    review(records, isDownloaded) {
+      const replaced = isDownloaded ? replacedEdits(records) : [];
       const bases = wordsIn(replaced.map(({ version }) => version.base));
       const choices = [
         ...replaced.map((item) => () => settleReplaced(item)),

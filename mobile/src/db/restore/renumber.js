@@ -1,3 +1,4 @@
+import { forgetBases } from '../bases.js';
 import { enqueue } from '../pendingChanges.js';
 
 /** A phone restored from its own backup can reuse numbers, which the server takes for repeats. Those changes go again. */
@@ -5,5 +6,7 @@ export async function renumber(sql, account, batch, results) {
   const outdated = batch.filter((_change, index) => results[index].lastSeq);
   if (!outdated.length) return;
   account.saveNumbers.skipPast(Math.max(...results.map(({ lastSeq = 0 }) => lastSeq)));
+  // The server may have had these before, and what stands may descend from them.
+  await forgetBases(sql, account, outdated);
   await enqueue(sql, account, outdated);
 }
