@@ -1,36 +1,49 @@
 import { ScrollView } from 'react-native';
-import { Chip as PaperChip } from 'react-native-paper';
-import { makeStyles } from '#theme/index.js';
-import { announcePressed } from './pressedState';
+import { makeStyles, useTheme } from '#theme/index.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
 
-const useStyles = makeStyles(({ colors, isDark, radius, size, space, type }) => ({
-  chip: { borderRadius: radius.control, borderColor: isDark ? colors.outline : colors.border, maxWidth: '100%' },
+const useStyles = makeStyles(({ colors, isDark, radius, size, space }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minWidth: size.touch,
+    maxWidth: '100%',
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: size.line,
+    borderColor: isDark ? colors.outline : colors.border,
+    backgroundColor: colors.card,
+  },
   selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
-  // Paper's touch area is as tall as its text and margins.
-  text: { marginVertical: (size.touch - type.body.lineHeight) / 2, minWidth: size.smallIcon, textAlign: 'center', flexShrink: 1 },
+  text: { flexShrink: 1 },
   selectedText: { color: colors.onPrimaryContainer },
   strip: { flexGrow: 0, flexShrink: 0 },
   stripContent: { gap: space.sm, alignItems: 'center' },
 }));
 
 /** A choice that can be tapped. For a label that cannot, use `Badge`. */
-export function Chip({ label, selected, accessibilityLabel = label, style, ...rest }) {
+export function Chip({ label, selected, icon = selected && 'check', accessibilityLabel = label, style, ...rest }) {
   const styles = useStyles();
-  const isToggle = selected !== undefined && rest.icon !== 'close';
+  const { colors, size } = useTheme();
   return (
-    <PaperChip
-      ref={isToggle ? announcePressed(selected) : undefined}
-      mode="outlined"
-      selected={selected}
-      // Paper's own tick is an image without a label.
-      icon={selected ? 'check' : undefined}
-      accessibilityLabel={accessibilityLabel}
+    <Touchable
+      aria-label={accessibilityLabel}
+      // A browser reads the first and a phone the second.
+      aria-pressed={icon === 'close' ? undefined : selected}
+      accessibilityState={{ selected }}
       style={[styles.chip, selected && styles.selected, style]}
-      textStyle={[styles.text, selected && styles.selectedText]}
       {...rest}
     >
-      {label}
-    </PaperChip>
+      {icon ? <Icon name={icon} size={size.smallIcon} color={selected ? colors.onPrimaryContainer : colors.primary} /> : null}
+      <Text numberOfLines={1} style={[styles.text, selected && styles.selectedText]}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 

@@ -1,15 +1,22 @@
-import { View } from 'react-native';
-import { TextInput } from 'react-native-paper';
-import { makeStyles } from '#theme/index.js';
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { makeStyles, useTheme } from '#theme/index.js';
 import { IconButton } from '../Button.js';
 import { Text } from '../Text.js';
 
-const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
   field: { gap: space.xs },
-  outline: { borderRadius: radius.control },
-  notes: { minHeight: size.notesBox },
+  input: {
+    ...type.input,
+    minHeight: size.touch,
+    paddingHorizontal: space.lg,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  notes: { minHeight: size.notesBox, paddingVertical: space.md, textAlignVertical: 'top' },
   besideButton: { paddingRight: size.touch },
-  button: { position: 'absolute', right: size.line, bottom: size.line },
+  button: { position: 'absolute', right: 0, bottom: 0 },
   box: {
     minHeight: size.field,
     marginTop: space.sm - space.xxs,
@@ -19,12 +26,14 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderWidth: size.line,
     borderColor: colors.outline,
   },
-  badBox: { borderWidth: size.focusLine, borderColor: colors.tones.error.text },
+  focusedBox: { borderColor: colors.primary, outlineColor: colors.primary, outlineWidth: size.line, outlineStyle: 'solid' },
+  badBox: { borderColor: colors.tones.error.text, outlineColor: colors.tones.error.text },
   boxLabel: {
     position: 'absolute',
     top: 0,
     transform: [{ translateY: '-50%' }],
     left: space.md,
+    maxWidth: '90%',
     paddingHorizontal: space.xs,
     backgroundColor: colors.card,
     pointerEvents: 'none',
@@ -52,40 +61,43 @@ export function Field({ error, hint, style, children }) {
   );
 }
 
-/** An outlined text box. `button` holds the props of an `IconButton` at its end. */
-export function TextField({ label, isRequired = false, error, hint, button, style, ...rest }) {
+/** An outline with a label on its edge, around any control. */
+export function BoxedField({ label, isRequired = false, isFocused = false, error, hint, style, children }) {
   const styles = useStyles();
   return (
     <Field error={error} hint={hint} style={style}>
-      <View>
-        <TextInput
-          mode="outlined"
-          label={withStar(label, isRequired)}
-          accessibilityLabel={label}
-          aria-required={isRequired}
-          aria-invalid={Boolean(error)}
-          error={Boolean(error)}
-          outlineStyle={styles.outline}
-          contentStyle={[rest.multiline && styles.notes, button && styles.besideButton]}
-          {...rest}
-        />
-        {button && <IconButton {...button} style={styles.button} />}
-      </View>
-    </Field>
-  );
-}
-
-/** The same outline and label around a control that is not a text box. */
-export function BoxedField({ label, isRequired = false, error, hint, style, children }) {
-  const styles = useStyles();
-  return (
-    <Field error={error} hint={hint} style={style}>
-      <View style={[styles.box, error && styles.badBox]}>
+      <View style={[styles.box, isFocused && styles.focusedBox, error && styles.badBox]}>
         {children}
         <Text aria-hidden variant="caption" tone={error ? 'error' : 'subtle'} numberOfLines={1} style={styles.boxLabel}>
           {withStar(label, isRequired)}
         </Text>
       </View>
     </Field>
+  );
+}
+
+/** `button` holds the props of an `IconButton` at its end. Paper's text box measures and animates its label, which slows a form. */
+export function TextField({ label, isRequired = false, error, hint, button, style, onFocus, onBlur, ...rest }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setFocused] = useState(false);
+  const noteFocus = (hasFocus, tell) => (event) => {
+    setFocused(hasFocus);
+    tell?.(event);
+  };
+  return (
+    <BoxedField label={label} isRequired={isRequired} isFocused={isFocused} error={error} hint={hint} style={style}>
+      <TextInput
+        aria-label={label}
+        aria-required={isRequired}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.subtleText}
+        style={[styles.input, rest.multiline && styles.notes, button && styles.besideButton]}
+        onFocus={noteFocus(true, onFocus)}
+        onBlur={noteFocus(false, onBlur)}
+        {...rest}
+      />
+      {button && <IconButton {...button} style={styles.button} />}
+    </BoxedField>
   );
 }

@@ -1,2 +1,0 @@
-// On a phone, Paper's chip tells a screen reader by itself whether it is selected.
-export const announcePressed = () => undefined;
