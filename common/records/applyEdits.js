@@ -1,7 +1,7 @@
 // What Edits make of stored Rows. Whatever one overwrites that its author had not seen is kept for Review.
 import { OWN_CARD, validateOwnCard } from '../cards/publicCard.js';
 import { changedFields, pick } from './changes.js';
-import { adding } from './edits.js';
+import { adding, derivedId } from './edits.js';
 import { recordKey } from './entities.js';
 import { descriptionOf, payloadOf, readPayload } from './reading.js';
 import { describeErrors, sameContent, validate } from './validation.js';
@@ -71,6 +71,10 @@ function outcomeOf(edit, before, original, stamp) {
   return changed.length ? undoing(after, { fields: pick(before, changed) }) : null;
 }
 
+/** Tells every device that the delete in this Row was taken back. */
+const notingReturn = ({ entity, id: entityId, updatedAt: editedAt }) =>
+  adding('replacedVersion', derivedId(entityId, 'back', editedAt), { entity, entityId, editedAt, deleted: true, isHeld: true });
+
 /** Dependents come last, so that one which this very save gives another parent stays. */
 export const inApplyingOrder = (edits) => [
   ...edits.filter(({ goesWith }) => !goesWith),
@@ -110,6 +114,7 @@ export function startSave({ now, newId }) {
       const base = original && baseFor(entity, original, found, erased);
       applyOne(adding('replacedVersion', newId(), { entity, entityId: id, payload: found, base, editedAt }), stored, rows);
     }
+    if (edit.revives && row?.deleted && !NEVER_REVIEWED.includes(entity)) applyOne(notingReturn(row), stored, rows);
     const { baseUpdatedAt = null, lostSince = null } = row ?? {};
     rows.set(key, { entity, id, payload: after ?? row.payload, deleted: !after, updatedAt, baseUpdatedAt, lostSince });
     undo.push(outcome.undo);

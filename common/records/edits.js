@@ -10,7 +10,7 @@ import { ENTITY_NAMES, PARENTS } from './entities.js';
  * @property {object | function} [fields] laid over the record as it is at the commit; a function gets its fields then
  * @property {boolean} [remove] deletes the record
  * @property {string} [goesWith] limits a delete to a record whose field of this name still points at a deleted one
- * @property {boolean} [revives] the author knows that the record may have been deleted, and wants it back
+ * @property {boolean} [revives] the author knows that the record may have been deleted, and wants it back with all that went with it
  * @property {boolean} [restores] the fields are those of a stored version, so they pass even if a later release wrote them
  */
 

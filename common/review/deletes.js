@@ -1,9 +1,11 @@
 // A delete that met an edit or an addition. `records` holds a Map from id to live record for each entity.
 import { keptActionId } from '../followUps/history.js';
+import { changedFields } from '../records/changes.js';
 import { adding, changing, derivedId, linkEdit, removing, removingWithDependents } from '../records/edits.js';
 import { ENTITY_NAMES, PARENTS } from '../records/entities.js';
 import { mergeSurvivors } from '../records/merge.js';
 import { moveExhibitorEdits } from '../records/move.js';
+import { readPayload } from '../records/reading.js';
 import { compareText } from '../text.js';
 
 // A delete's dependents share its stamp, which the server may have raised a little.
@@ -13,9 +15,17 @@ const isOneSave = (a, b) => Math.abs(Date.parse(a) - Date.parse(b)) <= ONE_SAVE_
 const isLive = (records, entity, id) => Boolean(records[entity]?.has(id));
 const parentsFirst = (records) => [...records].sort((a, b) => ENTITY_NAMES.indexOf(a.entity) - ENTITY_NAMES.indexOf(b.entity));
 
-/** `{ entity, id, field }` for each parent that these fields point at. */
+/** Whether an entry holds an edit that its record lacks. */
+function holdsEdit(records, { entity, entityId, payload, isHeld }) {
+  const standing = records[entity]?.get(entityId);
+  return Boolean(payload) && !isHeld && (!standing || changedFields(entity, readPayload(entity, payload), standing).length > 0);
+}
+
+/** `{ entity, id, field }` for each parent that these fields point at. An entry's parent is its record. */
 export const parentsOf = (entity, fields) =>
-  (PARENTS[entity] ?? []).flatMap((parent) => (fields[parent.field] ? { ...parent, id: fields[parent.field] } : []));
+  entity === 'replacedVersion'
+    ? [{ entity: fields.entity, id: fields.entityId, field: 'entityId' }]
+    : (PARENTS[entity] ?? []).flatMap((parent) => (fields[parent.field] ? { ...parent, id: fields[parent.field] } : []));
 
 /** `{ entity, record, parent: { entity, id, field } }` for each parent that is missing from one of these records. */
 export function orphansOf(records, entity, candidates = records[entity].values()) {
@@ -34,7 +44,8 @@ export function orphansOf(records, entity, candidates = records[entity].values()
  * `{ entity, id, fields, deletedAt, children }`, with its `held` entry and the `edits` that lost to the delete, latest first.
  */
 function deletedRecords(records, purged) {
-  const found = new Map(purged.map((record) => [record.id, { ...record, edits: [], children: [] }]));
+  const worthKeeping = purged.filter(({ entity, fields }) => entity !== 'replacedVersion' || holdsEdit(records, fields));
+  const found = new Map(worthKeeping.map((record) => [record.id, { ...record, edits: [], children: [] }]));
   const latestLast = [...records.replacedVersion.values()].sort((a, b) => compareText(a.editedAt ?? '', b.editedAt ?? ''));
   for (const version of latestLast) {
     const { entity, entityId: id, payload, editedAt } = version;
@@ -59,7 +70,8 @@ function familyOf(root) {
   return [...family];
 }
 
-function findDisputes(records, orphans, deleted) {
+/** A device needs no entry to tell it of its own unsent work, so those that are held by `deviceId` dispute nothing. */
+function findDisputes(records, orphans, deleted, deviceId) {
   const disputes = new Map();
   const merged = mergeSurvivors(records);
   function rootsOf({ entity, id }) {
@@ -72,7 +84,8 @@ function findDisputes(records, orphans, deleted) {
       disputes.set(id, { entity, id, fields: root?.fields, family: root ? familyOf(root) : [], orphans: [] });
     return disputes.get(id);
   }
-  for (const record of deleted.values()) if (record.edits.length) rootsOf(record).forEach(disputeOf);
+  const isClaimed = ({ held }) => held?.heldBy && held.heldBy !== deviceId;
+  for (const record of deleted.values()) if (record.edits.length || isClaimed(record)) rootsOf(record).forEach(disputeOf);
   for (const orphan of orphans) {
     // A link has nothing of its own to keep, so it matters only if its missing end can come back.
     if (merged.has(orphan.parent.id) || (orphan.entity === 'contactProduct' && !deleted.has(orphan.parent.id))) continue;
@@ -91,9 +104,15 @@ export const disputedDeletes = (records, orphans) => findDisputes(records, orpha
 export function overruledDeletes(records) {
   const merged = mergeSurvivors(records);
   return [...records.replacedVersion.values()]
-    .filter(({ payload, entity, entityId }) => !payload && isLive(records, entity, entityId) && !merged.has(entityId))
+    .filter(
+      ({ payload, isHeld, entity, entityId }) =>
+        !payload && !isHeld && isLive(records, entity, entityId) && !merged.has(entityId),
+    )
     .map((version) => ({ version, standing: records[version.entity].get(version.entityId) }));
 }
+
+/** Takes an overruled delete out of Review. Its entry stays, since another device may still hold what went with the record. */
+export const keeping = (version) => [changing('replacedVersion', version, { isHeld: true })];
 
 const closing = (versions) => versions.filter(Boolean).map((version) => removing('replacedVersion', version));
 
@@ -104,8 +123,12 @@ function returningFields(records, { entity, id, fields, edits }) {
 }
 
 /** Of several edits that lost, the latest comes back and the others stay in Review. */
-const reviving = (records, members) => [
-  ...members.map((member) => ({ ...adding(member.entity, member.id, returningFields(records, member)), restores: true })),
+const reviving = (records, members, rootId) => [
+  ...members.map((member) => ({
+    ...adding(member.entity, member.id, returningFields(records, member)),
+    restores: true,
+    revives: member.id === rootId,
+  })),
   ...closing(members.flatMap(({ held, edits }) => [held, edits[0]])),
 ];
 
@@ -124,7 +147,7 @@ function ableToReturn(records, candidates, belongs) {
 export const returningWith = (records, { id, family }) =>
   ableToReturn(records, family, (member, hasParents) => hasParents || member.id === id || member.edits.length > 0);
 
-export const bringingBack = (records, dispute) => reviving(records, returningWith(records, dispute));
+export const bringingBack = (records, dispute) => reviving(records, returningWith(records, dispute), dispute.id);
 
 /** Lets the delete stand: what was added goes too, and all that was kept is erased. */
 export const leavingDeleted = (records, { family, orphans }) => [
@@ -160,8 +183,13 @@ function overdueReturns(records, deleted) {
   for (const { payload, isHeld, entity, entityId: id, editedAt } of records.replacedVersion.values())
     if ((!payload || isHeld) && isLive(records, entity, id) && !merged.has(id))
       deletesOf.set(id, [...(deletesOf.get(id) ?? []), editedAt]);
+  // Another device may have brought back a parent with its own parent, and not held the child.
+  function deletesAbove({ entity, id }) {
+    const parents = isLive(records, entity, id) ? parentsOf(entity, records[entity].get(id)) : [];
+    return [...(deletesOf.get(id) ?? []), ...parents.flatMap(deletesAbove)];
+  }
   return ableToReturn(records, deleted.values(), ({ entity, fields, deletedAt }, hasParents, returning) => {
-    const stamps = parentsOf(entity, fields).flatMap(({ id }) => returning.get(id)?.deletedAt ?? deletesOf.get(id) ?? []);
+    const stamps = parentsOf(entity, fields).flatMap((parent) => returning.get(parent.id)?.deletedAt ?? deletesAbove(parent));
     return hasParents && stamps.some((stamp) => isOneSave(stamp, deletedAt));
   });
 }
@@ -169,8 +197,9 @@ function overdueReturns(records, deleted) {
 /**
  * What a device does once it is up to date, with the records that it has just `purged`: `{ entity, id, fields, deletedAt }`.
  * Those of an overruled delete come back, those of a disputed one are held in Review, and what is held for nothing is erased.
+ * `unsentIds` are the records whose changes the server has not taken from this device, so that no other can see them.
  */
-export function settlingEdits(records, purged) {
+export function settlingEdits(records, purged, { deviceId, unsentIds }) {
   const deleted = deletedRecords(records, purged);
   const returning = overdueReturns(records, deleted);
   const after = Object.fromEntries(Object.entries(records).map(([entity, byId]) => [entity, new Map(byId)]));
@@ -180,24 +209,42 @@ export function settlingEdits(records, purged) {
   }
 
   const orphans = ENTITY_NAMES.flatMap((entity) => orphansOf(after, entity));
-  const disputed = new Set(
-    findDisputes(after, orphans, deleted).flatMap(({ family }) => family.filter(({ id }) => deleted.has(id))),
-  );
+  const disputes = findDisputes(after, orphans, deleted, deviceId);
+  const disputed = new Set(disputes.flatMap(({ family }) => family.filter(({ id }) => deleted.has(id))));
+  const claimed = new Set(disputes.flatMap((one) => (one.orphans.some(({ record }) => unsentIds.has(record.id)) ? one.id : [])));
+  const claimOn = (id) => (claimed.has(id) ? deviceId : null);
   const stillHeld = new Set([...disputed].map(({ held }) => held));
   const newlyHeld = [...disputed].filter(({ held, deletedAt }) => deletedAt && !held);
   return [
     ...reviving(records, returning),
     ...newlyHeld.map(({ entity, id: entityId, fields: payload, deletedAt: editedAt }) =>
-      adding('replacedVersion', derivedId(entityId, editedAt), { entity, entityId, payload, editedAt, isHeld: true }),
+      adding('replacedVersion', derivedId(entityId, editedAt), {
+        entity,
+        entityId,
+        payload,
+        editedAt,
+        isHeld: true,
+        heldBy: claimOn(entityId),
+      }),
     ),
-    ...closing([...records.replacedVersion.values()].filter((version) => version.isHeld && !stillHeld.has(version))),
+    ...[...disputed].flatMap(({ id, held }) =>
+      held && held.heldBy === (claimed.has(id) ? null : deviceId)
+        ? changing('replacedVersion', held, { heldBy: claimOn(id) })
+        : [],
+    ),
+    ...closing(
+      [...records.replacedVersion.values()].filter((version) => version.payload && version.isHeld && !stillHeld.has(version)),
+    ),
   ];
 }
 
-/** The ids of the `purged` records that descend from one of `ancestorIds`. */
-export function descendantIds(purged, ancestorIds) {
-  const ids = new Set(ancestorIds);
-  for (const { entity, id, fields } of parentsFirst(purged))
-    if (parentsOf(entity, fields).some((parent) => ids.has(parent.id))) ids.add(id);
+/** These ids, with those of their `purged` ancestors and of all the purged that descend from any of them. */
+export function relativeIds(purged, ownIds) {
+  const ids = new Set(ownIds);
+  const ordered = parentsFirst(purged);
+  const purgedIds = new Set(purged.map(({ id }) => id));
+  for (const { entity, id, fields } of [...ordered].reverse())
+    if (ids.has(id)) for (const parent of parentsOf(entity, fields)) if (purgedIds.has(parent.id)) ids.add(parent.id);
+  for (const { entity, id, fields } of ordered) if (parentsOf(entity, fields).some((parent) => ids.has(parent.id))) ids.add(id);
   return [...ids];
 }

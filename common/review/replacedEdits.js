@@ -31,17 +31,24 @@ function joined(entity, [name], { base, standing, lost }) {
   return field.schema.safeParse(value).success ? { fields: { [name]: value }, isClean: isClean && Boolean(base) } : null;
 }
 
+/** Words that only one side changed are one action, reworded, unless either has meanwhile been done or reopened. */
+function joinedActions({ base, standing, lost }) {
+  const isReworded = [lost, standing].some(({ nextAction }) => nextAction === base?.nextAction);
+  if (!isReworded || lost.nextActionDoneAt !== standing.nextActionDoneAt)
+    return { isClash: true, both: { isSecondAction: true }, best: lost.nextAction === base?.nextAction ? 'standing' : 'both' };
+  const onlyLost = ACTION.filter((name) => standing[name] === base[name]);
+  const fields = { ...standing, ...pick(lost, onlyLost) };
+  const isClash = ![base, fields].some(({ nextActionDue }) => nextActionDue === lost.nextActionDue);
+  return { isClash, both: { fields }, best: 'both' };
+}
+
 function partOf(entity, names, versions) {
   const [base, standing, lost] = versions.map((version) => version && pick(version, names));
   const part = { name: names[0], names, base, standing, lost };
   if (base ? sameContent(base, standing) : isEmpty(standing)) return { ...part, isShared: false, isClash: !base, best: 'lost' };
 
   const areTwoActions = names === ACTION && lost.nextAction && standing.nextAction && lost.nextAction !== standing.nextAction;
-  if (areTwoActions) {
-    // Words that only one side changed are one action, reworded.
-    const isReworded = [lost, standing].some(({ nextAction }) => nextAction === base?.nextAction);
-    return { ...part, isShared: true, isClash: true, both: { isSecondAction: true }, best: isReworded ? 'standing' : 'both' };
-  }
+  if (areTwoActions) return { ...part, isShared: true, ...joinedActions(part) };
   const both = joined(entity, names, part);
   return { ...part, isShared: true, isClash: !both?.isClean, both, best: both ? 'both' : 'standing' };
 }

@@ -215,3 +215,16 @@ test('a stored price keeps its amount when only its currency changes', async () 
   await user.see('Product saved');
   expect(app.records('product')).toMatchObject([{ price: '1.500', currency: 'JPY' }]);
 });
+
+test('a show deleted elsewhere under a form that is only open comes back with its exhibitor', async () => {
+  const stand = exhibitor(fair);
+  const app = await launchSignedIn({ records: [fair, stand] });
+  await user.openCard('Canton Fair');
+  await user.tap('Edit exhibition');
+  await app.account.seed([fair, stand].map((record) => ({ ...record, remove: true })));
+  await app.foreground();
+  await user.see('This exhibition has been deleted. Saving brings it back.');
+  await user.fill({ Venue: 'Pazhou' });
+  await user.tap('Save');
+  await waitFor(() => expect(app.records('exhibitor')).toMatchObject([{ company: 'Minghui Lighting' }]));
+});

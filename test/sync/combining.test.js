@@ -188,3 +188,61 @@ it(
     assert.deepEqual(phone.get(id).tags, ['LED', 'CE', 'OEM']);
   }),
 );
+
+it(
+  'keeps each product’s own MOQ when notes are combined, and leaves a doubt to a person',
+  story(async (scene) => {
+    const { phone, sharedContact, syncAll } = scene;
+    const [added, changed] = [await sharedContact({ notes: null }), await sharedContact({ notes: 'Lamp\nMOQ 500' })];
+    await editApart(scene, 'contact', added, { notes: 'Fan\nMOQ 500\nUSD 9' }, { notes: 'Lamp\nMOQ 500\nUSD 4' });
+    await editApart(scene, 'contact', changed, { notes: 'Lamp\nMOQ 500\nFan\nMOQ 500' }, { notes: 'Lamp\nMOQ 800' });
+    await syncAll();
+    await phone.account.save(combiningAll(replacedEdits(phone.records())).edits);
+    assert.deepEqual([phone.get(added).notes, summaryOn(phone)], ['Lamp\nMOQ 500\nUSD 4\nFan\nMOQ 500\nUSD 9', ['notes!']]);
+    await combineFirst(phone);
+    assert.equal(phone.get(changed).notes, 'Lamp\nMOQ 800\nFan\nMOQ 500');
+  }),
+);
+
+const [WORDS, DATE] = [{ nextAction: 'Send samples' }, { nextActionDue: '2027-06-01' }];
+
+for (const [name, earlier, later, summary, expected] of [
+  ['new words with a later new date', WORDS, DATE, 'nextAction', ['Send samples 2027-06-01']],
+  ['a new date with later new words', DATE, WORDS, 'nextAction', ['Send samples 2027-06-01']],
+  [
+    'new words where both set a date',
+    { ...WORDS, nextActionDue: '2027-05-20' },
+    DATE,
+    'nextAction!',
+    ['Send samples 2027-06-01'],
+  ],
+  [
+    'new words open where the old were done',
+    WORDS,
+    { nextActionDoneAt: '2027-04-16T09:00:00.000Z' },
+    'nextAction!',
+    ['Send samples 2027-05-01'],
+  ],
+]) {
+  it(
+    `keeps an action’s ${name}`,
+    story(async (scene) => {
+      const { phone, sharedContact, syncAll } = scene;
+      const id = await phone.add('meeting', {
+        contactId: await sharedContact(),
+        nextAction: 'Send quote',
+        nextActionDue: '2027-05-01',
+      });
+      await syncAll();
+      await editApart(scene, 'meeting', id, earlier, later);
+      await syncAll();
+      assert.deepEqual(summaryOn(phone), [summary]);
+      await combineFirst(phone);
+      const open = [...phone.records().meeting.values()].filter(({ nextActionDoneAt }) => !nextActionDoneAt);
+      assert.deepEqual(
+        open.map(({ nextAction, nextActionDue }) => `${nextAction} ${nextActionDue}`),
+        expected,
+      );
+    }),
+  );
+}

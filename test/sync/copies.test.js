@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 import { cardEdit, withValue } from '#common/cards/ownCard.js';
 import { NEW_CARD, OWN_CARD } from '#common/cards/publicCard.js';
+import { bringingBack, disputedDeletes, orphansOf } from '#common/review/deletes.js';
 import { bringIn } from '#db/copies.js';
 import { FAIR, PASSWORD, story } from './support/story.js';
 
@@ -81,4 +82,34 @@ it(
     },
     { plan: 'free' },
   ),
+);
+
+it(
+  'brings back what the copy held of a show and a contact that the account has deleted',
+  story(async ({ phone, laptop, time, sharedContact, syncAll }) => {
+    const exhibitionId = await phone.add('exhibition', FAIR);
+    const exhibitorId = await phone.add('exhibitor', { exhibitionId, company: 'Lamps' });
+    const [contactId, undisputed] = [await sharedContact(), await sharedContact({ name: 'Nobody misses' })];
+    await phone.add('meeting', { contactId, discussion: 'at the booth' });
+    await syncAll();
+    await laptop.remove('exhibition', exhibitionId);
+    for (const id of [contactId, undisputed]) await laptop.remove('contact', id);
+    await laptop.sync();
+    await time.advance(5000);
+    await phone.edit('exhibition', exhibitionId, { venue: 'Hall 9' });
+    await phone.add('meeting', { contactId, discussion: 'unsent' });
+
+    const copy = await moveServer(phone);
+    await bringIn(phone.account, copy);
+    await phone.database.removeAccount(copy.id);
+    await syncAll();
+    const records = laptop.records();
+    const [dispute] = disputedDeletes(records, orphansOf(records, 'meeting'));
+    await laptop.account.save(bringingBack(records, dispute));
+    assert.deepEqual(
+      [laptop.get(exhibitorId).company, laptop.get(contactId).name, laptop.count('meeting')],
+      ['Lamps', 'Inês', 2],
+    );
+    assert.doesNotMatch(JSON.stringify(phone.query('SELECT * FROM records')), /Nobody misses/);
+  }),
 );

@@ -4,6 +4,16 @@ import { carryingEdits } from '#common/review/copies.js';
 import { ITS_CHANGE, parseRow, readRows, ROW_COLUMNS } from './rows.js';
 import { writeEdits } from './save.js';
 
+/** What the copy held of records that the account has deleted is dealt with as if this device had just purged it. */
+const carryPurged = (sql, account, copy) =>
+  sql.run(
+    `UPDATE records SET purged_payload = coalesce(c.payload, c.purged_payload) FROM records c
+     WHERE records.account = ? AND records.deleted AND records.purged_payload IS NULL
+       AND c.account = ? AND c.entity = records.entity AND c.id = records.id`,
+    account.id,
+    copy.id,
+  );
+
 /**
  * Brings the records and drafts of `copy` into the account, all or none, and leaves the copy as it is.
  * What the plan has no room for is kept too, and waits like any change that is over the limit.
@@ -20,6 +30,7 @@ export async function bringIn(account, copy) {
     const isSameAccount = copy.user.id === account.user.id;
     const edits = rows.flatMap((row) => carryingEdits(row, own.get(recordKey(row.entity, row.id)), isSameAccount));
     await writeEdits(sql, account, edits);
+    await carryPurged(sql, account, copy);
     await sql.run(
       'INSERT OR IGNORE INTO drafts (account, key, content) SELECT ?, key, content FROM drafts WHERE account = ?',
       account.id,

@@ -74,7 +74,7 @@ const STEPS = [
    ALTER TABLE records ADD COLUMN purged_payload TEXT;
    CREATE INDEX records_purged ON records (account) WHERE purged_payload IS NOT NULL;
    CREATE TRIGGER purge_waits AFTER UPDATE OF payload ON records
-   WHEN new.payload IS NULL AND old.payload IS NOT NULL AND new.entity != 'replacedVersion'
+   WHEN new.payload IS NULL AND old.payload IS NOT NULL
    BEGIN UPDATE records SET purged_payload = old.payload WHERE rowid = new.rowid; END;`,
 ];
 

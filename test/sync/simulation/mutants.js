@@ -76,7 +76,7 @@ const MUTANTS = [
   ['words outlast later bookkeeping', CONFLICT, 'laterChanges.length ? later : earlier', 'later'],
   ['a base is erased once it is acknowledged', 'mobile/src/db/migrations.js', 'SET base_payload = NULL', 'SET deleted = deleted'],
   ['Review shows all that the loser changed', COMBINING, '!changed || changed.includes(name)', 'changed?.includes(name)'],
-  ['combining keeps both notes', 'common/review/threeWay.js', 'joinLists(o, a, b).map', 'a.map'],
+  ['combining keeps both notes', 'common/review/threeWay.js', '[...a, ...restOfB.map(withoutStart)]', 'a'],
   ['only what does not clash is combined unseen', COMBINING, 'parts.some(({ isClash }) => isClash)', 'false'],
   ['a delete that gave way takes nothing with it', DELETES, 'overdueReturns(records, deleted);', '[];'],
   ['what is held for nothing is erased', DELETES, 'version.isHeld && !stillHeld.has(version)', 'false'],

@@ -11,8 +11,8 @@ export const wordsOf = (entity, fields) => wordsIn(entity === 'replacedVersion' 
 export function readableIn(rows) {
   const { replacedVersion: versions, ...records } = recordsOf(rows);
   const shown = [...versions.values()].map((version) => {
-    const standing = records[version.entity].get(version.entityId);
     if (version.isHeld || !version.payload) return null;
+    const standing = records[version.entity].get(version.entityId);
     return standing ? partsOf(version, standing).map(({ lost }) => lost) : version.payload;
   });
   return wordsIn([shown, Object.values(records).map((byId) => [...byId.values()])]);

@@ -7,6 +7,7 @@ import { mergeEdits } from '#common/records/merge.js';
 import {
   bringingBack,
   disputedDeletes,
+  keeping,
   leavingDeleted,
   movingOrphans,
   orphansOf,
@@ -144,10 +145,7 @@ export function createWriters(random) {
         ...replaced.map((item) => () => settleReplaced(item)),
         ...(replaced.length ? [() => ({ edits: combiningAll(replaced).edits, saw: bases, says: 'combines all' })] : []),
         ...disputesIn(records).map((dispute) => () => settleDispute(records, dispute)),
-        ...overruledDeletes(records).map(({ version }) => () => ({
-          edits: [removing('replacedVersion', version)],
-          says: 'keeps',
-        })),
+        ...overruledDeletes(records).map(({ version }) => () => ({ edits: keeping(version), says: 'keeps' })),
       ];
       return choices.length ? random.pick(choices)() : edit(records);
     },

@@ -62,7 +62,11 @@ function storyMoves(device, time) {
     get: (id) => device.rows().find((row) => row.id === id && !row.deleted)?.payload,
     count: (entity) => live(entity).length,
     statuses: () => device.pending().map(({ entity, status }) => `${entity} ${status}`),
-    review: () => live('replacedVersion').map(({ id, payload }) => ({ id, ...payload })),
+    /** The entries, but for those that only note a delete that was taken back. */
+    review: () =>
+      live('replacedVersion')
+        .map(({ id, payload }) => ({ id, ...payload }))
+        .filter(({ isHeld, payload }) => payload || !isHeld),
     notesInReview: () =>
       device
         .review()

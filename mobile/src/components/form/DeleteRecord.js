@@ -14,8 +14,8 @@ import { ConfirmDialog } from '../Dialog.js';
 const WHAT_STAYS = { exhibition: 'Its contacts stay, unlinked.', exhibitor: 'Its people and products stay, unlinked.' };
 
 function describeLoss(entity, [_record, ...edits]) {
-  const dependents = edits.filter(({ remove }) => remove);
-  const kept = edits.length - dependents.length;
+  const dependents = edits.filter(({ remove, original }) => remove && !original.isHeld);
+  const kept = edits.filter(({ remove }) => !remove).length;
   const counts = Object.entries(ENTITIES)
     .map(([name, { label }]) => [dependents.filter((dependent) => dependent.entity === name).length, label.toLowerCase()])
     .filter(([count]) => count)

@@ -4,7 +4,7 @@ import { createFormControl } from 'react-hook-form';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { ENTITIES } from '#common/records/entities.js';
 import { newId } from '#services/ids.js';
-import { save } from '#store/commands/save.js';
+import { noteOpenForm, save } from '#store/commands/save.js';
 import { showToast } from '#store/session/feedback.js';
 import { badlyTyped, changedValues, isTouched, mapValues, openPart, resolveForm, toEdit } from './formParts.js';
 import { draftKeyOf, useDraft } from './useDraft.js';
@@ -74,6 +74,8 @@ export function useRecordForm(describeParts) {
   );
 
   useEffect(() => void (restored && fields.trigger(badlyTyped(fields.getValues(), parts))), [fields, restored, parts]);
+
+  useEffect(() => dispatch(noteOpenForm(Object.values(parts).flatMap(({ original }) => original?.id ?? []))), [dispatch, parts]);
 
   const hasInput = useCallback(() => touchedEntities(parts, fields.getValues()).length > 0, [fields, parts]);
   useEffect(

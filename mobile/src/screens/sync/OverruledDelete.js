@@ -1,4 +1,4 @@
-import { removing } from '#common/records/edits.js';
+import { keeping } from '#common/review/deletes.js';
 import { Button } from '#components/Button.js';
 import { DeleteRecord } from '#components/form/DeleteRecord.js';
 import { describeRecord } from '#words/describe.js';
@@ -17,7 +17,7 @@ export function OverruledDelete({ version, standing, records, onSettle }) {
       actions={
         <>
           <DeleteRecord entity={entity} record={standing} label="Delete again" onDelete={onSettle} />
-          <Button label={`Keep ${noun}`} onPress={() => onSettle([removing('replacedVersion', version)], `Kept ${title}`)} />
+          <Button label={`Keep ${noun}`} onPress={() => onSettle(keeping(version), `Kept ${title}`)} />
         </>
       }
     />

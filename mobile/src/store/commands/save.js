@@ -60,3 +60,9 @@ export const keepDraft =
       () => true,
       () => false,
     );
+
+/** Keeps what went with these records, should they be deleted under their form. Gives the function that lets go. */
+export const noteOpenForm =
+  (ids) =>
+  (_dispatch, _getState, { account }) =>
+    account?.drafts.noteOpenForm(ids);
