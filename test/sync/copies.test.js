@@ -113,3 +113,20 @@ it(
     assert.doesNotMatch(JSON.stringify(phone.query('SELECT * FROM records')), /Nobody misses/);
   }),
 );
+
+it(
+  'keeps both drafts where the copy and the account have one of the same form',
+  story(async ({ phone }) => {
+    const key = 'ContactEdit/new';
+    const drafts = () => phone.query('SELECT key, content FROM drafts WHERE account = ? ORDER BY key = ?', phone.account.id, key);
+    const titles = () => drafts().map(({ content }) => JSON.parse(content).title);
+    await phone.account.drafts.write(key, { title: 'In the copy' });
+    const copy = await moveServer(phone);
+    await phone.account.drafts.write(key, { title: 'In the account' });
+    await bringIn(phone.account, copy);
+    await bringIn(phone.account, copy);
+    assert.deepEqual(titles(), ['In the copy', 'In the account']);
+    await phone.account.drafts.swapIn(drafts()[0].key);
+    assert.deepEqual(titles(), ['In the account', 'In the copy']);
+  }),
+);

@@ -1,6 +1,7 @@
 // Data that this device holds for the same person under another server address or account id.
 import { recordKey } from '#common/records/entities.js';
 import { carryingEdits } from '#common/review/copies.js';
+import { carryDrafts } from './drafts.js';
 import { ITS_CHANGE, parseRow, readRows, ROW_COLUMNS } from './rows.js';
 import { writeEdits } from './save.js';
 
@@ -31,12 +32,7 @@ export async function bringIn(account, copy) {
     const edits = rows.flatMap((row) => carryingEdits(row, own.get(recordKey(row.entity, row.id)), isSameAccount));
     await writeEdits(sql, account, edits);
     await carryPurged(sql, account, copy);
-    await sql.run(
-      'INSERT OR IGNORE INTO drafts (account, key, content) SELECT ?, key, content FROM drafts WHERE account = ?',
-      account.id,
-      copy.id,
-    );
+    await carryDrafts(sql, account, copy);
     sql.afterCommit(() => account.emit({ saved: true }));
   });
-  await account.drafts.load();
 }

@@ -7,6 +7,9 @@ import { describeState } from './labels.js';
 
 const STARS = 5;
 
+/** Not "deleted", since it may only have yet to download. */
+export const MISSING_CONTACT = 'a missing contact';
+
 /** The props of a `Badge` for a product's interest level. */
 export const describeInterest = (interest) => ({
   icon: 'star',
@@ -30,7 +33,7 @@ const DESCRIBERS = {
     badge: describeState(followUpState),
   }),
   meeting: (meeting, records) => ({
-    title: `Meeting with ${records.contact.get(meeting.contactId)?.name ?? 'a deleted contact'}`,
+    title: `Meeting with ${records.contact.get(meeting.contactId)?.name ?? MISSING_CONTACT}`,
     lines: [whereMet(records, meeting), meeting.discussion ?? meeting.nextAction],
   }),
   product: (product, records) => ({

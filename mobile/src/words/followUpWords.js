@@ -2,6 +2,7 @@
 import { daysBetween, localDay } from '#common/days.js';
 import { lastContacted } from '#common/followUps/history.js';
 import { isOverdue, latestMeeting } from '#common/followUps/rules.js';
+import { MISSING_CONTACT } from './describe.js';
 import { countOf, formatDay, joinParts } from './format.js';
 
 const MOST_DAYS_COUNTED = 30;
@@ -47,7 +48,7 @@ export const describeLeastInterest = (least) => `Interest ${least}${least < HIGH
 
 /** "Ana", "Ana and Ben", or "Ana and 19 more". */
 export function namesOf(records, ids) {
-  const [first, second] = ids.slice(0, 2).map((id) => records.contact.get(id)?.name ?? 'a deleted contact');
+  const [first, second] = ids.slice(0, 2).map((id) => records.contact.get(id)?.name ?? MISSING_CONTACT);
   return second ? `${first} and ${ids.length > 2 ? `${ids.length - 1} more` : second}` : first;
 }
 

@@ -3,6 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useSelector } from 'react-redux';
+import { selectIsComplete } from '#store/indexes/review.js';
 import { selectWaitingContact } from '#store/indexes/waiting.js';
 import { Button } from '../Button.js';
 import { ConfirmDialog } from '../Dialog.js';
@@ -33,16 +34,21 @@ export function DraftNotice({ form }) {
   );
 }
 
-/** Asks for another `anchor` when a new record's own has been deleted, here or on another device. */
+/** Asks for another `anchor` when a new record's own has been deleted, here or on another device, or has yet to download. */
 export function LostAnchorNotice({ entity, anchor }) {
   const name = `${entity}.${anchor.field}`;
   const { value, onChange, look } = useField(name);
   const { trigger } = useFormContext();
   const isGone = useSelector((state) => isLost(anchor, value, state.records));
+  const isComplete = useSelector(selectIsComplete);
   const [isPicking, setPicking] = useState(false);
   const isErrorStale = isGone !== Boolean(look.error);
   useEffect(() => void (isErrorStale && trigger(name)), [isErrorStale, name, trigger]);
   if (!isGone) return null;
+
+  const why = isComplete
+    ? 'has been deleted. Choose another'
+    : 'is not on this device yet. Wait for the download, or choose another';
 
   function pick({ id }) {
     setPicking(false);
@@ -50,7 +56,7 @@ export function LostAnchorNotice({ entity, anchor }) {
   }
 
   return (
-    <Notice tone="warning" message={`This ${entity}’s ${anchor.entity} has been deleted. Choose another to save it.`}>
+    <Notice tone="warning" message={`This ${entity}’s ${anchor.entity} ${why} to save it.`}>
       {!anchor.isRequired && <Button mode="text" label={`No ${anchor.entity}`} onPress={() => onChange('')} />}
       <Button mode="text" label={`Choose ${anchor.entity}`} onPress={() => setPicking(true)} />
       {isPicking && <ParentPicker entity={anchor.entity} title={look.label} onPick={pick} onDismiss={() => setPicking(false)} />}

@@ -66,3 +66,12 @@ export const noteOpenForm =
   (ids) =>
   (_dispatch, _getState, { account }) =>
     account?.drafts.noteOpenForm(ids);
+
+/** Gives a spare draft to its form. Resolves with whether it did, and a failure shows its reason. */
+export const swapInDraft =
+  (key) =>
+  (dispatch, _getState, { account }) =>
+    account.drafts.swapIn(key).then(
+      () => true,
+      (error) => void dispatch(showError(describeSaveFailure(error))),
+    );

@@ -25,12 +25,12 @@ const followOrphans = following(NONE, (orphans, before, after) =>
 );
 
 // Until then, a record that is missing may only be late, and so may the version that replaced an edit.
-const selectIsComplete = (state) => selectIsLoaded(state) && selectIsDownloaded(state);
+export const selectIsComplete = (state) => selectIsLoaded(state) && selectIsDownloaded(state);
 
 /** `{ disputed, overruled, replaced }`, each a list from `common/review`. */
 export const selectReview = derive([(state) => state.records, selectIsComplete], (records, isComplete) => ({
   disputed: isComplete ? disputedDeletes(records, followOrphans(records)) : NONE,
-  overruled: overruledDeletes(records),
+  overruled: isComplete ? overruledDeletes(records) : NONE,
   replaced: isComplete ? replacedEdits(records) : NONE,
 }));
 
