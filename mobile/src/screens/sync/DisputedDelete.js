@@ -118,7 +118,7 @@ export function DisputedDelete({ dispute, records, onSettle, onOpen }) {
       {dialog === 'leave' && (
         <ConfirmDialog
           title={`Leave ${fields ? title : `this ${noun}`} deleted?`}
-          message={`This erases ${countKinds([...orphans, ...edited.flatMap(({ edits }) => edits.map(() => ({ entity: 'edit' })))])} on all your devices.`}
+          message={`This erases ${countKinds([...orphans, ...edited.flatMap(({ edits }) => edits.map(() => ({ entity: 'edit' })))]) || 'what was kept of it'} on all your devices.`}
           confirmLabel="Erase"
           onConfirm={() => settle(leavingDeleted(records, dispute), `${title} stays deleted`)}
           onDismiss={() => setDialog(null)}
