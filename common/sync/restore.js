@@ -35,7 +35,9 @@ export function isLoserAccountedFor(change, stored, wins) {
 
 /** The fingerprints of a record's versions that have been overwritten or put in Review, once this change has `passed` these. */
 export function lineageAfter(change, stored, passed) {
-  const fingerprints = passed.map(({ payload }) => fingerprint(payload));
+  // Saves that end where they began, as by Undo, have overwritten that version too.
+  const isMadeOnStored = stored && change.base === stored.stamp && !isBaseInDoubt(change);
+  const fingerprints = [...new Set(isMadeOnStored ? [stored, ...passed] : passed)].map(({ payload }) => fingerprint(payload));
   return [...new Set([...(stored?.lineage ?? []), ...(change.replaces ?? []), ...fingerprints])].slice(-FINGERPRINTS_KEPT);
 }
 

@@ -174,3 +174,19 @@ it(
     assert.equal(laptop.get(id).followUpState, 'New');
   }),
 );
+
+it(
+  'keeps for Review a contact whose delete was undone unsent, when another delete heals the server',
+  story(async ({ phone, laptop, time, backend, sharedContact, syncAll }) => {
+    const id = await sharedContact();
+    const backup = await backend.snapshot();
+    await phone.account.save(await phone.remove('contact', id));
+    await time.advance(1000);
+    await laptop.remove('contact', id);
+    await laptop.sync();
+    await backend.restore(backup);
+    await syncAll();
+    const edits = phone.review().flatMap(({ isHeld, payload }) => (isHeld ? [] : payload.notes));
+    assert.deepEqual([phone.get(id), edits], [undefined, ['first']]);
+  }),
+);

@@ -60,11 +60,12 @@ function checkBases(records, histories) {
 
 function checkWinners({ wasRestored, hadWrongClock }, rows, histories) {
   // Once a server has forgotten which version followed which, only their stamps are left to go by.
-  if (wasRestored && hadWrongClock) return;
+  const isLeftToWrongStamps = (id) => wasRestored && hadWrongClock && histories.hadWrongClock(id);
+  const lastOf = (id) => (histories.undisputed(id) && !isLeftToWrongStamps(id) ? histories.undisputed(id) : null);
   for (const { entity, id, payload, deleted } of rows) {
-    const last = histories.undisputed(id);
+    const last = lastOf(id);
     assert.ok(!last || sameContent(last.content, payload), `The last save of ${id} does not stand`);
-    if (entity !== 'replacedVersion' || deleted || payload.isHeld || !histories.undisputed(payload.entityId)) continue;
+    if (entity !== 'replacedVersion' || deleted || payload.isHeld || !lastOf(payload.entityId)) continue;
     assert.ok(
       wasRestored && histories.isInDoubt(payload.entityId, payload.payload),
       `Invented a conflict on ${payload.entityId}`,

@@ -8,7 +8,7 @@ const contentOf = (row) => (row && !row.deleted ? row.payload : null);
 const hasBeenDeleted = (history) => history?.versions.some(({ content }) => !content);
 
 export function createHistories() {
-  // By record id: { entity, versions: [{ content, save, holders, isInDoubt }], parentIds, removed (words), isDisputed }.
+  // By record id: { entity, versions: [{ content, save, holders, isInDoubt }], parentIds, removed (words), isDisputed, hadWrongClock }.
   const histories = new Map();
   const savedEntries = new Set();
   const versionsLike = (history, content) => history.versions.filter((version) => sameContent(version.content, content));
@@ -33,6 +33,7 @@ export function createHistories() {
       : true;
     const wasSeen = !found || sameContent(found, original && payloadOf(original));
     history.isDisputed ||= !isLast || !wasSeen;
+    history.hadWrongClock ||= save.isClockWrong;
     if (before) doubtSkipped(save.phone, history, found);
     for (const word of wordsIn(found)) if (!wordsIn(contentOf(after)).includes(word)) history.removed.add(word);
     const knownIds = new Set(rows.flatMap((row) => (row.deleted ? [] : row.id)));
@@ -95,6 +96,8 @@ export function createHistories() {
       const versions = versionsLike(histories.get(id), content);
       return versions.length > 1 || versions.some((version) => version.isInDoubt);
     },
+
+    hadWrongClock: (id) => histories.get(id).hadWrongClock,
 
     /** Whether a phone's save wrote this Review entry. */
     wasSaved: (id) => savedEntries.has(id),

@@ -7,7 +7,7 @@ const without = (words, others) => words.filter((word) => !others.includes(word)
 export function createLedger() {
   // For each word, the saves that removed it in full sight: { save, isDelete }.
   const removals = new Map();
-  // For each phone, the words that it brought back or moved, which its restore may cut short.
+  // For each phone, the words that it brought back or moved and has yet to send, which its restore may cut short.
   const carried = new Map();
   const destroyed = new Set();
 
@@ -35,6 +35,9 @@ export function createLedger() {
         for (const word of removed) if (saw(after.id).includes(word)) removals.get(word).push({ save, isDelete });
       }
     },
+
+    /** All that this phone saved is on the server. */
+    recordEmptyQueue: (phone) => carried.delete(phone),
 
     /** A restore destroys a word only if it was on the disk that was replaced, and is on no other. Takes each disk's rows. */
     recordRestore(before, after, phone) {

@@ -131,6 +131,8 @@ export async function runSchedule(seed) {
     for (let step = 0; step < STEP_COUNT; step++) {
       if (weights.serverBackup || weights.phoneBackup)
         for (const phone of world.phones) oracles.histories.recordHolding(phone, phone.rows());
+      if (weights.phoneBackup)
+        for (const phone of world.phones) if (!phone.pending().length) oracles.ledger.recordEmptyQueue(phone);
       const phone = random.pick(world.phones);
       if (!phone.isRunning) {
         log(`${phone.name} starts again`);

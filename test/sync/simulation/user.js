@@ -22,6 +22,7 @@ export function createUser({ random, witnesses, log, merges }) {
   async function commit(phone, { edits, says, saw: shown, undoes, isAutomatic }) {
     const { account } = phone;
     const before = new Map();
+    const isClockWrong = phone.clockError + account.clockOffset !== 0;
     let rows;
     // The rows are read within the save's own turn, since a sync may go on at either side of it.
     account.connection.read(() => phone.rows().forEach((row) => before.set(row.id, row)));
@@ -33,7 +34,7 @@ export function createUser({ random, witnesses, log, merges }) {
     if (!Array.isArray(outcome)) return log(`  not saved: ${outcome?.code ?? 'killed'}`);
 
     const saw = (id) => shown ?? edits.flatMap((edit) => (edit.id === id ? wordsOf(edit.entity, edit.original) : []));
-    const save = { phone, edits, saw, undoes };
+    const save = { phone, edits, saw, undoes, isClockWrong };
     const changes = rows.flatMap((after) =>
       after.updatedAt === before.get(after.id)?.updatedAt ? [] : { before: before.get(after.id), after },
     );

@@ -22,6 +22,17 @@ async function createTemplate() {
 }
 let sharedTemplate;
 
+/** The oracles read every disk at every step, and most have not changed. A transaction may yet be rolled back. */
+function untilWritten(disk, read) {
+  let last;
+  return () => {
+    if (disk.database.inTransaction) return read();
+    const [{ writes }] = disk.query('SELECT total_changes() AS writes');
+    if (writes !== last?.writes) last = { writes, value: read() };
+    return last.value;
+  };
+}
+
 /** `onHealing(phone, change)` hears of each version in doubt that a phone sends. */
 export async function createWorld(random, log, onHealing) {
   const template = await (sharedTemplate ??= createTemplate());
@@ -49,7 +60,7 @@ export async function createWorld(random, log, onHealing) {
       return send(config);
     }
     const phone = await createPhone({ time, adapter, session: template.session, newId: random.id, disk });
-    phones.push(Object.assign(phone, { name }));
+    phones.push(Object.assign(phone, { name, rows: untilWritten(disk, phone.rows) }));
   }
 
   const world = {
