@@ -9,7 +9,7 @@ const looseKey = (text) => fold(text).replace(/\s/g, '');
 const IS_SAME = { name: isSameName, company: byKey(companyKey), phones: isSamePhone, tags: byKey(tagKey) };
 
 /** Whether two values of the field with this name, or two items of that list, say the same. */
-export const isSameValue = (name, a, b) => (IS_SAME[name] ?? byKey(looseKey))(a, b);
+const isSameValue = (name, a, b) => (IS_SAME[name] ?? byKey(looseKey))(a, b);
 
 /** Those of `items` that the list `known` lacks. */
 export const newItems = (name, known, items) => items.filter((item) => !known.some((other) => isSameValue(name, item, other)));

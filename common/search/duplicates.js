@@ -60,7 +60,7 @@ const NOT_A_HANDLE = new Set(
 );
 
 /** What is a person's own in a handle. Empty for "WeChat" or "N/A". */
-export const handleKey = (handle) =>
+const handleKey = (handle) =>
   wordsOf(handle)
     .filter((word) => !NOT_A_HANDLE.has(word))
     .join('');
@@ -84,7 +84,7 @@ const phonesOf = ({ phones = [], handle }) =>
   [...phones, ...(PHONE_LIKE.test(handle ?? '') ? [handle] : [])].filter((phone) => endingOf(phone).length === PHONE_ENDING);
 
 /** Short texts of which two records of one person share at least one. */
-export const contactMarks = (contact) =>
+const contactMarks = (contact) =>
   [
     `name ${nameKey(contact.name)} ${companyKey(contact.company)}`,
     ...(contact.emails ?? []).map((email) => `email ${fold(email)}`),

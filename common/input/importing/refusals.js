@@ -3,7 +3,7 @@ import { LIMITS } from '../../limits.js';
 /** A file that cannot be imported. The message is fit to show, and says what to do. */
 export class ImportRefusal extends Error {}
 
-export const MOST_COLUMNS = 500;
+const MOST_COLUMNS = 500;
 
 export function checkBytes(count, when = '') {
   if (count <= LIMITS.importBytes) return;

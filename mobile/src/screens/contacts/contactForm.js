@@ -22,7 +22,7 @@ const EXTRAS = { knownId: '', answers: {}, typedBefore: {}, pasted: '', wasMisfi
 
 const meetingsOf = (state, id) => selectMeetingsByContact(state).get(id) ?? NONE;
 
-export const companyAt = (records, { exhibitorId }) => records.exhibitor.get(exhibitorId)?.company;
+const companyAt = (records, { exhibitorId }) => records.exhibitor.get(exhibitorId)?.company;
 
 export function contactParts(state, { id, exhibitionId, exhibitorId }) {
   const { records } = state;
