@@ -41,14 +41,17 @@ const selectCounts = (state, id) => ({
   product: selectProductsByExhibition(state).get(id)?.length ?? 0,
 });
 
-/** The header has no room for a long name. */
+/** A phone's header has no room for a long name. */
 function FullName({ exhibition }) {
   const styles = useStyles();
+  const isNarrow = !useTableWidth();
   return (
     <View style={styles.name}>
-      <Text variant="strong" numberOfLines={3} style={styles.text}>
-        {exhibition.name}
-      </Text>
+      {isNarrow && (
+        <Text variant="strong" numberOfLines={3} style={styles.text}>
+          {exhibition.name}
+        </Text>
+      )}
       <Text variant="caption" tone="subtle" numberOfLines={1} style={styles.text}>
         {joinParts(...[...describeRecord('exhibition', exhibition).lines].reverse(), exhibition.venue)}
       </Text>
