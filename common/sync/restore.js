@@ -17,13 +17,17 @@ export const isBaseInDoubt = (change) => Boolean(change.lostSince);
 /** A version that the server once acknowledged, sent back unchanged after a restore. */
 export const isRecovery = (change) => isBaseInDoubt(change) && change.base === change.stamp;
 
-const overwritesKnowingly = (change, stored) => Boolean(change.replaces?.includes(fingerprint(stored.payload)));
+/** Content that is in its own lineage has come back, as by Undo, so its fingerprint stands for more than one version. */
+const hasComeBack = (payload, lineage) => Boolean(payload && lineage?.includes(fingerprint(payload)));
+
+/** Content that has come back is not the version named if the server has already passed a save that followed that one. */
+function overwritesKnowingly({ replaces }, { payload, lineage }) {
+  const at = replaces?.lastIndexOf(fingerprint(payload)) ?? -1;
+  return at >= 0 && !(hasComeBack(payload, lineage) && replaces.slice(at + 1).some((later) => lineage.includes(later)));
+}
 
 /** A phone restored from its own backup has not seen its own later writes. */
 export const hasSeenOwnWrite = (change, stored) => !change.replaces || overwritesKnowingly(change, stored);
-
-/** Content that is in its own lineage has come back, as by Undo, so its fingerprint stands for more than one version. */
-const hasComeBack = (payload, lineage) => Boolean(payload && lineage?.includes(fingerprint(payload)));
 
 /** A restore brings old versions together again. One that was already overwritten or put in Review is no news. */
 export function isLoserAccountedFor(change, stored, wins) {

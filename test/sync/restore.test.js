@@ -190,3 +190,24 @@ it(
     assert.deepEqual([phone.get(id), edits], [undefined, ['first']]);
   }),
 );
+
+for (const typed of [[], ['after the restore']]) {
+  it(
+    `keeps an Undo that a restored phone never saw, ${typed.length ? 'and edits over' : 'and has an older change for'}`,
+    story(async ({ phone, laptop, time, syncAll }) => {
+      const id = await phone.add('contact', { name: 'Inês', notes: 'first' });
+      const undo = await phone.edit('contact', id, { notes: 'second' });
+      const backup = phone.backUp();
+      await phone.sync();
+      await phone.account.save(undo);
+      await phone.sync();
+      await time.advance(HOUR);
+      phone.restore(backup);
+      await phone.launch();
+      for (const notes of typed) await phone.edit('contact', id, { notes });
+      await syncAll();
+      const expected = typed.length ? [typed[0], ['first']] : ['first', ['second']];
+      assert.deepEqual([laptop.get(id).notes, laptop.notesInReview()], expected);
+    }),
+  );
+}

@@ -65,6 +65,11 @@ export function createHistories() {
       if (histories.has(entityId)) doubtSkipped(phone, histories.get(entityId), payload);
     },
 
+    /** A restored server cannot know that it once took this change, of which a copy is still on its way. */
+    recordForgottenPush({ entityId, payload = null }) {
+      if (histories.has(entityId)) for (const version of versionsLike(histories.get(entityId), payload)) version.isInDoubt = true;
+    },
+
     /** Takes the server's rows and the phones once the server, or the `restored` phone, is back at its backup. */
     recordRestore(serverRows, phones, restored) {
       const disks = phones.map((phone) => ({ phone, rows: phone.rows(), pendingIds: phone.pending().map(({ id }) => id) }));

@@ -49,6 +49,20 @@ const MUTANTS = [
     'false ?',
     ['restore', 'undone unsent'],
   ],
+  [
+    'an Undo is not the version that it brought back',
+    'common/sync/restore.js',
+    'lineage.includes(later)',
+    'false',
+    ['restore', 'never saw, and edits over'],
+  ],
+  [
+    'a renumbered change names no earlier save',
+    'mobile/src/db/restore/renumber.js',
+    'await forgetUnsentSaves(sql, account, outdated);',
+    '',
+    ['restore', 'has an older change'],
+  ],
   ['a pull leaves a queued edit alone', 'mobile/src/db/adopt.js', 'row.seq !== null', 'false'],
   [
     'an acknowledgement leaves a newer edit queued',

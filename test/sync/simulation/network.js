@@ -53,7 +53,7 @@ export const cuttingLink =
 /** `serve(config)` is the server. `log` hears what happens to each request. Once it is calm, all go by `link` if that is set. */
 export function createNetwork({ random, serve, log }) {
   const held = [];
-  const hold = (label) => new Promise((release) => held.push({ label, release }));
+  const hold = (label, staleRequest) => new Promise((release) => held.push({ label, staleRequest, release }));
 
   const network = {
     isCalm: false,
@@ -68,7 +68,7 @@ export function createNetwork({ random, serve, log }) {
       if (fault === 'loginPage') return page(config, random.pick([200, 302, 401, 511]));
       if (fault === 'tooLarge' && config.url === '/sync/push' && JSON.parse(config.data).changes.length > 1)
         return page(config, 413);
-      if (fault === 'repeated' || fault === 'late') hold(`a stale ${label}`).then(() => serve(config));
+      if (fault === 'repeated' || fault === 'late') hold(`a stale ${label}`, config).then(() => serve(config));
       if (fault === 'late') return timeOut();
       if (fault === 'slowRequest') await hold(label);
       const answer = await serve(config);
@@ -76,6 +76,8 @@ export function createNetwork({ random, serve, log }) {
       if (fault === 'reset') return reset();
       return fault === 'lostAnswer' ? timeOut() : answer;
     },
+    /** The changes in pushes that will yet arrive, though nobody waits for their answer. */
+    staleChanges: () => held.flatMap(({ staleRequest }) => JSON.parse(staleRequest?.data ?? '{}').changes ?? []),
     /** Lets one held message go, and says whether there was one. */
     releaseOne() {
       const [message] = held.splice(random.below(held.length), 1);

@@ -67,6 +67,7 @@ function createSteps({ world, random, user, oracles: { ledger, histories }, log 
       const index = random.below(serverBackups.length);
       log(`the server is restored from backup ${index + 1}`);
       await restoring(() => backend.restore(serverBackups[index]));
+      network.staleChanges().forEach(histories.recordForgottenPush);
     },
     async phoneBackup(phone) {
       log(`${phone.name} is ${phoneBackups.has(phone) ? 'restored from its backup' : 'backed up'}`);

@@ -27,6 +27,10 @@ export const rememberReplaced = (sql, account, rows) =>
     rows.filter((row) => !row.lostSince),
   );
 
+/** These changes no longer name their earlier saves, since the same content on the server would be a later version. */
+export const forgetUnsentSaves = (sql, account, changes) =>
+  sql.run(`UPDATE lineage SET position = NULL WHERE rowid IN (SELECT l.rowid FROM ${LISTED})`, keyList(changes), account.id);
+
 /**
  * Adds `replaces` to waiting changes. The server knows a record's history up to the change's base, so only the saves
  * since then are named, unless a restore has put that history in doubt.
