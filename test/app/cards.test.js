@@ -241,7 +241,7 @@ describe('Scan Card', () => {
     await user.see('25/25 contacts on the free plan');
     expect(screen.getByRole('button', { name: 'Save contact' })).toBeDisabled();
     await user.see('Inês Silva already has this email.');
-    await user.tap('Add a meeting');
+    await user.tap('This is Inês Silva');
     await user.see(`Change name from Inês Silva to ${DINA.name}`);
     await user.tap('Save');
     await user.see('Contact saved');
