@@ -37,12 +37,16 @@ function erasedUnseen(entity, { original, found, before, after }) {
 
 /**
  * The base to keep with an erased version. The `original` may have lost a conflict since, so it is no sure ancestor of what
- * was `found`: only the erased fields count as changed, and no line or item as removed.
+ * was `found`: only the erased fields count as changed, and no words or items as removed.
  */
 function baseFor(entity, original, found, erased) {
   const { fields } = descriptionOf(entity);
-  const isAncestor = (name) =>
-    !['list', 'notes'].includes(fields[name]?.kind) || keeps(found[name], original[name], fields[name].kind);
+  function isAncestor(name) {
+    const { kind, fallback } = fields[name] ?? {};
+    if (['list', 'notes'].includes(kind)) return keeps(found[name], original[name], kind);
+    // An empty base would hide a value that was cleared, or that is its field's default.
+    return found[name] == null || fallback != null;
+  }
   return { ...found, ...Object.fromEntries(erased.map((name) => [name, isAncestor(name) ? original[name] : null])) };
 }
 

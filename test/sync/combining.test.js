@@ -246,3 +246,17 @@ for (const [name, earlier, later, summary, expected] of [
     }),
   );
 }
+
+it(
+  'does not combine away, unseen, words that an open form had from an edit which then lost',
+  story(async (scene) => {
+    const { phone, syncAll } = scene;
+    const id = await scene.sharedContact();
+    await editApart(scene, 'contact', id, { role: 'Owner' }, { role: 'Sales' });
+    const opened = phone.get(id);
+    await syncAll();
+    await phone.edit('contact', id, { role: 'Agent' }, opened);
+    await combineFirst(phone, { role: 'lost' });
+    assert.deepEqual([phone.get(id).role, summaryOn(phone)], ['Owner', ['role!']]);
+  }),
+);

@@ -7,8 +7,9 @@ const without = (words, others) => words.filter((word) => !others.includes(word)
 export function createLedger() {
   // For each word, the saves that removed it in full sight: { save, isDelete }.
   const removals = new Map();
-  // For each phone, the words that it brought back or moved and has yet to send, which its restore may cut short.
-  const carried = new Map();
+  // Words that a phone brought back or moved: { phone, word, isSent, isForgotten }. Its restore may cut that short, unless
+  // the server has been told and still knows.
+  const carried = [];
   const destroyed = new Set();
 
   return {
@@ -23,7 +24,7 @@ export function createLedger() {
       // An edit and its Undo come to nothing, so together they dispute no delete.
       const isEditUndone = undoes && named.every(({ before }) => before && !before.deleted);
       for (const word of brought) {
-        if (removals.has(word)) carried.set(phone, [...(carried.get(phone) ?? []), word]);
+        if (removals.has(word)) carried.push({ phone, word });
         // A word that is back must be given up anew. Only what another device did to it meanwhile still counts.
         const stillCounts = (removal) =>
           removal.save !== undoes && (!removal.isDelete || (isEditUndone && removal.save.phone !== phone));
@@ -37,12 +38,16 @@ export function createLedger() {
     },
 
     /** All that this phone saved is on the server. */
-    recordEmptyQueue: (phone) => carried.delete(phone),
+    recordEmptyQueue(phone) {
+      for (const item of carried) item.isSent ||= item.phone === phone;
+    },
 
     /** A restore destroys a word only if it was on the disk that was replaced, and is on no other. Takes each disk's rows. */
     recordRestore(before, after, phone) {
+      if (!phone) for (const item of carried) item.isForgotten ||= item.isSent;
+      const cutShort = carried.flatMap((item) => (item.phone === phone && (!item.isSent || item.isForgotten) ? item.word : []));
       const surviving = after.flatMap(readableIn);
-      for (const word of [...without(before.flatMap(readableIn), surviving), ...(carried.get(phone) ?? [])]) destroyed.add(word);
+      for (const word of [...without(before.flatMap(readableIn), surviving), ...cutShort]) destroyed.add(word);
     },
 
     /** Words that can no longer be read, though nobody who saw them removed them. */

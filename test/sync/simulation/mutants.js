@@ -85,6 +85,13 @@ const MUTANTS = [
     'original;',
     ['combining', 'takes no tag for removed'],
   ],
+  [
+    'a stale original’s words are no base',
+    'common/records/applyEdits.js',
+    'found[name] == null || fallback != null',
+    'true',
+    ['combining', 'does not combine away'],
+  ],
   ['a base that a winner passed by is not shared', CONFLICT, 'change.base >= (stored.forkedAt ?? 0)', 'true'],
   [
     'a base from before an arrived save is not shared',
