@@ -13,7 +13,7 @@ export function useLikelyPairs(entity) {
   const [pairs, setPairs] = useState(null);
 
   useEffect(() => {
-    if (!known.isComplete) return undefined;
+    if (!known.isComplete || known.records !== live) return undefined;
     const [left, earlier, found] = [[...known.records.values()], new Set(), []];
     return repeatWhenIdle(() => {
       for (const record of left.splice(0, COMPARED_AT_ONCE)) {
@@ -23,7 +23,7 @@ export function useLikelyPairs(entity) {
       }
       return left.length > 0 || setPairs(found);
     });
-  }, [entity, known]);
+  }, [entity, known, live]);
 
   return pairs && pairs.filter(({ pair }) => pair.every(({ id }) => live.has(id)));
 }
