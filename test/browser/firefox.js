@@ -24,6 +24,11 @@ const QUIET = {
   'media.gmp-manager.updateEnabled': false,
 };
 
+function isUncovered(element) {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+}
+
 /** Opens `url` in a new profile, closed after the test. `faults` collects what the page throws. */
 export async function openFirefox(test, url) {
   const browser = await launch({
@@ -55,7 +60,13 @@ export async function openFirefox(test, url) {
     page,
     faults,
     see: (words) => find('[aria-label], [dir]', words),
-    tap: async (name) => (await find('button, [role=button], [role=tab]', name)).click(),
+    async tap(name) {
+      const button = await find('button, [role=button], [role=tab]', name);
+      await button.scrollIntoView();
+      // A screen that has just opened is shielded from the second half of a double tap.
+      await page.waitForFunction(isUncovered, { polling: 100 }, button);
+      await button.click();
+    },
     async fill(values) {
       for (const [label, text] of Object.entries(values)) await (await find('input, textarea', label)).type(text);
     },

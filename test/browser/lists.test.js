@@ -65,11 +65,18 @@ test('on a laptop each of a show’s lists is a table with 15 rows in view, and 
     [...document.querySelectorAll('button[aria-label*=", "]')]
       .map((row) => row.getBoundingClientRect())
       .filter(({ width, bottom }) => width > 1000 && bottom <= innerHeight).length >= 15;
+  // To axe, a row whose second line is below the window's edge has a label that differs from its text.
+  function hideCutRows(isHidden) {
+    for (const row of document.querySelectorAll('button[aria-label*=", "]'))
+      row.style.visibility = isHidden && row.getBoundingClientRect().bottom > innerHeight ? 'hidden' : '';
+  }
   for (const [tab, column] of Object.entries({ Exhibitors: 'Company', Contacts: 'Role', Products: 'Supplier' })) {
     await laptop.openTab(tab);
     await laptop.see(new RegExp(`^${column}$`));
     await laptop.page.waitForFunction(rowsInView);
+    await laptop.page.evaluate(hideCutRows, true);
     await laptop.assertAccessible();
+    await laptop.page.evaluate(hideCutRows, false);
   }
   await laptop.page.locator('button[aria-label*="5/5 interest"]').first().click();
   await laptop.button('Edit product').waitFor();

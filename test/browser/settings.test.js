@@ -41,7 +41,7 @@ test('check 11: Export downloads a ZIP whose contacts.csv has a row for each con
   const { files, rows } = openArchive(await readFile(await download.path()));
   assert.equal(rows.length, 12);
   assert.equal(JSON.parse(files['contact.json']).length, 12);
-  assert.equal(rows.find(({ Name }) => Name === '陈晓岚').Notes, 'Two lines, "quoted"\n=2+3');
+  assert.equal(rows.find(({ Name }) => Name === '陈晓岚').Notes, `Two lines, "quoted"\n'=2+3`);
 });
 
 test('check 12: typing DELETE signs the user out, and signing in again shows an empty app', async (t) => {
