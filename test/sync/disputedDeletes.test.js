@@ -69,6 +69,7 @@ for (const first of ['phone', 'laptop']) {
         await phone.remove(entity, id);
         await syncBoth(scene);
         await phone.account.save(bringingBack(phone.records(), disputesOn(phone)[0]));
+        assert.deepEqual(countsOn(phone), WHOLE);
         await scene.syncAll();
         assert.deepEqual([countsOn(laptop), laptop.review()], [WHOLE, []]);
         assertHolds(laptop.get(id), fields);

@@ -21,13 +21,12 @@ export function createLedger() {
       const { phone, saw, undoes } = save;
       const named = changes.filter(({ after }) => save.edits.some(({ id }) => id === after.id));
       const brought = named.flatMap(({ before, after }) => without(wordsOfRow(after), wordsOfRow(before)));
-      // An edit and its Undo come to nothing, so together they dispute no delete.
-      const isEditUndone = undoes && named.every(({ before }) => before && !before.deleted);
       for (const word of brought) {
         if (removals.has(word)) carried.push({ phone, word });
         // A word that is back must be given up anew. Only what another device did to it meanwhile still counts.
+        // A save and its Undo come to nothing, so together they dispute no delete.
         const stillCounts = (removal) =>
-          removal.save !== undoes && (!removal.isDelete || (isEditUndone && removal.save.phone !== phone));
+          removal.save !== undoes && (!removal.isDelete || (undoes && removal.save.phone !== phone));
         removals.set(word, removals.get(word)?.filter(stillCounts) ?? []);
       }
       for (const { before, after } of named) {
