@@ -11,6 +11,8 @@ import { HASHED_NAME } from '../../server/middleware/webApp.js';
 import { firstVisit, typeContact, untilWorker } from './offlineCopy.js';
 
 const releaseOf = (page) => page.evaluate(() => window.release ?? 'old');
+// A browser may let the old worker finish and go idle first, which takes it up to five minutes.
+const untilNewRelease = (page) => page.waitForFunction(() => window.release === 'new', null, { timeout: 330_000 });
 const hashesIn = (names) => [...new Set(names.map((name) => HASHED_NAME.exec(name)?.[0].slice(1, -1)))].filter(Boolean);
 
 /** The build again with every hashed file under another name, so that neither release can run on the other's files. */
@@ -51,7 +53,7 @@ it('takes over at the next start, with no network, and keeps the queue and a dra
   assert.equal(await releaseOf(device.page), 'old');
 
   await device.page.reload({ waitUntil: 'commit' });
-  await device.page.waitForFunction(() => window.release === 'new');
+  await untilNewRelease(device.page);
   await device.seeBadge('2 pending');
   await device.tap('Continue');
   assert.equal(await device.field('Name').inputValue(), 'Half Typed');
@@ -76,7 +78,7 @@ it('leaves the tab in use alone, and gives the new release to the tab that waite
   await device.see('Undisturbed');
 
   await device.page.close();
-  await page.waitForFunction(() => window.release === 'new');
+  await untilNewRelease(page);
   await second.see('1 contact');
 });
 
